@@ -1,0 +1,1 @@
+"""The files that the app displays for a scan: model, images and contours."""
