@@ -1,0 +1,4 @@
+import { registerApp } from '@/root';
+import { createNativeServices } from '@/services/native';
+
+registerApp(createNativeServices());

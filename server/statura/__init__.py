@@ -1,0 +1,1 @@
+"""API and scan processing for the Statura body scanner app."""

@@ -1,0 +1,33 @@
+/** Files in the cache directory, which the system may evict. A name has no path separator. */
+export interface FileCache {
+    /** Resolves with a URI that an image can load, or null when name is not cached. */
+    getFileUri(name: string): Promise<string | null>;
+    /** Replaces the file atomically and resolves with its URI. */
+    writeFile(name: string, bytes: Uint8Array<ArrayBuffer>): Promise<string>;
+    readBase64(name: string): Promise<string>;
+    readText(name: string): Promise<string>;
+    listFiles(): Promise<CachedFile[]>;
+    deleteFile(name: string): Promise<void>;
+    /** Deletes every cached file, export, picked file and decoded image. */
+    deleteAllFiles(): Promise<void>;
+}
+
+export interface CachedFile {
+    name: string;
+    sizeBytes: number;
+    modifiedAtMs: number;
+}
+
+export interface PickedFile {
+    uri: string;
+    name: string;
+    sizeBytes: number;
+}
+
+export interface FileExchange {
+    /** Resolves with null when the user cancels. */
+    pickFile(): Promise<PickedFile | null>;
+    /** Adds file to formData by reference, so that the request streams it from disk. */
+    appendFile(formData: FormData, fieldName: string, file: PickedFile): void;
+    shareCsvFile(uri: string, name: string): Promise<void>;
+}

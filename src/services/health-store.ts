@@ -1,0 +1,22 @@
+export type HealthMetric = 'weight' | 'bodyFat' | 'leanMass' | 'waist';
+
+export interface HealthSample {
+    /** Stable per scan and metric. A write with a higher version replaces the stored sample. */
+    id: string;
+    version: number;
+    metric: HealthMetric;
+    /** Kilograms, centimetres, or percent from 0 to 100. */
+    value: number;
+    capturedAt: Date;
+}
+
+export interface HealthStore {
+    readonly provider: 'appleHealth' | 'healthConnect';
+    readonly supportedMetrics: readonly HealthMetric[];
+    isAvailable(): Promise<boolean>;
+    /** Shows the system's permission sheet and resolves with the metrics that may be written. */
+    requestPermission(): Promise<HealthMetric[]>;
+    getGrantedMetrics(): Promise<HealthMetric[]>;
+    writeSample(sample: HealthSample): Promise<void>;
+    openSettings(): Promise<void>;
+}

@@ -1,0 +1,2 @@
+import '@/theme';
+import '@/locale';
