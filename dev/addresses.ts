@@ -1,0 +1,2 @@
+export const API_URL = process.env.EXPO_PUBLIC_API_URL ?? 'http://localhost:5050';
+export const SIMULATOR_URL = process.env.EXPO_PUBLIC_SIMULATOR_URL ?? 'http://localhost:5051';

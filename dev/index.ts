@@ -1,0 +1,5 @@
+import { registerApp } from '@/root';
+
+import { createPreviewServices } from './preview';
+
+registerApp(createPreviewServices());

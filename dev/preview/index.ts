@@ -1,0 +1,36 @@
+import { networkMonitor } from '@/services/native/network-monitor';
+import { createServerEvents } from '@/services/native/server-events';
+import { speech } from '@/services/native/speech';
+import type { Services } from '@/services/services';
+
+import { API_URL, SIMULATOR_URL } from '../addresses';
+import { DatePicker } from './date-picker';
+import { device } from './device';
+import { fileCache } from './file-cache';
+import { fileExchange } from './file-exchange';
+import { healthStore } from './health-store';
+import { PreviewScannerLink } from './scanner-link';
+import { openStorage } from './storage';
+import { ViewerHost } from './viewer-host';
+
+/** Services for the browser preview, which behaves like a phone with no mail app. */
+export function createPreviewServices(): Services {
+    return {
+        httpDefaults: { baseURL: API_URL, adapter: 'xhr' },
+        openStorage,
+        serverEvents: createServerEvents(API_URL),
+        networkMonitor,
+        fileCache,
+        fileExchange,
+        scannerLink: new PreviewScannerLink(SIMULATOR_URL),
+        healthStore,
+        device,
+        speech,
+        mailComposer: {
+            isAvailable: async () => false,
+            composeSupportMail: () => Promise.reject(new Error('the preview has no mail app')),
+        },
+        ViewerHost,
+        DatePicker,
+    };
+}
