@@ -79,4 +79,9 @@ export class SimulatorLink implements ScannerLink {
         this.connectedSerial = null;
         return response.data.claimToken;
     }
+
+    private async fetchDevices(): Promise<SimulatedDevice[]> {
+        const response = await this.client.get<SimulatedDevice[]>('/devices');
+        return response.data;
+    }
 }

@@ -1,5 +1,6 @@
 /** Synchronous storage that is encrypted at rest and survives a relaunch. */
 export interface KeyValueStore {
+    getAllKeys(): string[];
     getItem(key: string): string | null;
     setItem(key: string, value: string): void;
     removeItem(key: string): void;

@@ -3,6 +3,10 @@ import type { KeyValueStore, TokenStore } from '@/services/storage';
 export class FakeKeyValueStore implements KeyValueStore {
     readonly items = new Map<string, string>();
 
+    getAllKeys(): string[] {
+        return [...this.items.keys()];
+    }
+
     getItem(key: string): string | null {
         return this.items.get(key) ?? null;
     }
