@@ -2,6 +2,7 @@
 
 from enum import StrEnum
 from io import BytesIO
+from pathlib import Path
 
 import numpy as np
 import trimesh
@@ -24,3 +25,7 @@ def load_mesh(mesh_bytes: bytes, mesh_format: MeshFormat) -> Mesh:
         BytesIO(mesh_bytes), file_type=mesh_format.value, process=False, skip_materials=True
     )
     return Mesh(np.array(mesh.vertices), np.array(mesh.faces))
+
+
+def load_mesh_file(path: Path) -> Mesh:
+    return load_mesh(path.read_bytes(), MeshFormat(path.suffix.lower().removeprefix(".")))

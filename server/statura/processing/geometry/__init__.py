@@ -1,0 +1,1 @@
+"""Operations on meshes and plane sections that know nothing about anatomy."""

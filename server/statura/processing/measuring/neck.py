@@ -1,0 +1,73 @@
+"""Find the smallest contour of the neck, without hair that hangs behind it.
+
+The suffix _H marks a fraction of the body's height.
+"""
+
+from dataclasses import replace
+
+import numpy as np
+
+from statura.processing.arrays import FloatArray
+from statura.processing.errors import MeshRejectedError, RejectionReason
+from statura.processing.geometry.axis import VERTICAL_AXIS, Axis
+from statura.processing.geometry.depth_map import compute_depth_map
+from statura.processing.geometry.sections import Contour, Section, compute_contour, compute_sections
+from statura.processing.mesh import Mesh, Y
+
+NECK_LEVELS_H = np.linspace(0.83, 0.89, 25)
+TILTS_DEGREES = (0, 5, 10, 15, 20, 25)
+LOWEST_SURFACE_LEVEL_H = 0.75
+DEPTH_SAMPLES_H = np.linspace(-0.2, 0.2, 401)
+# A section ends where it narrows and then widens again by at least this much.
+MINIMUM_CONSTRICTION_H = 0.002
+
+
+def find_neck_contour(body: Mesh, height_m: float) -> Contour:
+    is_high = body.vertices[:, Y] > LOWEST_SURFACE_LEVEL_H * height_m
+    upper_body = body.select_faces(is_high[body.faces[:, 0]])
+    center = find_smallest_contour(upper_body, VERTICAL_AXIS, height_m).centroid
+    axes = [
+        Axis(center, np.array([0, np.cos(tilt), np.sin(tilt)]))
+        for tilt in np.radians(TILTS_DEGREES)
+    ]
+    contours = [find_smallest_contour(upper_body, axis, height_m) for axis in axes]
+    return min(contours, key=lambda contour: contour.circumference)
+
+
+def find_smallest_contour(mesh: Mesh, axis: Axis, height_m: float) -> Contour:
+    """Search the planes perpendicular to axis that pass above its origin at NECK_LEVELS_H."""
+    distances = (NECK_LEVELS_H * height_m - axis.origin[Y]) * axis.direction[Y]
+    sections = compute_sections(mesh, axis, distances)
+    depths = DEPTH_SAMPLES_H * height_m
+    # With the coordinates swapped, the depth map's thickness is the width at each depth.
+    side_view = compute_depth_map(
+        [replace(section, edges=section.edges[:, :, ::-1]) for section in sections], depths
+    )
+    neck_sections = [
+        trim_at_constrictions(section, depths, widths, MINIMUM_CONSTRICTION_H * height_m)
+        for section, widths in zip(sections, side_view.thickness, strict=True)
+    ]
+    contours = [compute_contour(section) for section in neck_sections if section.has_area]
+    if not contours:
+        raise MeshRejectedError(RejectionReason.INCOMPLETE_BODY, "every neck section is empty")
+    return min(contours, key=lambda contour: contour.circumference)
+
+
+def trim_at_constrictions(
+    section: Section, depths: FloatArray, widths: FloatArray, minimum_constriction: float
+) -> Section:
+    """Keep the part of section between the constrictions on either side of its widest point."""
+    widest = int(widths.argmax())
+    back = depths[widest - find_constriction(widths[widest::-1], minimum_constriction)]
+    front = depths[widest + find_constriction(widths[widest:], minimum_constriction)]
+    edge_depths = section.edges[:, :, 1]
+    edges = section.edges[((edge_depths >= back) & (edge_depths <= front)).any(axis=1)]
+    return replace(section, edges=edges.clip([-np.inf, back], [np.inf, front]))
+
+
+def find_constriction(widths: FloatArray, minimum_constriction: float) -> int:
+    """Return the index of the smallest width before widths rises by minimum_constriction."""
+    has_risen = np.logical_or.accumulate(
+        widths > np.minimum.accumulate(widths) + minimum_constriction
+    )
+    return int(widths[~has_risen].argmin())

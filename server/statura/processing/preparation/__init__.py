@@ -1,0 +1,1 @@
+"""From the triangles of a file to one clean body in the standard frame."""
