@@ -6,7 +6,7 @@ const prettierConfig = require('eslint-config-prettier');
 const LAYERS = [
     ['routes'],
     ['screens'],
-    ['components', 'viewer'],
+    ['components', 'hooks', 'viewer'],
     ['queries', 'session', 'sync'],
     ['api', 'services', 'stores', 'helpers', 'locale', 'theme'],
 ];

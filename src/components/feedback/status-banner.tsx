@@ -1,0 +1,72 @@
+import FlaskConical from 'lucide-react-native/icons/flask-conical';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+
+import { Icon } from '@/components/primitives/icon';
+import { Text } from '@/components/primitives/text';
+import { Touchable } from '@/components/primitives/touchable';
+import { useIsOffline, useSampleMode, useSessionMode } from '@/session/hooks';
+
+const styles = StyleSheet.create((theme) => ({
+    banner: {
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: theme.space(2),
+        marginHorizontal: theme.space(4),
+        marginTop: theme.space(2),
+        paddingHorizontal: theme.space(3.5),
+        borderRadius: theme.radius.smallCard,
+        variants: {
+            isOffline: {
+                true: { backgroundColor: theme.colors.warningSurface },
+                false: { backgroundColor: theme.colors.card },
+            },
+        },
+    },
+    message: { flex: 1, paddingVertical: theme.space(2.5), letterSpacing: -0.1 },
+    exitLink: {
+        minWidth: theme.size.touchTarget,
+        minHeight: theme.size.touchTarget,
+        alignItems: 'center',
+        justifyContent: 'center',
+    },
+}));
+
+/** The one banner for offline and sample mode. It takes space in the layout and covers nothing. */
+export function StatusBanner(): ReactNode {
+    const { t } = useTranslation();
+    const isOffline = useIsOffline();
+    const sessionMode = useSessionMode();
+    const { sample, exitSample } = useSampleMode();
+    styles.useVariants({ isOffline });
+
+    if (!isOffline && !sample) {
+        return null;
+    }
+    const color = isOffline ? 'warningText' : 'text';
+    const message = sample
+        ? t(isOffline ? 'banner.sampleOffline' : 'banner.sample', { name: sample.displayName })
+        : t(sessionMode === 'account' ? 'banner.offline' : 'banner.offlineSignedOut');
+    return (
+        <View style={styles.banner}>
+            <Icon icon={isOffline ? WifiOff : FlaskConical} color={color} size={16} />
+            <Text aria-live="polite" variant="captionStrong" color={color} style={styles.message}>
+                {message}
+            </Text>
+            {sample && (
+                <Touchable
+                    aria-label={t('banner.exitLabel')}
+                    onPress={exitSample}
+                    style={styles.exitLink}
+                >
+                    <Text variant="captionStrong" color={isOffline ? color : 'accentText'}>
+                        {t('banner.exit')}
+                    </Text>
+                </Touchable>
+            )}
+        </View>
+    );
+}

@@ -1,0 +1,79 @@
+import type { LucideIcon } from 'lucide-react-native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+
+import { Icon } from '@/components/primitives/icon';
+import { IconTile } from '@/components/primitives/icon-tile';
+import { Text } from '@/components/primitives/text';
+import { Touchable } from '@/components/primitives/touchable';
+
+const styles = StyleSheet.create((theme) => ({
+    row: {
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: theme.space(3),
+        minHeight: theme.size.button,
+        paddingVertical: theme.space(2.5),
+    },
+    labels: { flex: 1 },
+    value: { maxWidth: '45%', textAlign: 'right' },
+}));
+
+interface ListRowProps {
+    title: string;
+    subtitle?: string;
+    icon?: LucideIcon;
+    value?: string;
+    /** Replaces the chevron of a pressable row. */
+    trailing?: ReactNode;
+    onPress?(): void;
+    isDestructive?: boolean;
+    /** Give the reason in subtitle. */
+    isDisabled?: boolean;
+}
+
+export function ListRow({
+    title,
+    subtitle,
+    icon,
+    value,
+    onPress,
+    isDestructive = false,
+    isDisabled = false,
+    trailing = onPress && !isDisabled && <Icon icon={ChevronRight} color="secondaryText" />,
+}: ListRowProps): ReactNode {
+    const enabledColor = isDestructive ? 'dangerText' : 'text';
+    const color = isDisabled ? 'secondaryText' : enabledColor;
+    const content = (
+        <>
+            {icon && <IconTile icon={icon} color={color} />}
+            <View style={styles.labels}>
+                <Text variant="label" color={color}>
+                    {title}
+                </Text>
+                {subtitle !== undefined && (
+                    <Text variant="caption" color="secondaryText">
+                        {subtitle}
+                    </Text>
+                )}
+            </View>
+            {value !== undefined && (
+                <Text variant="caption" color="secondaryText" style={styles.value}>
+                    {value}
+                </Text>
+            )}
+            {trailing}
+        </>
+    );
+
+    if (!onPress) {
+        return <View style={styles.row}>{content}</View>;
+    }
+    return (
+        <Touchable disabled={isDisabled} onPress={() => onPress()} style={styles.row}>
+            {content}
+        </Touchable>
+    );
+}

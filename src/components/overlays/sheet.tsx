@@ -1,0 +1,156 @@
+import {
+    BottomSheetBackdrop,
+    type BottomSheetBackdropProps,
+    type BottomSheetBackgroundProps,
+    BottomSheetModal,
+    BottomSheetScrollView,
+} from '@gorhom/bottom-sheet';
+import X from 'lucide-react-native/icons/x';
+import { type PropsWithChildren, type ReactNode, useEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BackHandler, Keyboard, View } from 'react-native';
+import { StyleSheet, useUnistyles } from 'react-native-unistyles';
+
+import { IconButton } from '@/components/buttons/icon-button';
+import { Text } from '@/components/primitives/text';
+
+const LIST_SNAP_POINTS = ['80%'];
+
+const styles = StyleSheet.create((theme, runtime) => ({
+    background: {
+        borderTopLeftRadius: theme.radius.card,
+        borderTopRightRadius: theme.radius.card,
+        backgroundColor: theme.colors.card,
+    },
+    handle: {
+        alignSelf: 'center',
+        width: theme.space(10),
+        height: theme.space(1),
+        marginVertical: theme.space(2),
+        borderRadius: theme.radius.pill,
+        backgroundColor: theme.colors.border,
+    },
+    listDialog: { flex: 1 },
+    header: {
+        flexDirection: 'row',
+        alignItems: 'center',
+        paddingLeft: theme.space(6),
+        paddingRight: theme.space(3),
+        paddingBottom: theme.space(1),
+    },
+    title: { flex: 1 },
+    content: {
+        gap: theme.space(3),
+        paddingHorizontal: theme.space(6),
+        paddingBottom: runtime.insets.bottom + theme.space(5),
+    },
+}));
+
+// The library's own parts are announced as sliders. The close button serves screen readers.
+function SheetBackdrop(props: BottomSheetBackdropProps): ReactNode {
+    return (
+        <BottomSheetBackdrop
+            {...props}
+            accessible={false}
+            appearsOnIndex={0}
+            disappearsOnIndex={-1}
+            opacity={0.65}
+        />
+    );
+}
+
+function SheetBackground({ style }: BottomSheetBackgroundProps): ReactNode {
+    return <View style={[style, styles.background]} />;
+}
+
+function SheetHandle(): ReactNode {
+    return <View style={styles.handle} />;
+}
+
+interface SheetProps extends PropsWithChildren {
+    title: string;
+    isOpen: boolean;
+    /** Called when the user closes the sheet, and not when isOpen closes it. */
+    onClose(): void;
+    /** Gives a fixed height and no padding to children that are their own scrolling list. */
+    hasList?: boolean;
+}
+
+/** A bottom sheet that is as tall as its content, and scrolls beyond the screen's height. */
+export function Sheet({
+    title,
+    isOpen,
+    onClose,
+    hasList = false,
+    children,
+}: SheetProps): ReactNode {
+    const { t } = useTranslation();
+    const { theme, rt: runtime } = useUnistyles();
+    const modalRef = useRef<BottomSheetModal>(null);
+    const isPresentedRef = useRef(false);
+
+    useEffect(() => {
+        if (isOpen) {
+            Keyboard.dismiss();
+            modalRef.current?.present();
+        } else if (isPresentedRef.current) {
+            modalRef.current?.dismiss();
+        }
+        isPresentedRef.current = isOpen;
+    }, [isOpen]);
+
+    useEffect(() => {
+        if (!isOpen) {
+            return;
+        }
+        const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+            onClose();
+            return true;
+        });
+        return () => subscription.remove();
+    }, [isOpen, onClose]);
+
+    function handleDismiss(): void {
+        if (isPresentedRef.current) {
+            isPresentedRef.current = false;
+            onClose();
+        }
+    }
+
+    const dialog = (
+        <View
+            role="dialog"
+            aria-modal
+            aria-label={title}
+            onAccessibilityEscape={onClose}
+            style={hasList && styles.listDialog}
+        >
+            <View style={styles.header}>
+                <Text role="heading" variant="heading" style={styles.title}>
+                    {title}
+                </Text>
+                <IconButton icon={X} label={t('actions.close')} variant="plain" onPress={onClose} />
+            </View>
+            {hasList ? children : <View style={styles.content}>{children}</View>}
+        </View>
+    );
+
+    return (
+        <BottomSheetModal
+            ref={modalRef}
+            accessible={false}
+            accessibilityRole={null}
+            accessibilityLabel={null}
+            backdropComponent={SheetBackdrop}
+            backgroundComponent={SheetBackground}
+            handleComponent={SheetHandle}
+            enableDynamicSizing={!hasList}
+            snapPoints={hasList ? LIST_SNAP_POINTS : undefined}
+            stackBehavior="push"
+            topInset={runtime.insets.top + theme.space(4)}
+            onDismiss={handleDismiss}
+        >
+            {hasList ? dialog : <BottomSheetScrollView>{dialog}</BottomSheetScrollView>}
+        </BottomSheetModal>
+    );
+}

@@ -1,0 +1,44 @@
+import { Stack } from 'expo-router';
+import { hide as hideSplashScreen } from 'expo-splash-screen';
+import { type ReactNode, useEffect } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import { useSessionMode } from '@/session/hooks';
+
+import { AppearanceProvider } from './appearance-provider';
+
+/** Routes that are not listed here, such as the samples and the tutorial, open in every mode. */
+export function RootStack(): ReactNode {
+    const sessionMode = useSessionMode();
+    const animation = useReducedMotion() ? 'fade' : 'default';
+    useEffect(hideSplashScreen, []);
+    return (
+        <AppearanceProvider>
+            <Stack screenOptions={{ headerShown: false, animation }}>
+                <Stack.Protected guard={sessionMode !== 'signedOut'}>
+                    <Stack.Screen name="(tabs)" />
+                    <Stack.Screen name="scan/[scanId]/index" />
+                    <Stack.Screen name="settings/units" />
+                </Stack.Protected>
+                <Stack.Protected guard={sessionMode === 'account'}>
+                    <Stack.Screen name="setup" />
+                    <Stack.Screen name="scan/new" />
+                    <Stack.Screen name="scan/import" />
+                    <Stack.Screen name="scan/[scanId]/progress" />
+                    <Stack.Screen name="scan/[scanId]/correction" />
+                    <Stack.Screen name="settings/account" />
+                    <Stack.Screen name="settings/profile" />
+                    <Stack.Screen name="settings/password" />
+                    <Stack.Screen name="settings/delete-account" />
+                    <Stack.Screen name="settings/scanner" />
+                </Stack.Protected>
+                <Stack.Protected guard={sessionMode === 'signedOut'}>
+                    <Stack.Screen name="welcome" />
+                    <Stack.Screen name="sign-up" />
+                    <Stack.Screen name="log-in" />
+                    <Stack.Screen name="reset-password" />
+                </Stack.Protected>
+            </Stack>
+        </AppearanceProvider>
+    );
+}
