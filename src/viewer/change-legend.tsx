@@ -1,0 +1,85 @@
+import { type ReactNode, useId } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Defs, LinearGradient, Rect, Stop, Svg } from 'react-native-svg';
+import { StyleSheet, useUnistyles } from 'react-native-unistyles';
+
+import { Text } from '@/components/primitives/text';
+import { useFormatter } from '@/hooks/use-formatter';
+
+const BAR_WIDTH = 8;
+const BAR_HEIGHT = 148;
+const MAXIMUM_FONT_SCALE = 1.4;
+/** The formatter takes a metric, and every site formats as a length. */
+const LENGTH_METRIC = 'waist';
+
+const styles = StyleSheet.create((theme) => ({
+    anchor: {
+        position: 'absolute',
+        top: 0,
+        right: theme.space(2),
+        bottom: 0,
+        justifyContent: 'center',
+        pointerEvents: 'none',
+    },
+    legend: {
+        alignItems: 'center',
+        gap: theme.space(1.5),
+        padding: theme.space(2),
+        borderRadius: theme.radius.field,
+        backgroundColor: theme.colors.screen,
+    },
+}));
+
+/** The change map's color scale, from -range to +range in the user's length unit. */
+export function ChangeLegend({ range }: { range: number }): ReactNode {
+    const { t } = useTranslation('viewer');
+    const { colors } = useUnistyles().theme;
+    const formatter = useFormatter();
+    const gradientId = useId();
+
+    const formatLimit = (limit: number): string =>
+        `${formatter.formatDelta(limit, LENGTH_METRIC)} ${formatter.getUnit(LENGTH_METRIC)}`;
+    const maximum = formatLimit(range);
+    const minimum = formatLimit(-range);
+    return (
+        <View style={styles.anchor}>
+            <View
+                accessible
+                role="img"
+                aria-label={t('legend', { minimum, maximum })}
+                style={styles.legend}
+            >
+                <Text
+                    variant="footnote"
+                    color="secondaryText"
+                    maxFontSizeMultiplier={MAXIMUM_FONT_SCALE}
+                >
+                    {maximum}
+                </Text>
+                <Svg width={BAR_WIDTH} height={BAR_HEIGHT}>
+                    <Defs>
+                        <LinearGradient id={gradientId} x1={0} y1={0} x2={0} y2={1}>
+                            <Stop offset={0} stopColor={colors.changeIncrease} />
+                            <Stop offset={0.5} stopColor={colors.changeNone} />
+                            <Stop offset={1} stopColor={colors.changeDecrease} />
+                        </LinearGradient>
+                    </Defs>
+                    <Rect
+                        width={BAR_WIDTH}
+                        height={BAR_HEIGHT}
+                        rx={BAR_WIDTH / 2}
+                        fill={`url(#${gradientId})`}
+                    />
+                </Svg>
+                <Text
+                    variant="footnote"
+                    color="secondaryText"
+                    maxFontSizeMultiplier={MAXIMUM_FONT_SCALE}
+                >
+                    {minimum}
+                </Text>
+            </View>
+        </View>
+    );
+}

@@ -1,0 +1,15 @@
+import type { ReactNode } from 'react';
+
+import type { Scan } from '@/api/types';
+
+import { FourViews } from './four-views';
+import { Stage } from './stage';
+
+/** The four views of one scan, at the size of its ScanViewer. */
+export function FourViewGrid({ scan }: { scan: Scan }): ReactNode {
+    return (
+        <Stage size="large">
+            <FourViews scan={scan} />
+        </Stage>
+    );
+}

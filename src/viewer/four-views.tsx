@@ -1,0 +1,123 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import Maximize2 from 'lucide-react-native/icons/maximize-2';
+import Minimize2 from 'lucide-react-native/icons/minimize-2';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { StyleSheet, useUnistyles } from 'react-native-unistyles';
+
+import type { Scan } from '@/api/types';
+import { Spinner } from '@/components/feedback/spinner';
+import { Icon } from '@/components/primitives/icon';
+import { Text } from '@/components/primitives/text';
+import { Touchable } from '@/components/primitives/touchable';
+import { useScanFileUri } from '@/queries/scan-files';
+
+import { ViewImage } from './view-image';
+import { FileError, getFailedQueries } from './viewer-error';
+
+type ViewName = 'front' | 'back' | 'left' | 'right';
+
+const GRID_ROWS: ViewName[][] = [
+    ['front', 'back'],
+    ['left', 'right'],
+];
+
+const styles = StyleSheet.create((theme) => ({
+    grid: { flex: 1, gap: theme.space(2) },
+    row: { flex: 1, flexDirection: 'row', gap: theme.space(2) },
+    tile: {
+        flex: 1,
+        paddingVertical: theme.space(1),
+        borderRadius: theme.radius.smallCard,
+        backgroundColor: theme.colors.card,
+    },
+    images: { flex: 1, justifyContent: 'center' },
+    overlay: { ...StyleSheet.absoluteFillObject, opacity: 0.55 },
+    button: {
+        ...StyleSheet.absoluteFillObject,
+        flexDirection: 'row',
+        alignItems: 'flex-end',
+        justifyContent: 'space-between',
+        padding: theme.space(3.5),
+    },
+}));
+
+function useViewQueries(scan: Scan | undefined): Record<ViewName, UseQueryResult<string>> {
+    return {
+        front: useScanFileUri(scan, 'front.webp'),
+        back: useScanFileUri(scan, 'back.webp'),
+        left: useScanFileUri(scan, 'left.webp'),
+        right: useScanFileUri(scan, 'right.webp'),
+    };
+}
+
+interface FourViewsProps {
+    scan: Scan;
+    /** Drawn over scan as a translucent accent silhouette, at the same scale. */
+    overlayScan?: Scan;
+}
+
+/** The stored views in a grid that fills its parent. Pressing a view enlarges it. */
+export function FourViews({ scan, overlayScan }: FourViewsProps): ReactNode {
+    const { t } = useTranslation('viewer');
+    const { colors } = useUnistyles().theme;
+    const [enlargedView, setEnlargedView] = useState<ViewName | null>(null);
+    const queries = useViewQueries(scan);
+    const overlayQueries = useViewQueries(overlayScan);
+
+    const failedQueries = getFailedQueries([
+        ...Object.values(queries),
+        ...Object.values(overlayQueries),
+    ]);
+    if (failedQueries.length > 0) {
+        return <FileError failedQueries={failedQueries} />;
+    }
+
+    function renderTile(view: ViewName): ReactNode {
+        const name = t(`views.${view}`);
+        return (
+            <View key={view} style={styles.tile}>
+                <View
+                    accessible
+                    role="img"
+                    aria-label={t(overlayScan ? 'views.overlayLabel' : 'views.label', { name })}
+                    style={styles.images}
+                >
+                    {queries[view].isPending && <Spinner color="secondaryText" />}
+                    <ViewImage uri={queries[view].data} />
+                    {overlayScan && (
+                        <View style={styles.overlay}>
+                            <ViewImage uri={overlayQueries[view].data} tintColor={colors.accent} />
+                        </View>
+                    )}
+                </View>
+                <Touchable
+                    aria-label={enlargedView ? t('views.showAll') : t('views.enlarge', { name })}
+                    onPress={() => setEnlargedView(enlargedView ? null : view)}
+                    style={styles.button}
+                >
+                    <Text variant="footnote" color="secondaryText">
+                        {name}
+                    </Text>
+                    <Icon
+                        icon={enlargedView ? Minimize2 : Maximize2}
+                        color="secondaryText"
+                        size={14}
+                    />
+                </Touchable>
+            </View>
+        );
+    }
+
+    const rows = enlargedView ? [[enlargedView]] : GRID_ROWS;
+    return (
+        <View style={styles.grid}>
+            {rows.map((views, rowIndex) => (
+                <View key={rowIndex} style={styles.row}>
+                    {views.map(renderTile)}
+                </View>
+            ))}
+        </View>
+    );
+}

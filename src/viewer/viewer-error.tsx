@@ -1,0 +1,88 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import type { LucideIcon } from 'lucide-react-native';
+import CloudAlert from 'lucide-react-native/icons/cloud-alert';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+
+import { getErrorMessage } from '@/api/errors';
+import { Button } from '@/components/buttons/button';
+import { Card } from '@/components/primitives/card';
+import { Icon } from '@/components/primitives/icon';
+import { Text } from '@/components/primitives/text';
+import { useIsOffline } from '@/session/hooks';
+
+/** The stage has a fixed height, which larger text would overflow. */
+const MAXIMUM_FONT_SCALE = 1.4;
+
+const styles = StyleSheet.create((theme) => ({
+    overlay: {
+        ...StyleSheet.absoluteFillObject,
+        alignItems: 'center',
+        justifyContent: 'center',
+    },
+    card: { alignItems: 'center', gap: theme.space(2), width: theme.space(68) },
+}));
+
+interface ViewerErrorProps {
+    icon: LucideIcon;
+    title: string;
+    message: string;
+    onRetry?(): void;
+}
+
+/** A message card at the center of the stage. */
+export function ViewerError({ icon, title, message, onRetry }: ViewerErrorProps): ReactNode {
+    const { t } = useTranslation();
+    return (
+        <View style={styles.overlay}>
+            <Card role="alert" size="small" style={styles.card}>
+                <Icon icon={icon} color="secondaryText" size={24} />
+                <Text variant="label" isCentered maxFontSizeMultiplier={MAXIMUM_FONT_SCALE}>
+                    {title}
+                </Text>
+                <Text
+                    variant="caption"
+                    color="secondaryText"
+                    isCentered
+                    maxFontSizeMultiplier={MAXIMUM_FONT_SCALE}
+                >
+                    {message}
+                </Text>
+                {onRetry && (
+                    <Button
+                        label={t('actions.retry')}
+                        variant="secondary"
+                        size="small"
+                        onPress={onRetry}
+                    />
+                )}
+            </Card>
+        </View>
+    );
+}
+
+export function getFailedQueries(fileQueries: UseQueryResult[]): UseQueryResult[] {
+    return fileQueries.filter((query) => query.isLoadingError);
+}
+
+/** Says why scan files are missing. Offline there is no retry: they load again on reconnect. */
+export function FileError({ failedQueries }: { failedQueries: UseQueryResult[] }): ReactNode {
+    const { t } = useTranslation('viewer');
+    const isOffline = useIsOffline();
+    if (isOffline) {
+        return (
+            <ViewerError icon={WifiOff} title={t('offline.title')} message={t('offline.message')} />
+        );
+    }
+    return (
+        <ViewerError
+            icon={CloudAlert}
+            title={t('downloadError')}
+            message={getErrorMessage(failedQueries[0]?.error)}
+            onRetry={() => failedQueries.forEach((query) => void query.refetch())}
+        />
+    );
+}
