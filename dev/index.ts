@@ -1,5 +1,10 @@
 import { registerApp } from '@/root';
 
-import { createPreviewServices } from './preview';
+import { Platform } from 'react-native';
 
-registerApp(createPreviewServices());
+// Native modules throw on import in a browser, so only one of the two modules may be evaluated.
+registerApp(
+    Platform.OS === 'web'
+        ? require('./preview').createPreviewServices()
+        : require('./phone').createPhoneServices(),
+);

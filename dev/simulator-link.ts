@@ -1,4 +1,4 @@
-import axios, { type AxiosInstance, isAxiosError } from 'axios';
+import { type AxiosInstance, create as createClient, isAxiosError } from 'axios';
 
 import {
     type NearbyScanner,
@@ -34,7 +34,7 @@ export class SimulatorLink implements ScannerLink {
     private connectedSerial: string | null = null;
 
     constructor(simulatorUrl: string) {
-        this.client = axios.create({ baseURL: simulatorUrl });
+        this.client = createClient({ baseURL: simulatorUrl });
         this.client.interceptors.response.use(null, throwLinkError);
     }
 

@@ -1,4 +1,4 @@
-import type { ChangeEvent, ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 
 import type { DatePickerProps } from '@/services/services';
 
@@ -27,30 +27,29 @@ function showModal(dialog: HTMLDialogElement | null): void {
 
 export function DatePicker(props: DatePickerProps): ReactNode {
     const { label, date, maximumDate, onChange, onClose } = props;
+    const [selectedDate, setSelectedDate] = useState(date);
 
-    function handleChange({ target }: ChangeEvent<HTMLInputElement>): void {
-        if (target.validity.valid) {
-            onChange(target.value);
-        }
+    function confirmDate(): void {
+        onChange(selectedDate);
+        onClose();
     }
 
     return (
         <dialog ref={showModal} style={DIALOG_STYLE} onClose={onClose}>
-            <label>
-                {label}
-                <input
-                    type="date"
-                    defaultValue={date}
-                    min="1900-01-01"
-                    max={maximumDate}
-                    required
-                    style={CONTROL_STYLE}
-                    onChange={handleChange}
-                />
-            </label>
-            <button type="button" style={CONTROL_STYLE} onClick={onClose}>
-                Done
-            </button>
+            <form action={confirmDate}>
+                <label>
+                    {label}
+                    <input
+                        type="date"
+                        value={selectedDate}
+                        max={maximumDate}
+                        required
+                        style={CONTROL_STYLE}
+                        onChange={(event) => setSelectedDate(event.target.value)}
+                    />
+                </label>
+                <button style={CONTROL_STYLE}>Done</button>
+            </form>
         </dialog>
     );
 }

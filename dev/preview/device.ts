@@ -1,11 +1,14 @@
 import type { Device } from '@/services/services';
 
 export const device: Device = {
-    getRegion: () => ({
-        languageTag: navigator.language,
-        timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone,
-        units: navigator.language.endsWith('-US') ? 'imperial' : 'metric',
-    }),
+    getRegion() {
+        const { region } = new Intl.Locale(navigator.language).maximize();
+        return {
+            languageTag: `en-${region}`,
+            timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone,
+            units: region === 'US' ? 'imperial' : 'metric',
+        };
+    },
     createUuid: () => crypto.randomUUID(),
     openSettings: async () => console.info('device.openSettings has no browser equivalent'),
     playHaptic: async () => console.info('device.playHaptic has no browser equivalent'),

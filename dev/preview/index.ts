@@ -3,7 +3,7 @@ import { createServerEvents } from '@/services/native/server-events';
 import { speech } from '@/services/native/speech';
 import type { Services } from '@/services/services';
 
-import { API_URL, SIMULATOR_URL } from '../addresses';
+import { API_URL, SIMULATOR_URL } from '../settings';
 import { DatePicker } from './date-picker';
 import { device } from './device';
 import { fileCache } from './file-cache';

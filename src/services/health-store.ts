@@ -18,5 +18,6 @@ export interface HealthStore {
     requestPermission(): Promise<HealthMetric[]>;
     getGrantedMetrics(): Promise<HealthMetric[]>;
     writeSample(sample: HealthSample): Promise<void>;
+    /** Opens the permission settings, or the store page when Health Connect is not installed. */
     openSettings(): Promise<void>;
 }

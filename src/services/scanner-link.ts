@@ -1,7 +1,8 @@
 export interface NearbyScanner {
     /** Bluetooth id. It differs between phones, so the server identifies a scanner by serial. */
     id: string;
-    name: string;
+    /** Null until an advertisement carries the name. */
+    name: string | null;
     rssiDbm: number;
 }
 
@@ -13,6 +14,7 @@ export type ScannerLinkErrorCode =
     | 'permissionDenied'
     | 'bluetoothOff'
     | 'bluetoothUnsupported'
+    | 'locationOff'
     | 'connectionFailed'
     | 'connectionLost'
     | 'notAuthorized'

@@ -1,0 +1,59 @@
+import {
+    AuthorizationStatus,
+    authorizationStatusFor,
+    isHealthDataAvailableAsync,
+    requestAuthorization,
+    saveQuantitySample,
+} from '@kingstinct/react-native-healthkit';
+import { Linking } from 'react-native';
+
+import type { HealthMetric, HealthStore } from '../../health-store';
+
+const SUPPORTED_METRICS: HealthMetric[] = ['weight', 'bodyFat', 'leanMass', 'waist'];
+
+const QUANTITY_TYPES = {
+    weight: { identifier: 'HKQuantityTypeIdentifierBodyMass', unit: 'kg' },
+    bodyFat: { identifier: 'HKQuantityTypeIdentifierBodyFatPercentage', unit: '%' },
+    leanMass: { identifier: 'HKQuantityTypeIdentifierLeanBodyMass', unit: 'kg' },
+    waist: { identifier: 'HKQuantityTypeIdentifierWaistCircumference', unit: 'cm' },
+} as const;
+
+async function getGrantedMetrics(): Promise<HealthMetric[]> {
+    return SUPPORTED_METRICS.filter(
+        (metric) =>
+            authorizationStatusFor(QUANTITY_TYPES[metric].identifier) ===
+            AuthorizationStatus.sharingAuthorized,
+    );
+}
+
+export const appleHealthStore: HealthStore = {
+    provider: 'appleHealth',
+    supportedMetrics: SUPPORTED_METRICS,
+    isAvailable: () => isHealthDataAvailableAsync(),
+    async requestPermission() {
+        // requestAuthorization resolves with true after a denial too.
+        await requestAuthorization({
+            toShare: SUPPORTED_METRICS.map((metric) => QUANTITY_TYPES[metric].identifier),
+        });
+        return getGrantedMetrics();
+    },
+    getGrantedMetrics,
+    async writeSample({ id, version, metric, value, capturedAt }) {
+        const { identifier, unit } = QUANTITY_TYPES[metric];
+        // HealthKit's percent unit takes a fraction from 0 to 1.
+        const quantity = unit === '%' ? value / 100 : value;
+        const savedSample = await saveQuantitySample(
+            identifier,
+            unit,
+            quantity,
+            capturedAt,
+            capturedAt,
+            { HKSyncIdentifier: id, HKSyncVersion: version },
+        );
+        if (!savedSample) {
+            throw new Error(`HealthKit did not save sample ${id}`);
+        }
+    },
+    // An app's health permissions are in the Health app, not on its page in Settings.
+    openSettings: () => Linking.openURL('x-apple-health://'),
+};

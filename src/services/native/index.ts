@@ -1,0 +1,36 @@
+import { Platform } from 'react-native';
+
+import type { Services } from '../services';
+import { BluetoothScannerLink } from './bluetooth/scanner-link';
+import { AndroidDatePicker, IosDatePicker } from './date-picker';
+import { device } from './device';
+import { fileCache, fileExchange } from './files';
+import { appleHealthStore } from './health/apple-health';
+import { healthConnectStore } from './health/health-connect';
+import { createMailComposer } from './mail-composer';
+import { networkMonitor } from './network-monitor';
+import { createServerEvents } from './server-events';
+import { type AppSettings, readReleaseSettings } from './settings';
+import { speech } from './speech';
+import { openStorage } from './storage';
+import { ViewerHost } from './viewer-host';
+
+export function createNativeServices(settings: AppSettings = readReleaseSettings()): Services {
+    const isIos = Platform.OS === 'ios';
+    return {
+        // Expo's fetch builds a multipart body in JavaScript memory and reports no upload progress.
+        httpDefaults: { baseURL: settings.apiUrl, adapter: 'xhr' },
+        openStorage,
+        serverEvents: createServerEvents(settings.apiUrl),
+        networkMonitor,
+        fileCache,
+        fileExchange,
+        scannerLink: new BluetoothScannerLink(),
+        healthStore: isIos ? appleHealthStore : healthConnectStore,
+        device,
+        speech,
+        mailComposer: createMailComposer(settings.supportEmail),
+        ViewerHost,
+        DatePicker: isIos ? IosDatePicker : AndroidDatePicker,
+    };
+}
