@@ -1,0 +1,14 @@
+import type { ReadyScan, Scan } from './types';
+
+/** The server sets every metric in the transaction that makes a scan ready. */
+export function isReadyScan(scan: Scan): scan is ReadyScan {
+    return scan.state === 'ready';
+}
+
+export function isUnfinishedScan(scan: Scan): boolean {
+    return scan.state !== 'ready' && scan.state !== 'failed';
+}
+
+export function isImportedScan(scan: Scan): boolean {
+    return scan.scannerId === null && !scan.isSample;
+}

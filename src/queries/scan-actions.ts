@@ -1,0 +1,93 @@
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { useRef } from 'react';
+
+import { getOptionalData } from '@/api/requests';
+import type { CaptureRequest, Scan, ScanPatch, User } from '@/api/types';
+import { useSession } from '@/session/context';
+import { getCaptureInstant } from '@/sync/import-uploader';
+
+interface ImportCorrection {
+    scanId: string;
+    weightKg?: number;
+    localDate?: string;
+}
+
+export function useStartScan(): UseMutationResult<Scan, Error, void> {
+    const session = useSession();
+    // The id is kept until acknowledged, so a repeat after a lost response finds the same scan.
+    const scanIdRef = useRef<string | null>(null);
+    return useMutation({
+        mutationFn: async () => {
+            const { http, cache } = session.getAccount();
+            const { device } = session.services;
+            scanIdRef.current ??= device.createUuid();
+            const request: CaptureRequest = {
+                id: scanIdRef.current,
+                timeZone: device.getRegion().timeZone,
+            };
+            const { data: scan } = await http.post<Scan>('/scans', request);
+            scanIdRef.current = null;
+            cache.saveScan(scan);
+            return scan;
+        },
+    });
+}
+
+export function useRetryScan(): UseMutationResult<Scan, Error, string> {
+    const session = useSession();
+    return useMutation({
+        mutationFn: async (scanId) => {
+            const { http, cache } = session.getAccount();
+            const { data: scan } = await http.post<Scan>(`/scans/${scanId}/retry`);
+            cache.saveScan(scan);
+            return scan;
+        },
+    });
+}
+
+/** Deleting an unfinished scan cancels it. A scan that is already deleted counts as success. */
+export function useDeleteScan(): UseMutationResult<void, Error, string> {
+    const session = useSession();
+    return useMutation({
+        mutationFn: async (scanId) => {
+            const { http, cache, editQueue } = session.getAccount();
+            await getOptionalData(http.delete(`/scans/${scanId}`), 'not_found');
+            editQueue.removeScanEdits(scanId);
+            if (cache.getUser()?.baselineScanId === scanId) {
+                await cache.invalidateQuery('user');
+            }
+            await session.fileStore.deleteScanFiles(scanId);
+            // Last, so that the scan's screen keeps its content until the mutation resolves.
+            cache.removeScan(scanId);
+            void cache.invalidateQuery('tags');
+        },
+    });
+}
+
+export function useSetBaseline(): UseMutationResult<void, Error, string> {
+    const session = useSession();
+    return useMutation({
+        mutationFn: async (scanId) => {
+            const { http, cache } = session.getAccount();
+            const { data: user } = await http.post<User>(`/scans/${scanId}/baseline`);
+            await cache.saveUser(user);
+        },
+    });
+}
+
+export function useCorrectImport(): UseMutationResult<Scan, Error, ImportCorrection> {
+    const session = useSession();
+    return useMutation({
+        mutationFn: async ({ scanId, weightKg, localDate }) => {
+            const { http, cache } = session.getAccount();
+            const patch: ScanPatch = { weightKg };
+            if (localDate !== undefined) {
+                patch.capturedAt = getCaptureInstant(localDate);
+                patch.timeZone = session.services.device.getRegion().timeZone;
+            }
+            const { data: scan } = await http.patch<Scan>(`/scans/${scanId}`, patch);
+            cache.saveScan(scan);
+            return scan;
+        },
+    });
+}

@@ -1,0 +1,112 @@
+import dayjs from 'dayjs';
+import { createStore } from 'zustand';
+
+import type { Scan } from '@/api/types';
+import type { PickedFile } from '@/services/files';
+
+import type { AccountContext } from './account-context';
+
+/** Enough for the largest file at 0.5 Mbit/s. */
+const UPLOAD_TIMEOUT_MS = 30 * 60_000;
+
+export interface ImportInput {
+    file: PickedFile;
+    weightKg: number;
+    /** The weight as typed, which refills the form after a failure. */
+    weightText: string;
+    /** YYYY-MM-DD in the phone's time zone. */
+    localDate: string;
+}
+
+export interface ImportUpload {
+    scanId: string;
+    input: ImportInput;
+    status: 'uploading' | 'uploaded' | 'failed';
+    /** From 0 to 1. */
+    progress: number;
+    error: unknown;
+}
+
+export interface ImportState {
+    upload: ImportUpload | null;
+}
+
+/** Returns the current instant if localDate is today, and otherwise noon of localDate. */
+export function getCaptureInstant(localDate: string): string {
+    const noon = dayjs(localDate).hour(12);
+    return (noon.isSame(dayjs(), 'day') ? dayjs() : noon).toISOString();
+}
+
+function isSameImport(first: ImportInput, second: ImportInput): boolean {
+    return (
+        first.file.uri === second.file.uri &&
+        first.weightKg === second.weightKg &&
+        first.localDate === second.localDate
+    );
+}
+
+/** Owns the upload of an imported mesh, which outlives the screen that starts it. */
+export class ImportUploader {
+    readonly store = createStore<ImportState>(() => ({ upload: null }));
+    private abortController = new AbortController();
+
+    constructor(private readonly context: AccountContext) {}
+
+    /** Starts the upload and returns the id of its scan. */
+    startImport(input: ImportInput): string {
+        const { upload: lastUpload } = this.store.getState();
+        // The server may have received an unacknowledged upload; the same id makes one scan.
+        const scanId =
+            lastUpload && lastUpload.status !== 'uploaded' && isSameImport(lastUpload.input, input)
+                ? lastUpload.scanId
+                : this.context.services.device.createUuid();
+        this.abortController.abort();
+        this.abortController = new AbortController();
+        void this.uploadFile(scanId, input, this.abortController.signal);
+        return scanId;
+    }
+
+    /** Aborts a running upload and discards its input. */
+    clearImport(): void {
+        this.abortController.abort();
+        this.store.setState({ upload: null });
+    }
+
+    private async uploadFile(
+        scanId: string,
+        input: ImportInput,
+        signal: AbortSignal,
+    ): Promise<void> {
+        let upload: ImportUpload = { scanId, input, status: 'uploading', progress: 0, error: null };
+        const updateUpload = (changes: Partial<ImportUpload>): void => {
+            if (!signal.aborted) {
+                upload = { ...upload, ...changes };
+                this.store.setState({ upload });
+            }
+        };
+        this.store.setState({ upload });
+        try {
+            const formData = this.createFormData(scanId, input);
+            const { data: scan } = await this.context.http.post<Scan>('/scans/import', formData, {
+                signal,
+                timeout: UPLOAD_TIMEOUT_MS,
+                onUploadProgress: ({ progress = 0 }) => updateUpload({ progress }),
+            });
+            this.context.cache.saveScan(scan);
+            updateUpload({ status: 'uploaded', progress: 1 });
+        } catch (error) {
+            updateUpload({ status: 'failed', error });
+        }
+    }
+
+    private createFormData(scanId: string, { file, weightKg, localDate }: ImportInput): FormData {
+        const { device, fileExchange } = this.context.services;
+        const formData = new FormData();
+        formData.append('id', scanId);
+        formData.append('weightKg', String(weightKg));
+        formData.append('capturedAt', getCaptureInstant(localDate));
+        formData.append('timeZone', device.getRegion().timeZone);
+        fileExchange.appendFile(formData, 'file', file);
+        return formData;
+    }
+}
