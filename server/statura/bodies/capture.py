@@ -4,7 +4,8 @@ import numpy as np
 from trimesh import Trimesh
 from trimesh.exchange.ply import export_ply
 
-from statura.bodies.generator import REST_POSE, BodyShape, Pose, generate_body
+from statura.bodies.clothing import generate_clothed_body
+from statura.bodies.generator import REST_POSE, BodyShape, Pose
 
 MAXIMUM_ARM_DEVIATION_DEGREES = 2.0
 MAXIMUM_STANCE_DEVIATION_RATIO = 0.008
@@ -15,7 +16,7 @@ SENSOR_NOISE_STANDARD_DEVIATION_M = 0.0002
 def create_capture_file(shape: BodyShape, seed: int) -> bytes:
     """Return a binary PLY of shape, in metres. seed sets the pose, offset and sensor noise."""
     random = np.random.default_rng(seed)
-    body = generate_body(shape, _sample_pose(random))
+    body = generate_clothed_body(shape, _sample_pose(random))
     platform_offset_m = random.uniform(-1, 1, size=3) * [1, 0, 1] * MAXIMUM_PLATFORM_OFFSET_M
     noise_m = random.normal(0, SENSOR_NOISE_STANDARD_DEVIATION_M, size=body.vertices.shape)
     mesh = Trimesh(body.vertices + platform_offset_m + noise_m, body.faces, process=False)

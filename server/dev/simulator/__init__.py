@@ -1,0 +1,1 @@
+"""A simulated scanner: an ordinary client of the protocol in docs/scanner-protocol.md."""
