@@ -54,6 +54,10 @@ def load_dataset(data_path: Path, sex: str) -> Dataset:
     )
 
 
+def solve_least_squares(features: FloatArray, targets: FloatArray) -> FloatArray:
+    return np.linalg.lstsq(features, targets)[0].astype(np.float64)
+
+
 def fit_coefficients(dataset: Dataset, is_training: BoolArray) -> tuple[FloatArray, FloatArray]:
     """Return the base model's coefficients and the full model's, whose last is the hip feature's.
 
@@ -61,10 +65,10 @@ def fit_coefficients(dataset: Dataset, is_training: BoolArray) -> tuple[FloatArr
     of the hip feature that the base features do not predict.
     """
     features, targets = dataset.base_features, dataset.body_fat_pct
-    base_coefficients = np.linalg.lstsq(features[is_training], targets[is_training])[0]
+    base_coefficients = solve_least_squares(features[is_training], targets[is_training])
 
     hip_rows = is_training & dataset.has_hips
-    hip_predictor = np.linalg.lstsq(features[hip_rows], dataset.hip_feature[hip_rows])[0]
+    hip_predictor = solve_least_squares(features[hip_rows], dataset.hip_feature[hip_rows])
     hip_residuals = dataset.hip_feature[hip_rows] - features[hip_rows] @ hip_predictor
     base_residuals = targets[hip_rows] - features[hip_rows] @ base_coefficients
     hip_slope = hip_residuals @ base_residuals / (hip_residuals @ hip_residuals)

@@ -8,12 +8,14 @@ from PIL import Image
 from statura.processing.arrays import FloatArray, IntArray
 from statura.processing.mesh import Mesh
 from statura.processing.outputs.camera import Camera
-from statura.processing.outputs.display_mesh import create_display_mesh, reduce_mesh
+from statura.processing.outputs.display_mesh import create_display_mesh, decimate_mesh
 from statura.processing.outputs.files import OutputFile
 from statura.processing.outputs.glb import encode_glb
 from statura.processing.outputs.rendering import encode_webp, render_view
 from statura.processing.sites import Site
 
+# A closed mesh takes 20 bytes a triangle in model.glb, whose limit is 400 KB.
+MODEL_TRIANGLE_COUNT = 19_500
 # One scale for every body, so that the app can overlay the views of two scans.
 VIEW_CAMERA = Camera(width_px=720, height_px=1080, frame_height_m=2.16, floor_margin_m=0.04)
 VIEW_YAWS_DEGREES = {
@@ -30,8 +32,8 @@ CONTOUR_DECIMAL_COUNT = 4
 def build_output_files(
     vertices: FloatArray, faces: IntArray, contours: dict[Site, FloatArray]
 ) -> dict[OutputFile, bytes]:
-    """Return the files of a welded, outward-wound body in the standard frame."""
-    display_mesh = create_display_mesh(reduce_mesh(Mesh(vertices, faces)))
+    """Return the files of a welded, closed, outward-wound body in the standard frame."""
+    display_mesh = create_display_mesh(decimate_mesh(Mesh(vertices, faces), MODEL_TRIANGLE_COUNT))
     images = {
         output_file: render_view(display_mesh, replace(VIEW_CAMERA, yaw_degrees=yaw_degrees))
         for output_file, yaw_degrees in VIEW_YAWS_DEGREES.items()

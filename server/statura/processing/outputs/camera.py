@@ -33,7 +33,6 @@ class Camera:
 
     def project_points(self, points: FloatArray) -> FloatArray:
         """Return points in pixels: x right, y down, z toward the camera."""
-        scale = np.array([1.0, -1.0, 1.0]) * self.pixels_per_metre
         floor_row = self.height_px - self.floor_margin_m * self.pixels_per_metre
-        origin: FloatArray = np.array([self.width_px / 2, floor_row, 0.0])
-        return origin + self.rotate_vectors(points) * scale
+        offsets_px = self.rotate_vectors(points) * [1, -1, 1] * self.pixels_per_metre
+        return np.add(offsets_px, [self.width_px / 2, floor_row, 0])

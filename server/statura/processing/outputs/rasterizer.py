@@ -6,6 +6,7 @@ import numpy as np
 from numpy.typing import NDArray
 
 from statura.processing.arrays import FloatArray, IntArray
+from statura.processing.geometry.sections import expand_ranges
 
 MINIMUM_TRIANGLE_AREA_PX2 = 1e-6
 
@@ -46,7 +47,7 @@ def rasterize_triangles(
     start_depths = (start_weights * corner_depths).sum(axis=0)
     depth_steps = (weight_steps * corner_depths).sum(axis=0)
 
-    spans, offsets = _expand_ranges(span_lengths)
+    spans, offsets = expand_ranges(np.zeros_like(span_lengths), span_lengths)
     pixel_indices = (span_rows * width_px + first_columns)[spans] + offsets
     depths = _evaluate_spans(start_depths, depth_steps, spans, offsets)
     depth_buffer = np.full(width_px * height_px, -np.inf, dtype=np.float32)
@@ -86,8 +87,7 @@ def _compute_spans(
     """
     first_rows = _find_first_pixels(corner_y[0], height_px)
     end_rows = _find_first_pixels(corner_y[2], height_px)
-    face_indices, row_offsets = _expand_ranges(end_rows - first_rows)
-    rows = first_rows[face_indices] + row_offsets
+    face_indices, rows = expand_ranges(first_rows, end_rows)
 
     row_centers = rows + 0.5
     top, middle, bottom = np.stack([corner_x, corner_y], axis=1).take(face_indices, axis=2)
@@ -111,13 +111,6 @@ def _intersect_edges(starts: FloatArray, ends: FloatArray, y: FloatArray) -> Flo
     (start_x, start_y), (end_x, end_y) = starts, ends
     x: FloatArray = start_x + (end_x - start_x) * (y - start_y) / (end_y - start_y)
     return x
-
-
-def _expand_ranges(lengths: IntArray) -> tuple[IntArray, IntArray]:
-    """Return (range index, offset) of every element: [2, 1] gives ([0, 0, 1], [0, 1, 0])."""
-    range_indices = np.repeat(np.arange(len(lengths)), lengths)
-    range_starts = np.cumsum(lengths) - lengths
-    return range_indices, np.arange(len(range_indices)) - range_starts[range_indices]
 
 
 def _evaluate_spans(
