@@ -1,0 +1,1 @@
+"""The development entry of the server, with its fakes."""

@@ -1,0 +1,32 @@
+"""The readiness check for a load balancer."""
+
+import logging
+from typing import Literal
+
+from flask import Response
+from redis import Redis, RedisError
+from sqlalchemy import select
+
+from statura.extensions import REDIS_OPTIONS, db, get_settings
+from statura.web.blueprints import Blueprint
+from statura.web.schemas import ResponseSchema
+
+logger = logging.getLogger(__name__)
+blueprint = Blueprint("health", security=None)
+
+
+class Health(ResponseSchema):
+    status: Literal["ok", "degraded"]
+
+
+@blueprint.get("/health", responses={200: Health})
+def get_health() -> Response:
+    """Return 503 without PostgreSQL, and `degraded` without Redis, which only delays processing."""
+    db.session.execute(select(1))
+    try:
+        with Redis.from_url(get_settings().redis_url, **REDIS_OPTIONS) as redis:
+            redis.ping()
+    except RedisError as error:
+        logger.warning("Redis is unreachable: %s", error)
+        return Health(status="degraded").to_response()
+    return Health(status="ok").to_response()

@@ -1,0 +1,1 @@
+"""Alembic migrations. They are in the package so that the installed wheel can run them."""

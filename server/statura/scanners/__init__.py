@@ -1,0 +1,1 @@
+"""Scanner registration, pairing and the device protocol."""

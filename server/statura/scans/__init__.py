@@ -1,0 +1,1 @@
+"""Scans, from capture or import to stored metrics."""

@@ -1,0 +1,1 @@
+"""Object storage for meshes and output files."""

@@ -1,0 +1,14 @@
+from datetime import datetime
+
+from sqlalchemy.orm import Mapped, mapped_column
+
+from statura.extensions import Model
+
+
+class PendingPurge(Model):
+    """A key prefix whose objects are deleted from due_at on."""
+
+    __tablename__ = "pending_purges"
+
+    prefix: Mapped[str] = mapped_column(primary_key=True)
+    due_at: Mapped[datetime]

@@ -1,0 +1,54 @@
+"""The Celery application."""
+
+from celery import Celery, Task
+from flask import Flask
+from kombu import Queue
+
+from statura.extensions import REDIS_OPTIONS
+
+PROCESSING_TASK = "statura.scans.tasks.process_next_scan"
+# The soft limit raises an exception in the task. The hard limit kills a process stuck in C code.
+TASK_SOFT_TIME_LIMIT_SECONDS = 60
+TASK_TIME_LIMIT_SECONDS = 75
+PERIODIC_TASK_INTERVALS_SECONDS = {
+    "statura.scans.tasks.fail_expired_scans": 5,
+    "statura.scans.tasks.requeue_due_jobs": 5,
+    "statura.storage.tasks.purge_due_objects": 5,
+    "statura.accounts.tasks.delete_expired_sessions": 3600,
+}
+
+
+def create_celery(app: Flask) -> Celery:
+    class AppContextTask(Task):
+        def __call__(self, *args: object, **kwargs: object) -> object:
+            with app.app_context():
+                return self.run(*args, **kwargs)
+
+    celery = Celery("statura", broker=app.config["CELERY_BROKER_URL"], task_cls=AppContextTask)
+    celery.conf.update(
+        imports=["statura.accounts.tasks", "statura.scans.tasks", "statura.storage.tasks"],
+        # Workers alternate between the queues, so a backlog of meshes does not delay the rest.
+        task_queues=[Queue("default"), Queue("processing")],
+        task_default_queue="default",
+        task_routes={PROCESSING_TASK: {"queue": "processing"}},
+        task_ignore_result=True,
+        task_soft_time_limit=TASK_SOFT_TIME_LIMIT_SECONDS,
+        task_time_limit=TASK_TIME_LIMIT_SECONDS,
+        # With both settings, a busy process reserves no message that an idle one could run.
+        task_acks_late=True,
+        worker_prefetch_multiplier=1,
+        worker_cancel_long_running_tasks_on_connection_loss=False,
+        worker_hijack_root_logger=False,
+        worker_redirect_stdouts=False,
+        broker_connection_max_retries=None,
+        broker_connection_retry_on_startup=True,
+        # A request that publishes must not wait for an unreachable broker.
+        broker_transport_options={**REDIS_OPTIONS, "max_retries": 0},
+        task_publish_retry_policy={"max_retries": 1, "interval_start": 0, "interval_step": 0},
+        beat_schedule={
+            task: {"task": task, "schedule": interval_seconds}
+            for task, interval_seconds in PERIODIC_TASK_INTERVALS_SECONDS.items()
+        },
+    )
+    celery.set_default()
+    return celery
