@@ -11,3 +11,8 @@ export function getAgeYears(birthDate: string, currentDate: string): number {
     const isBeforeBirthday = currentDate.slice(5) < birthDate.slice(5);
     return isBeforeBirthday ? yearCount - 1 : yearCount;
 }
+
+/** Returns true if a YYYY-MM-DD date is recent enough to be unambiguous without its year. */
+export function isRecentDate(date: string): boolean {
+    return dayjs().diff(date, 'month') < 11;
+}

@@ -1,6 +1,7 @@
 import type { ReadyScan, Units } from '@/api/types';
 import { i18n } from '@/locale';
 
+import { isRecentDate } from './dates';
 import { getStoredValue, getUnitKind, type MetricKey } from './metrics';
 import { roundHalfUp } from './numbers';
 import { convertToDisplayValue, getFractionDigits } from './units';
@@ -13,6 +14,7 @@ const DATE_STYLES = {
     medium: { day: 'numeric', month: 'short', year: 'numeric' },
     long: { day: 'numeric', month: 'long', year: 'numeric' },
     month: { month: 'short' },
+    shortMonthAndYear: { month: 'short', year: 'numeric' },
     monthAndYear: { month: 'long', year: 'numeric' },
     year: { year: 'numeric' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
@@ -29,9 +31,14 @@ export interface Formatter {
     getUnit(metric: MetricKey): string;
     getDeltaUnit(metric: MetricKey): string;
     formatValue(value: number, metric: MetricKey): string;
+    formatValueWithUnit(value: number, metric: MetricKey): string;
     formatDelta(delta: number, metric: MetricKey): string;
+    /** Formats a weight that belongs to no ready scan, with its unit. */
+    formatWeight(weightKg: number): string;
     /** Formats a YYYY-MM-DD date, which reads the same in every time zone. */
     formatDate(date: string, style: DateStyle): string;
+    /** Formats the day and month, and adds the year unless the date is recent. */
+    formatShortDate(date: string): string;
     formatTime(instant: string, timeZone: string): string;
 }
 
@@ -81,6 +88,10 @@ export function createFormatter(units: Units, languageTag: string): Formatter {
         return getNumberFormat(getFractionDigits(getUnitKind(metric))).format(value);
     }
 
+    function formatValueWithUnit(value: number, metric: MetricKey): string {
+        return `${formatValue(value, metric)} ${getUnit(metric)}`.trimEnd();
+    }
+
     function formatDelta(delta: number, metric: MetricKey): string {
         const roundedDelta = roundHalfUp(delta, getFractionDigits(getUnitKind(metric)));
         const magnitude = formatValue(Math.abs(roundedDelta), metric);
@@ -90,8 +101,17 @@ export function createFormatter(units: Units, languageTag: string): Formatter {
         return `${roundedDelta > 0 ? '+' : MINUS_SIGN}${magnitude}`;
     }
 
+    function formatWeight(weightKg: number): string {
+        const weight = convertToDisplayValue(weightKg, 'mass', units);
+        return `${formatValue(weight, 'weight')} ${getUnit('weight')}`;
+    }
+
     function formatDate(date: string, style: DateStyle): string {
         return getDateFormat(style).format(new Date(`${date}T00:00:00Z`));
+    }
+
+    function formatShortDate(date: string): string {
+        return formatDate(date, isRecentDate(date) ? 'short' : 'medium');
     }
 
     function formatTime(instant: string, timeZone: string): string {
@@ -106,6 +126,7 @@ export function createFormatter(units: Units, languageTag: string): Formatter {
         getDeltaUnit,
         formatValue,
         formatDelta,
+        formatWeight,
         formatDate,
         formatTime,
     };

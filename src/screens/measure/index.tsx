@@ -1,0 +1,85 @@
+import { type ReactNode, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ScanIllustration } from '@/components/body/scan-illustration';
+import { NewScanButton } from '@/components/buttons/new-scan-button';
+import { EmptyState } from '@/components/feedback/empty-state';
+import { QueryBoundary } from '@/components/feedback/query-boundary';
+import { Skeleton, SkeletonBlock } from '@/components/feedback/skeleton';
+import { LargeTitle } from '@/components/layout/large-title';
+import { Screen, ScreenBody } from '@/components/layout/screen';
+import { isRecentDate } from '@/helpers/dates';
+import { useFormatter } from '@/hooks/use-formatter';
+import { useProfile } from '@/queries/profile';
+import { useBaselineScan, useReadyScans } from '@/queries/scans';
+
+import { MetricCards } from './components/metric-cards';
+import { type History, selectHistory } from './history';
+
+function MeasureSkeleton(): ReactNode {
+    return (
+        <Skeleton>
+            <SkeletonBlock height={114} />
+            <SkeletonBlock height={86} />
+            <SkeletonBlock height={32} width="25%" />
+            <SkeletonBlock height={338} />
+        </Skeleton>
+    );
+}
+
+function EmptyMeasure(): ReactNode {
+    const { t } = useTranslation(['measure', 'scans']);
+    return (
+        <EmptyState
+            illustration={<ScanIllustration />}
+            title={t('empty.title')}
+            message={t('empty.message')}
+        >
+            <NewScanButton label={t('scans:empty.start')} />
+        </EmptyState>
+    );
+}
+
+export function MeasureScreen(): ReactNode {
+    const { t } = useTranslation(['measure', 'common']);
+    const formatter = useFormatter();
+    const profile = useProfile();
+    const scansQuery = useReadyScans();
+    const baselineScanId = useBaselineScan()?.id;
+    const history = useMemo(
+        () => selectHistory(scansQuery.data ?? [], baselineScanId),
+        [scansQuery.data, baselineScanId],
+    );
+
+    function getSubtitle({ latestScan: { localDate }, earlierBaselineScan }: History): string {
+        const date = formatter.formatDate(
+            localDate,
+            isRecentDate(localDate) ? 'weekday' : 'medium',
+        );
+        if (!earlierBaselineScan) {
+            return t('subtitle.latestIsBaseline', { date });
+        }
+        const baselineDate = formatter.formatShortDate(earlierBaselineScan.localDate);
+        return t('subtitle.sinceBaseline', { date, baselineDate });
+    }
+
+    return (
+        <Screen isTab>
+            <ScreenBody>
+                <LargeTitle
+                    title={t('common:tabs.measure')}
+                    subtitle={history ? getSubtitle(history) : undefined}
+                />
+                <QueryBoundary query={scansQuery} skeleton={<MeasureSkeleton />}>
+                    {() =>
+                        history && profile ? (
+                            <MetricCards history={history} sex={profile.sex} />
+                        ) : (
+                            <EmptyMeasure />
+                        )
+                    }
+                </QueryBoundary>
+            </ScreenBody>
+        </Screen>
+    );
+}
