@@ -125,9 +125,11 @@ export function createFormatter(units: Units, languageTag: string): Formatter {
         getUnit,
         getDeltaUnit,
         formatValue,
+        formatValueWithUnit,
         formatDelta,
         formatWeight,
         formatDate,
+        formatShortDate,
         formatTime,
     };
 }

@@ -61,7 +61,7 @@ export function MetricGraph({ metric, scans, latestScan }: MetricGraphProps): Re
                     />
                 )}
             </Card>
-            <SegmentedControl
+            <SegmentedControl<Range>
                 label={t('range')}
                 options={RANGES.map((value) => ({ value, label: t(`ranges.${value}`) }))}
                 value={range}
