@@ -19,9 +19,8 @@ class ProcessedMesh:
 def process_mesh(mesh_bytes: bytes, mesh_format: MeshFormat, height_cm: float) -> ProcessedMesh:
     """Measure and render the body, or raise MeshRejectedError. Values are not rounded."""
     body = measure_body(load_mesh(mesh_bytes, mesh_format), height_cm)
-    contour_points = {site: contour.points for site, contour in body.contours.items()}
     return ProcessedMesh(
         circumferences_cm=body.circumferences_cm,
         iliac_crest_cm=body.iliac_crest_cm,
-        files=build_output_files(body.mesh.vertices, body.mesh.faces, contour_points),
+        files=build_output_files(body),
     )

@@ -11,6 +11,7 @@ class OutputFile(StrEnum):
     LEFT = "left.webp"
     RIGHT = "right.webp"
     CONTOURS = "contours.json"
+    SURFACE = "surface.json"
 
 
 MEDIA_TYPES: dict[OutputFile, str] = {
@@ -21,4 +22,5 @@ MEDIA_TYPES: dict[OutputFile, str] = {
     OutputFile.LEFT: "image/webp",
     OutputFile.RIGHT: "image/webp",
     OutputFile.CONTOURS: "application/json",
+    OutputFile.SURFACE: "application/json",
 }
