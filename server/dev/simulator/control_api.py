@@ -53,6 +53,12 @@ def create_control_app(
             setattr(scanner.settings, field_name, getattr(changes, field_name))
         return _serialize_device(scanner)
 
+    @app.delete("/devices/<serial>")
+    def remove_device(serial: str) -> ResponseReturnValue:
+        get_scanner(serial).is_running = False
+        del scanners[serial]
+        return "", 204
+
     @app.post("/devices/<serial>/wifi")
     def configure_wifi(serial: str) -> ResponseReturnValue:
         scanner = get_scanner(serial)

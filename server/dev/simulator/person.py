@@ -21,7 +21,8 @@ def create_body_shape(
         height_cm=height_cm,
         weight_kg=weight_kg,
         muscle=float(np.interp(bmi, PLAUSIBLE_BMI_RANGE, MUSCLE_RANGE)),
-        abdomen=-0.3,
+        abdomen=-0.4,
+        chest=0.3,
         limb_asymmetry=0.05,
     )
 

@@ -61,6 +61,7 @@ class SimulatedScanner:
         self.serial = serial
         self.client = client
         self.settings = ScannerSettings()
+        self.is_running = True
         self._weight_kg = INITIAL_WEIGHT_KG
         self._random = random.Random(serial)
         self._capture: Capture | None = None

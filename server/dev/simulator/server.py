@@ -40,7 +40,7 @@ def run_simulator(
 
 
 def _run_scanner(scanner: SimulatedScanner) -> None:
-    while True:
+    while scanner.is_running:
         started_at_s = time.monotonic()
         scanner.run_step(started_at_s)
         # The control API can shorten the interval during the wait.

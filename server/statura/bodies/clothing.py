@@ -10,7 +10,7 @@ from statura.bodies.generator import Body, BodyShape, Pose, generate_body
 
 # The elliptical chest region that a sports top reshapes, in fractions of the body's height.
 TOP_CENTER = (0.0, 0.718)
-TOP_RADII = (0.125, 0.07)
+TOP_RADII = (0.112, 0.075)
 SMOOTHING_RADIUS_M = 0.026
 
 
@@ -34,7 +34,7 @@ def _apply_sports_top(body: Body) -> Body:
     kernel = areas * np.exp(-0.5 * (cdist(points, points) / SMOOTHING_RADIUS_M) ** 2)
     displacements = kernel @ points[:, 2] / kernel.sum(axis=1) - points[:, 2]
 
-    falloff = (1 - radii[is_covered] ** 8) ** 2
+    falloff = (1 - radii[is_covered] ** 6) ** 2
     displacements -= np.average(displacements, weights=areas * falloff)
     vertices = body.vertices.copy()
     vertices[is_covered, 2] += falloff * displacements

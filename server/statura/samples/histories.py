@@ -64,7 +64,7 @@ def _create_scans(shape: BodyShape, time_zone: str, rows: list[_Row]) -> tuple[H
 
 _MAYA_SCANS = _create_scans(
     BodyShape(
-        sex="female", height_cm=166, weight_kg=78.6, hips=0.2, abdomen=-0.4, limb_asymmetry=0.05
+        sex="female", height_cm=166, weight_kg=78.6, chest=0.3, abdomen=-0.4, limb_asymmetry=0.05
     ),
     "America/Chicago",
     [

@@ -32,6 +32,12 @@ def test_added_device_is_listed(control_client):
     assert control_client.get("/devices").json[1] == added_device
 
 
+def test_removed_device_is_not_listed(control_client):
+    control_client.delete("/devices/STA-0002")
+
+    assert control_client.get("/devices").json == []
+
+
 def test_update_keeps_omitted_switches(control_client):
     control_client.patch("/devices/STA-0002", json={"speedFactor": 10})
 
