@@ -15,6 +15,7 @@ const sharedTokens = {
     // Android ignores fontWeight for a font loaded at run time, so each weight is a family.
     fonts,
     typography: {
+        timer: { fontFamily: fonts.extrabold, fontSize: 80, lineHeight: 88, letterSpacing: -2 },
         hero: { fontFamily: fonts.extrabold, fontSize: 48, lineHeight: 56, letterSpacing: -1.5 },
         display: { fontFamily: fonts.extrabold, fontSize: 34, lineHeight: 41, letterSpacing: -1 },
         title: { fontFamily: fonts.bold, fontSize: 28, lineHeight: 34, letterSpacing: -0.7 },
@@ -50,6 +51,7 @@ const darkColors = {
     danger: '#f87171',
     dangerSurface: '#450a0a',
     dangerText: '#fca5a5',
+    clay: '#d4d4d4',
     changeDecrease: '#2b9fff',
     changeNone: '#f5f5f5',
     changeIncrease: '#ffb224',

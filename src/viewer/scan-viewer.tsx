@@ -1,23 +1,15 @@
 import { type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { ReadyScan, ScanFileName, Site } from '@/api/types';
+import type { ReadyScan, Site } from '@/api/types';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useContours } from '@/queries/contours';
-import { useScanFileBase64, useScanFileUri } from '@/queries/scan-files';
+import { usePrefetchScanFiles, useScanFileBase64 } from '@/queries/scan-files';
 
 import { ModelViewer } from './model-viewer';
 import { SiteLabels } from './site-labels';
 import { Stage } from './stage';
 import { getSceneKey } from './use-viewer-page';
-
-/** With these cached too, the four views and the change map of an opened scan work offline. */
-const PREFETCHED_FILE_NAMES = ['back.webp', 'left.webp', 'right.webp', 'surface.json'] as const;
-
-function FilePrefetch({ scan, name }: { scan: ReadyScan; name: ScanFileName }): null {
-    useScanFileUri(scan, name);
-    return null;
-}
 
 interface ScanViewerProps {
     scan: ReadyScan;
@@ -31,6 +23,8 @@ export function ScanViewer({ scan, selectedSite, onSelectSite }: ScanViewerProps
     const formatter = useFormatter();
     const modelQuery = useScanFileBase64(scan, 'model.glb');
     const contoursQuery = useContours(scan);
+    // The four views and the change map of an opened scan must work offline too.
+    usePrefetchScanFiles([scan]);
 
     const { data: modelBase64 } = modelQuery;
     const { data: contours } = contoursQuery;
@@ -58,10 +52,6 @@ export function ScanViewer({ scan, selectedSite, onSelectSite }: ScanViewerProps
                     />
                 )}
             />
-            {bodies &&
-                PREFETCHED_FILE_NAMES.map((name) => (
-                    <FilePrefetch key={name} scan={scan} name={name} />
-                ))}
         </Stage>
     );
 }

@@ -3,7 +3,6 @@ import {
     BufferAttribute,
     type BufferGeometry,
     Color,
-    MathUtils,
     Mesh,
     PlaneGeometry,
     Scene,
@@ -12,7 +11,7 @@ import { GLTFLoader } from 'three/addons/loaders/GLTFLoader.js';
 
 import type { Size } from '../framing';
 import type { BodyContent, ViewerColors } from '../messages';
-import { computeVertexChanges } from './change-map';
+import { computeVertexChanges, type VertexChange } from './change-map';
 import { ContourLines } from './contour-lines';
 import { createClayMaterial, createFloorMaterial } from './materials';
 
@@ -76,20 +75,25 @@ function createAlbedos(
             JSON.parse(atob(changeMap.referenceSurfaceBase64)),
             geometry.index?.array ?? [],
         );
-        const decrease = new Color(colors.decrease);
-        const increase = new Color(colors.increase);
-        const unchanged = new Color(colors.unchanged);
-        const notCompared = new Color(colors.notCompared);
-        changes.forEach(({ deltaMm, coverage }, vertexIndex) => {
-            unchanged
-                .clone()
-                .lerp(
-                    deltaMm < 0 ? decrease : increase,
-                    Math.min(Math.abs(deltaMm) / changeMap.rangeMm, 1),
-                )
-                .lerp(notCompared, 1 - MathUtils.smoothstep(coverage, 0.2, 0.7))
-                .toArray(albedos, 3 * vertexIndex);
-        });
+        const getColor = createColorScale(colors, changeMap.rangeMm);
+        changes.forEach((change, vertexIndex) =>
+            getColor(change).toArray(albedos, 3 * vertexIndex),
+        );
     }
     return new BufferAttribute(albedos, 3);
+}
+
+/** The scale interpolates in sRGB, as the legend's gradient does, and returns linear RGB. */
+function createColorScale(colors: ViewerColors, rangeMm: number): (change: VertexChange) => Color {
+    const parseColor = (color: string): Color => new Color(color).convertLinearToSRGB();
+    const decrease = parseColor(colors.decrease);
+    const unchanged = parseColor(colors.unchanged);
+    const increase = parseColor(colors.increase);
+    const notCompared = parseColor(colors.notCompared);
+    return ({ deltaMm, coverage }) =>
+        unchanged
+            .clone()
+            .lerp(deltaMm < 0 ? decrease : increase, Math.min(Math.abs(deltaMm) / rangeMm, 1))
+            .lerp(notCompared, 1 - coverage)
+            .convertSRGBToLinear();
 }

@@ -16,7 +16,9 @@ export interface VertexChange {
     coverage: number;
 }
 
-const SMOOTHING_PASS_COUNT = 4;
+const SMOOTHING_PASS_COUNT = 8;
+/** Coverage rises from 0 to 1 over this range of the compared fraction of a vertex's surroundings. */
+const COVERAGE_RAMP = { start: 0.2, end: 0.7 };
 
 /** Returns the change since referenceSurface at each vertex of the model that surface describes. */
 export function computeVertexChanges(
@@ -32,15 +34,20 @@ export function computeVertexChanges(
         deltasMm.map((deltaMm) => deltaMm ?? 0),
         neighborhoods,
     );
-    const coverages = smoothValues(
+    const comparedFractions = smoothValues(
         deltasMm.map((deltaMm) => (deltaMm === null ? 0 : 1)),
         neighborhoods,
     );
-    // Dividing by coverage keeps vertices that were not compared from pulling a delta toward 0.
-    return coverages.map((coverage, vertexIndex) => ({
-        deltaMm: coverage > 0 ? (weightedDeltasMm[vertexIndex] ?? 0) / coverage : 0,
-        coverage,
+    // The division keeps vertices that were not compared from pulling a delta toward 0.
+    return comparedFractions.map((fraction, vertexIndex) => ({
+        deltaMm: fraction > 0 ? (weightedDeltasMm[vertexIndex] ?? 0) / fraction : 0,
+        coverage: getCoverage(fraction),
     }));
+}
+
+function getCoverage(comparedFraction: number): number {
+    const { start, end } = COVERAGE_RAMP;
+    return Math.min(Math.max((comparedFraction - start) / (end - start), 0), 1);
 }
 
 function getRayDeltaMm(surface: Surface, reference: Surface, rayIndex: number): number | null {
