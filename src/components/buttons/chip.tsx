@@ -22,6 +22,12 @@ const styles = StyleSheet.create((theme) => ({
             },
         },
     },
+    outlined: {
+        borderWidth: 1,
+        borderStyle: 'dashed',
+        borderColor: theme.colors.border,
+        backgroundColor: 'transparent',
+    },
     label: { flexShrink: 1 },
 }));
 
@@ -30,6 +36,8 @@ interface ChipProps {
     onPress(): void;
     /** Makes the chip an option of a radio group. Without it the chip is a button. */
     isSelected?: boolean;
+    /** Marks a suggestion, as opposed to a current value. */
+    isOutlined?: boolean;
     accessibleLabel?: string;
     trailingIcon?: LucideIcon;
 }
@@ -38,18 +46,20 @@ export function Chip({
     label,
     onPress,
     isSelected,
+    isOutlined = false,
     accessibleLabel = label,
     trailingIcon,
 }: ChipProps): ReactNode {
     styles.useVariants({ isSelected: isSelected ?? false });
-    const color = isSelected ? 'onPrimary' : 'text';
+    const unselectedColor = isOutlined ? 'secondaryText' : 'text';
+    const color = isSelected ? 'onPrimary' : unselectedColor;
     return (
         <Touchable
             role={isSelected === undefined ? 'button' : 'radio'}
             aria-checked={isSelected}
             aria-label={accessibleLabel}
             onPress={() => onPress()}
-            style={styles.chip}
+            style={[styles.chip, isOutlined && styles.outlined]}
         >
             <Text variant="captionStrong" color={color} numberOfLines={1} style={styles.label}>
                 {label}

@@ -19,6 +19,7 @@ interface ConfirmationSheetProps {
     message: string;
     confirmLabel: string;
     confirmVariant?: 'destructive' | 'primary';
+    cancelLabel?: string;
     isPending?: boolean;
     error?: unknown;
     onConfirm(): void;
@@ -31,6 +32,7 @@ export function ConfirmationSheet({
     message,
     confirmLabel,
     confirmVariant = 'destructive',
+    cancelLabel,
     isPending,
     error,
     onConfirm,
@@ -49,7 +51,11 @@ export function ConfirmationSheet({
                 isPending={isPending}
                 onPress={onConfirm}
             />
-            <Button label={t('actions.cancel')} variant="secondary" onPress={onClose} />
+            <Button
+                label={cancelLabel ?? t('actions.cancel')}
+                variant="secondary"
+                onPress={onClose}
+            />
         </Sheet>
     );
 }

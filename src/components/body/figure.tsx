@@ -1,0 +1,21 @@
+import { Image } from 'expo-image';
+import type { ReactNode } from 'react';
+
+import type { Sex } from '@/api/types';
+import femaleFigure from '@assets/figures/female.webp';
+import maleFigure from '@assets/figures/male.webp';
+
+const FIGURE_SOURCES = { female: femaleFigure, male: maleFigure };
+const IMAGE_STYLE = { width: '100%', height: '100%' } as const;
+
+/** A decorative body in the scan pose. It fits its parent, and its own aspect ratio is 2:3. */
+export function Figure({ sex = 'female' }: { sex: Sex | undefined }): ReactNode {
+    return (
+        <Image
+            source={FIGURE_SOURCES[sex]}
+            accessibilityLabel=""
+            contentFit="contain"
+            style={IMAGE_STYLE}
+        />
+    );
+}

@@ -1,0 +1,1 @@
+export { ScansScreen as default } from '@/screens/scans';

@@ -1,0 +1,1 @@
+export { ScanDetailScreen as default } from '@/screens/scan-detail';

@@ -1,0 +1,1 @@
+export { ScanProgressScreen as default } from '@/screens/scan-progress';

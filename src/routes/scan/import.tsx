@@ -1,0 +1,1 @@
+export { ScanImportScreen as default } from '@/screens/scan-import';

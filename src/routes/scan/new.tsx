@@ -1,0 +1,1 @@
+export { NewScanScreen as default } from '@/screens/new-scan';

@@ -1,0 +1,74 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native-unistyles';
+
+import type { ReadyScan } from '@/api/types';
+import { DeltaText } from '@/components/primitives/delta-text';
+import { Text } from '@/components/primitives/text';
+import { Touchable } from '@/components/primitives/touchable';
+import { ValueText } from '@/components/primitives/value-text';
+import type { MetricKey } from '@/helpers/metrics';
+import { useFormatter } from '@/hooks/use-formatter';
+import { useIsCompactLayout } from '@/hooks/use-is-compact-layout';
+
+const styles = StyleSheet.create((theme) => ({
+    // Cards share a row equally, and one whose text needs more width wraps to the next row.
+    card: {
+        flexGrow: 1,
+        maxWidth: '100%',
+        paddingVertical: theme.space(3.5),
+        paddingLeft: theme.space(4),
+        paddingRight: theme.space(2),
+        borderRadius: theme.radius.smallCard,
+        borderCurve: 'continuous',
+        backgroundColor: theme.colors.card,
+        variants: { size: { large: { minWidth: '48%' }, small: { minWidth: '31%' } } },
+    },
+}));
+
+interface StatCardProps {
+    scan: ReadyScan;
+    baseline: ReadyScan;
+    metric: MetricKey;
+    size: 'large' | 'small';
+    onPress(): void;
+}
+
+export function StatCard({ scan, baseline, metric, size, onPress }: StatCardProps): ReactNode {
+    const { t } = useTranslation(['detail', 'common', 'metrics']);
+    const formatter = useFormatter();
+    const isCompact = useIsCompactLayout();
+    styles.useVariants({ size });
+
+    const label = t(`metrics:labels.${metric}`);
+    const value = formatter.formatValue(formatter.getValue(scan, metric), metric);
+    const unit = formatter.getUnit(metric);
+    const isBaseline = scan.id === baseline.id;
+    const delta = formatter.getDelta(baseline, scan, metric);
+    const shortDelta = formatter.formatDelta(delta, metric);
+    const longDelta = isBaseline ? t('common:baseline') : t('sinceBaseline', { delta: shortDelta });
+
+    return (
+        <Touchable
+            aria-label={[label, `${value} ${unit}`.trim(), longDelta].join(', ')}
+            accessibilityHint={t('statHint')}
+            onPress={onPress}
+            style={styles.card}
+        >
+            <Text variant="footnote" color="secondaryText">
+                {label}
+            </Text>
+            <ValueText value={value} unit={unit} variant={size === 'large' ? 'title' : 'heading'} />
+            {isBaseline ? (
+                <Text variant="footnoteStrong" color="accentText">
+                    {longDelta}
+                </Text>
+            ) : (
+                <DeltaText
+                    delta={delta}
+                    label={size === 'large' && !isCompact ? longDelta : shortDelta}
+                />
+            )}
+        </Touchable>
+    );
+}

@@ -1,0 +1,30 @@
+import { useTranslation } from 'react-i18next';
+
+import type { ReadyScan } from '@/api/types';
+import { useFormatter } from '@/hooks/use-formatter';
+import { useUser } from '@/queries/profile';
+import { useReadyScans } from '@/queries/scans';
+import { useServices } from '@/services/context';
+
+/** Returns every consequence of deleting scan, one paragraph each. */
+export function useDeletionMessage(scan: ReadyScan): string {
+    const { t } = useTranslation('detail');
+    const { formatDate } = useFormatter();
+    const { healthStore } = useServices();
+    const { data: user } = useUser();
+    const { data: readyScans = [] } = useReadyScans();
+
+    const paragraphs: string[] = [t('deletion.message')];
+    if (user?.baselineScanId === scan.id) {
+        const oldestScan = readyScans.findLast(({ id }) => id !== scan.id);
+        paragraphs.push(
+            oldestScan
+                ? t('deletion.baselineMoves', { date: formatDate(oldestScan.localDate, 'long') })
+                : t('deletion.baselineEnds'),
+        );
+    }
+    if (user?.healthConnected || scan.healthSyncedAt !== null) {
+        paragraphs.push(t(`deletion.health.${healthStore.provider}`));
+    }
+    return paragraphs.join('\n\n');
+}

@@ -1,0 +1,72 @@
+import { type ReactNode, useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+
+import { Button } from '@/components/buttons/button';
+import { Notice } from '@/components/feedback/notice';
+import { Text } from '@/components/primitives/text';
+import { useServices } from '@/services/context';
+import { useIsOffline } from '@/session/hooks';
+
+import type { Progress } from '../progress';
+import { useCurrentTimeMs } from '../use-current-time';
+import { ProgressHeader } from './progress-header';
+import { ProgressPanel } from './progress-panel';
+import { type ScanSource, StepList } from './step-list';
+
+const styles = StyleSheet.create((theme, runtime) => ({
+    screen: { flex: 1, paddingBottom: runtime.insets.bottom, backgroundColor: theme.colors.screen },
+    details: { gap: theme.space(2), paddingHorizontal: theme.space(4), paddingTop: theme.space(4) },
+    footer: { padding: theme.space(2), alignItems: 'center' },
+}));
+
+interface ProgressLayoutProps {
+    source: ScanSource;
+    getProgress(currentTimeMs: number): Progress;
+    weightKg: number | null;
+    onCancel(): void;
+}
+
+/** The screen of a running scan. It advances with the clock and keeps the display on. */
+export function ProgressLayout({
+    source,
+    getProgress,
+    weightKg,
+    onCancel,
+}: ProgressLayoutProps): ReactNode {
+    const { t } = useTranslation('capture');
+    const { device } = useServices();
+    const isOffline = useIsOffline();
+    const progress = getProgress(useCurrentTimeMs());
+    const { estimate } = progress;
+
+    useEffect(() => device.keepScreenAwake(), [device]);
+
+    return (
+        <View style={styles.screen}>
+            <ProgressHeader title={t(`sources.${source}.title`)} hasSpeech={source === 'capture'} />
+            <ScrollView bounces={false} tabIndex={0}>
+                <ProgressPanel source={source} progress={progress} />
+                <View style={styles.details}>
+                    {isOffline && <Notice severity="warning" message={t('connectionLost')} />}
+                    <StepList source={source} progress={progress} weightKg={weightKg} />
+                </View>
+            </ScrollView>
+            <View style={styles.footer}>
+                {estimate && !isOffline && (
+                    <Text variant="caption" color="secondaryText" isCentered>
+                        {t(`estimates.${estimate.kind}`, { count: estimate.count })}
+                    </Text>
+                )}
+                <Button
+                    label={t(`sources.${source}.cancel`)}
+                    variant="text"
+                    size="small"
+                    isDisabled={isOffline}
+                    onPress={onCancel}
+                />
+            </View>
+        </View>
+    );
+}

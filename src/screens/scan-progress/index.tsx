@@ -1,0 +1,78 @@
+import { Redirect, useLocalSearchParams } from 'expo-router';
+import { type ReactNode, useEffect } from 'react';
+
+import { QueryBoundary } from '@/components/feedback/query-boundary';
+import { ScanNotFound } from '@/components/feedback/scan-not-found';
+import { Skeleton, SkeletonBlock } from '@/components/feedback/skeleton';
+import { NavigationBar } from '@/components/layout/navigation-bar';
+import { Screen, ScreenBody } from '@/components/layout/screen';
+import { useScanDeletion } from '@/hooks/use-scan-deletion';
+import { useScanImport } from '@/queries/scan-import';
+import { useScanProgress } from '@/queries/scan-progress';
+import { useScan } from '@/queries/scans';
+
+import { FailedScan } from './components/failed-scan';
+import { RunningScan } from './components/running-scan';
+import { RunningUpload } from './components/running-upload';
+import { useSpokenCues } from './use-spoken-cues';
+
+function ProgressSkeleton(): ReactNode {
+    return (
+        <Skeleton>
+            <SkeletonBlock height={320} />
+            <SkeletonBlock height={160} />
+        </Skeleton>
+    );
+}
+
+export function ScanProgressScreen(): ReactNode {
+    const { scanId } = useLocalSearchParams<{ scanId: string }>();
+    const { upload: latestUpload, clearImport } = useScanImport();
+    const upload = latestUpload?.scanId === scanId ? latestUpload : null;
+    const isOnServer = !upload || upload.status === 'uploaded';
+
+    const progressQuery = useScanProgress(isOnServer ? scanId : null);
+    const { data: cachedScan } = useScan(scanId);
+    const scan = progressQuery.data === null ? null : (progressQuery.data?.scan ?? cachedScan);
+    const deletion = useScanDeletion(scanId);
+    useSpokenCues(scan);
+
+    const isImportFinished = upload !== null && scan?.state === 'ready';
+    useEffect(() => {
+        if (isImportFinished) {
+            clearImport();
+        }
+    }, [isImportFinished, clearImport]);
+
+    if (upload?.status === 'uploading') {
+        return <RunningUpload upload={upload} abortUpload={clearImport} />;
+    }
+    if (scan?.failureReason) {
+        return <FailedScan scan={scan} reason={scan.failureReason} deletion={deletion} />;
+    }
+    if (scan) {
+        return (
+            <>
+                <RunningScan
+                    scan={scan}
+                    receivedAtMs={progressQuery.data?.receivedAtMs}
+                    deletion={deletion}
+                />
+                {scan.state === 'ready' && <Redirect href={`/scan/${scanId}`} />}
+            </>
+        );
+    }
+    if (upload?.status === 'failed') {
+        return <Redirect href={`/scan/import?failedScanId=${scanId}`} />;
+    }
+    return (
+        <Screen>
+            <NavigationBar leading="close" />
+            <ScreenBody>
+                <QueryBoundary query={progressQuery} skeleton={<ProgressSkeleton />}>
+                    {() => !deletion.isDeleting && <ScanNotFound />}
+                </QueryBoundary>
+            </ScreenBody>
+        </Screen>
+    );
+}

@@ -1,0 +1,157 @@
+import { type Href, router } from 'expo-router';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Flag from 'lucide-react-native/icons/flag';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { memo, type PropsWithChildren, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+
+import { isReadyScan } from '@/api/scan-state';
+import type { ReadyScan, Scan } from '@/api/types';
+import { ScanImage } from '@/components/body/scan-image';
+import { Spinner } from '@/components/feedback/spinner';
+import { Badge } from '@/components/primitives/badge';
+import { Icon } from '@/components/primitives/icon';
+import { Text } from '@/components/primitives/text';
+import { Touchable } from '@/components/primitives/touchable';
+import { ValueText } from '@/components/primitives/value-text';
+import { useFormatter } from '@/hooks/use-formatter';
+
+const MAXIMUM_VISIBLE_TAG_COUNT = 2;
+
+const styles = StyleSheet.create((theme) => ({
+    row: {
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: theme.space(3),
+        marginHorizontal: theme.space(4),
+        marginBottom: theme.space(3),
+        padding: theme.space(2.5),
+        paddingRight: theme.space(5),
+        borderRadius: theme.radius.card,
+        borderCurve: 'continuous',
+        backgroundColor: theme.colors.card,
+    },
+    thumbnail: {
+        width: theme.space(17),
+        height: theme.space(20),
+        alignItems: 'center',
+        justifyContent: 'center',
+        borderRadius: theme.radius.smallCard,
+        backgroundColor: theme.colors.control,
+    },
+    content: {
+        flex: 1,
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: theme.space(2),
+    },
+    summary: { flex: 1, gap: theme.space(1) },
+    badges: { flexDirection: 'row', flexWrap: 'wrap', gap: theme.space(1) },
+    bodyFat: { alignItems: 'flex-end' },
+}));
+
+interface RowLayoutProps extends PropsWithChildren {
+    scan: Scan;
+    href: Href;
+    thumbnail: ReactNode;
+    trailing?: ReactNode;
+}
+
+function RowLayout({
+    scan,
+    href,
+    thumbnail,
+    trailing = <Icon icon={ChevronRight} color="secondaryText" />,
+    children,
+}: RowLayoutProps): ReactNode {
+    const { formatDate } = useFormatter();
+    return (
+        <Touchable onPress={() => router.navigate(href)} style={styles.row}>
+            <View aria-hidden style={styles.thumbnail}>
+                {thumbnail}
+            </View>
+            <View style={styles.content}>
+                <View style={styles.summary}>
+                    <Text variant="label">{formatDate(scan.localDate, 'weekday')}</Text>
+                    {children}
+                </View>
+                {trailing}
+            </View>
+        </Touchable>
+    );
+}
+
+function ReadyRow({ scan, isBaseline }: { scan: ReadyScan; isBaseline: boolean }): ReactNode {
+    const { t } = useTranslation(['scans', 'common']);
+    const { formatValue, getUnit, getValue } = useFormatter();
+    const hiddenTagCount = scan.tags.length - MAXIMUM_VISIBLE_TAG_COUNT;
+    return (
+        <RowLayout
+            scan={scan}
+            href={`/scan/${scan.id}`}
+            thumbnail={<ScanImage scan={scan} name="thumbnail.webp" />}
+            trailing={
+                <View style={styles.bodyFat}>
+                    <ValueText
+                        value={formatValue(getValue(scan, 'bodyFat'), 'bodyFat')}
+                        unit={getUnit('bodyFat')}
+                        variant="heading"
+                    />
+                    <Text variant="footnote" color="secondaryText">
+                        {t('row.bodyFat')}
+                    </Text>
+                </View>
+            }
+        >
+            {(isBaseline || scan.tags.length > 0) && (
+                <View style={styles.badges}>
+                    {isBaseline && <Badge label={t('common:baseline')} fill="accent" icon={Flag} />}
+                    {scan.tags.slice(0, MAXIMUM_VISIBLE_TAG_COUNT).map((tag) => (
+                        <Badge key={tag} label={tag} />
+                    ))}
+                    {hiddenTagCount > 0 && <Badge label={t('row.moreTags', { hiddenTagCount })} />}
+                </View>
+            )}
+        </RowLayout>
+    );
+}
+
+/** A running or failed scan. */
+function StatusRow({ scan }: { scan: Scan }): ReactNode {
+    const { t } = useTranslation(['scans', 'capture']);
+    const { failureReason } = scan;
+    return (
+        <RowLayout
+            scan={scan}
+            href={`/scan/${scan.id}/progress`}
+            thumbnail={
+                failureReason ? (
+                    <Icon icon={TriangleAlert} color="dangerText" size={24} />
+                ) : (
+                    <Spinner color="accentText" />
+                )
+            }
+        >
+            <Text variant="captionStrong" color={failureReason ? 'dangerText' : 'accentText'}>
+                {failureReason
+                    ? t(`capture:failures.${failureReason}.title`)
+                    : t(`row.states.${scan.state}`)}
+            </Text>
+        </RowLayout>
+    );
+}
+
+interface ScanRowProps {
+    scan: Scan;
+    isBaseline: boolean;
+}
+
+export const ScanRow = memo(function ScanRow({ scan, isBaseline }: ScanRowProps): ReactNode {
+    return isReadyScan(scan) ? (
+        <ReadyRow scan={scan} isBaseline={isBaseline} />
+    ) : (
+        <StatusRow scan={scan} />
+    );
+});

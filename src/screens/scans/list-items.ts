@@ -1,0 +1,44 @@
+import type { Scan } from '@/api/types';
+import { normalizeTag } from '@/helpers/tags';
+
+export type ListItem =
+    { type: 'month'; key: string; firstDate: string } | { type: 'scan'; key: string; scan: Scan };
+
+/**
+ * Returns the scans that have selectedTag (all of them for null), each month under its heading.
+ * Scans from different time zones can interleave two months, so equal months are merged.
+ */
+export function buildListItems(scans: Scan[], selectedTag: string | null): ListItem[] {
+    const itemsByMonth = new Map<string, ListItem[]>();
+    for (const scan of scans) {
+        if (selectedTag !== null && !scan.tags.some((tag) => normalizeTag(tag) === selectedTag)) {
+            continue;
+        }
+        const month = scan.localDate.slice(0, 'YYYY-MM'.length);
+        const items = itemsByMonth.get(month) ?? [
+            { type: 'month', key: month, firstDate: `${month}-01` },
+        ];
+        items.push({ type: 'scan', key: scan.id, scan });
+        itemsByMonth.set(month, items);
+    }
+    return [...itemsByMonth.values()].flat();
+}
+
+export interface TagOption {
+    /** The normalized tag. */
+    value: string;
+    label: string;
+    scanCount: number;
+}
+
+/** Returns the distinct tags of scans, most used first. */
+export function listTagOptions(scans: Scan[]): TagOption[] {
+    const options = new Map<string, TagOption>();
+    for (const label of scans.flatMap((scan) => scan.tags)) {
+        const value = normalizeTag(label);
+        const option = options.get(value) ?? { value, label, scanCount: 0 };
+        option.scanCount += 1;
+        options.set(value, option);
+    }
+    return [...options.values()].sort((first, second) => second.scanCount - first.scanCount);
+}
