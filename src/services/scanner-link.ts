@@ -33,7 +33,7 @@ export class ScannerLinkError extends Error {
 
 /** Bluetooth setup of a scanner. Every method rejects with a ScannerLinkError. */
 export interface ScannerLink {
-    /** Calls onScanner for each advertisement, and resolves when signal aborts. */
+    /** Disconnects, calls onScanner for each advertisement, and resolves when signal aborts. */
     scanDevices(onScanner: (scanner: NearbyScanner) => void, signal: AbortSignal): Promise<void>;
     connectDevice(deviceId: string): Promise<void>;
     disconnectDevice(): Promise<void>;

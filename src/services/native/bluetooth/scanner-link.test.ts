@@ -66,6 +66,14 @@ describe('scanDevices', () => {
         expect(peripheral.scanCount).toBe(1);
     });
 
+    test('disconnects first, so that the scanner advertises again', async () => {
+        await link.connectDevice(peripheral.id);
+
+        await startScan();
+
+        expect(peripheral.isConnected).toBe(false);
+    });
+
     test('stops the scan when the signal aborts', async () => {
         const { outcome } = await startScan();
 

@@ -30,6 +30,8 @@ export class BluetoothScannerLink implements ScannerLink {
     ): Promise<void> {
         try {
             await requestBluetoothPermission();
+            // A connected scanner does not advertise.
+            await this.disconnectDevice();
             await discoverScanners(getManager(), onScanner, signal);
         } catch (error) {
             throw convertError(error, 'connectionFailed');

@@ -1,0 +1,73 @@
+import { useFocusEffect } from 'expo-router';
+import X from 'lucide-react-native/icons/x';
+import { type PropsWithChildren, type ReactNode, useCallback } from 'react';
+import { BackHandler, View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+
+import { IconButton } from '@/components/buttons/icon-button';
+import { NavigationBar } from '@/components/layout/navigation-bar';
+import { Screen } from '@/components/layout/screen';
+import { useNavigateBack } from '@/hooks/use-navigate-back';
+
+const styles = StyleSheet.create((theme) => ({
+    progress: { flexDirection: 'row', justifyContent: 'center', gap: theme.space(1.5) },
+    segment: (isReached: boolean) => ({
+        flex: 1,
+        maxWidth: theme.space(8),
+        height: theme.space(1),
+        borderRadius: theme.radius.pill,
+        backgroundColor: isReached ? theme.colors.accentText : theme.colors.border,
+    }),
+}));
+
+interface GuideFrameProps<Step> extends PropsWithChildren {
+    steps: readonly Step[];
+    step: Step;
+    onStepChange(step: Step): void;
+    closeLabel: string;
+}
+
+/** A screen of steps. The back button, Android's too, leaves only from the first step. */
+export function GuideFrame<Step extends string>({
+    steps,
+    step,
+    onStepChange,
+    closeLabel,
+    children,
+}: GuideFrameProps<Step>): ReactNode {
+    const navigateBack = useNavigateBack();
+    const stepIndex = steps.indexOf(step);
+    const previousStep = steps[stepIndex - 1];
+
+    const handleBackPress = useCallback(() => {
+        if (previousStep) {
+            onStepChange(previousStep);
+        } else {
+            navigateBack();
+        }
+        return true;
+    }, [previousStep, onStepChange, navigateBack]);
+
+    useFocusEffect(
+        useCallback(() => {
+            const subscription = BackHandler.addEventListener('hardwareBackPress', handleBackPress);
+            return () => subscription.remove();
+        }, [handleBackPress]),
+    );
+
+    return (
+        <Screen>
+            <NavigationBar
+                onLeadingPress={handleBackPress}
+                trailing={<IconButton icon={X} label={closeLabel} onPress={navigateBack} />}
+            >
+                <View style={styles.progress}>
+                    {steps.map((name, index) => (
+                        <View key={name} style={styles.segment(index <= stepIndex)} />
+                    ))}
+                </View>
+            </NavigationBar>
+            {children}
+        </Screen>
+    );
+}

@@ -1,0 +1,98 @@
+import type { ReactNode } from 'react';
+import { Circle, G, Image, Line, Rect, Text } from 'react-native-svg';
+import { useUnistyles } from 'react-native-unistyles';
+
+import { useProfile } from '@/queries/profile';
+import femaleClothing from '@assets/figures/female-clothing.webp';
+import femaleThreeQuarter from '@assets/figures/female-three-quarter.webp';
+import femaleFront from '@assets/figures/female.webp';
+import maleClothing from '@assets/figures/male-clothing.webp';
+import maleThreeQuarter from '@assets/figures/male-three-quarter.webp';
+import maleFront from '@assets/figures/male.webp';
+import femaleSide from '@assets/figures/female-side.webp';
+import maleSide from '@assets/figures/male-side.webp';
+
+import { usePaints } from './canvas';
+
+const FIGURE_SOURCES = {
+    front: { female: femaleFront, male: maleFront },
+    side: { female: femaleSide, male: maleSide },
+    threeQuarter: { female: femaleThreeQuarter, male: maleThreeQuarter },
+    clothing: { female: femaleClothing, male: maleClothing },
+};
+const FIGURE_ASPECT_RATIO = 2 / 3;
+/** The position of the soles in a figure, as a fraction of its height. */
+const SOLE_FRACTION = 0.96;
+
+interface Point {
+    x: number;
+    y: number;
+}
+
+interface PersonProps extends Point {
+    view: keyof typeof FIGURE_SOURCES;
+    height: number;
+}
+
+/** A body of the profile's sex, standing at x, y. */
+export function Person({ view, x, y, height }: PersonProps): ReactNode {
+    const sex = useProfile()?.sex ?? 'female';
+    const width = height * FIGURE_ASPECT_RATIO;
+    return (
+        <Image
+            href={FIGURE_SOURCES[view][sex]}
+            x={x - width / 2}
+            y={y - height * SOLE_FRACTION}
+            width={width}
+            height={height}
+        />
+    );
+}
+
+/** A floor that starts at y and fades toward the viewer. */
+export function Floor({ y }: Pick<Point, 'y'>): ReactNode {
+    const paints = usePaints();
+    return <Rect x={-180} y={y} width={720} height={130} fill={paints.floor} />;
+}
+
+/** Text centered on x, y. */
+export function Label({ x, y, text, fill }: Point & { text: string; fill: string }): ReactNode {
+    const { theme } = useUnistyles();
+    return (
+        <Text
+            x={x}
+            y={y + 5.5}
+            fill={fill}
+            fontFamily={theme.fonts.bold}
+            fontSize={16}
+            textAnchor="middle"
+        >
+            {text}
+        </Text>
+    );
+}
+
+interface CalloutProps extends Point {
+    /** The number of the step's tip that explains target. */
+    tipNumber: number;
+    target: Point;
+}
+
+export function Callout({ tipNumber, x, y, target }: CalloutProps): ReactNode {
+    const paints = usePaints();
+    return (
+        <G>
+            <Line
+                x1={x}
+                y1={y}
+                x2={target.x}
+                y2={target.y}
+                stroke={paints.accentText}
+                strokeWidth={1.5}
+            />
+            <Circle cx={target.x} cy={target.y} r={3} fill={paints.accentText} />
+            <Circle cx={x} cy={y} r={13} fill={paints.accent} />
+            <Label x={x} y={y} text={String(tipNumber)} fill={paints.onAccent} />
+        </G>
+    );
+}

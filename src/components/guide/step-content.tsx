@@ -1,0 +1,116 @@
+import type { ComponentType, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+
+import { Text } from '@/components/primitives/text';
+import { useAnnouncement } from '@/hooks/use-announcement';
+import { useUnits } from '@/queries/profile';
+
+import { ClothingScene, PoseScene } from './illustrations/body-scenes';
+import { Canvas } from './illustrations/canvas';
+import { PairScene, WifiScene } from './illustrations/connection-scenes';
+import { PlaceScene } from './illustrations/place-scene';
+import { PowerScene } from './illustrations/power-scene';
+import { LightingScene, ProcessScene } from './illustrations/room-scenes';
+import { UnboxScene } from './illustrations/unbox-scene';
+import type { GuideStep } from './steps';
+
+const styles = StyleSheet.create((theme, runtime) => ({
+    illustration: {
+        overflow: 'hidden',
+        borderRadius: theme.radius.card,
+        borderCurve: 'continuous',
+        backgroundColor: theme.colors.card,
+        variants: {
+            isCompact: {
+                true: { height: Math.round(0.22 * runtime.screen.height) },
+                false: {
+                    flexGrow: 1,
+                    minHeight: Math.round(0.36 * runtime.screen.height),
+                    maxHeight: Math.round(1.1 * runtime.screen.width),
+                },
+            },
+        },
+    },
+    heading: { gap: theme.space(1), paddingTop: theme.space(2) },
+    tips: { gap: theme.space(2) },
+    tip: { flexDirection: 'row', alignItems: 'center', gap: theme.space(3) },
+    tipNumber: {
+        minWidth: theme.space(6),
+        padding: theme.space(1),
+        borderRadius: theme.radius.pill,
+        backgroundColor: theme.colors.accent,
+    },
+    tipText: { flex: 1 },
+}));
+
+const SCENES: Record<GuideStep, ComponentType> = {
+    unbox: UnboxScene,
+    place: PlaceScene,
+    power: PowerScene,
+    pair: PairScene,
+    wifi: WifiScene,
+    pose: PoseScene,
+    clothing: ClothingScene,
+    lighting: LightingScene,
+    process: ProcessScene,
+};
+
+const COMPACT_SCENE_HEIGHT = 200;
+
+interface StepContentProps {
+    steps: readonly GuideStep[];
+    step: GuideStep;
+    /** Crops the illustration to leave room for a list or a form. */
+    isCompact?: boolean;
+}
+
+/** A step's illustration, text and numbered tips, as children of a ScreenBody. */
+export function StepContent({ steps, step, isCompact = false }: StepContentProps): ReactNode {
+    styles.useVariants({ isCompact });
+    const { t } = useTranslation('setup');
+    const wallDistance = t(`wallDistance.${useUnits()}`);
+    const tips: string[] = t(`steps.${step}.tips`, { returnObjects: true, wallDistance });
+    const title = t(`steps.${step}.title`);
+    useAnnouncement(title);
+    const Scene = SCENES[step];
+
+    return (
+        <>
+            <View style={styles.illustration}>
+                <Canvas visibleHeight={isCompact ? COMPACT_SCENE_HEIGHT : undefined}>
+                    <Scene />
+                </Canvas>
+            </View>
+            <View style={styles.heading}>
+                <Text variant="caption" color="secondaryText">
+                    {t('stepCount', {
+                        stepNumber: steps.indexOf(step) + 1,
+                        stepCount: steps.length,
+                    })}
+                </Text>
+                <Text role="heading" variant="title">
+                    {title}
+                </Text>
+                <Text color="secondaryText">{t(`steps.${step}.message`)}</Text>
+            </View>
+            {tips.length > 0 && (
+                <View style={styles.tips}>
+                    {tips.map((tip, index) => (
+                        <View key={tip} accessible style={styles.tip}>
+                            <View style={styles.tipNumber}>
+                                <Text variant="footnoteStrong" color="onAccent" isCentered>
+                                    {index + 1}
+                                </Text>
+                            </View>
+                            <Text variant="captionStrong" style={styles.tipText}>
+                                {tip}
+                            </Text>
+                        </View>
+                    ))}
+                </View>
+            )}
+        </>
+    );
+}

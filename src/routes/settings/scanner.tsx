@@ -1,0 +1,1 @@
+export { ScannerSettingsScreen as default } from '@/screens/settings/scanner';

@@ -1,0 +1,74 @@
+import { router } from 'expo-router';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/buttons/button';
+import { EmptyState } from '@/components/feedback/empty-state';
+import { QueryBoundary } from '@/components/feedback/query-boundary';
+import { Skeleton, SkeletonBlock } from '@/components/feedback/skeleton';
+import { ScannerIllustration } from '@/components/guide/illustrations/scanner-illustration';
+import { TitledScreen } from '@/components/layout/titled-screen';
+import { ConfirmationSheet } from '@/components/overlays/confirmation-sheet';
+import { useForgetScanner, useLiveScanner } from '@/queries/scanner';
+
+import { ScannerActions } from './components/scanner-actions';
+import { ScannerDetails } from './components/scanner-details';
+
+const skeleton = (
+    <Skeleton>
+        <SkeletonBlock height={184} />
+        <SkeletonBlock height={128} />
+        <SkeletonBlock height={184} />
+    </Skeleton>
+);
+
+export function ScannerSettingsScreen(): ReactNode {
+    const { t } = useTranslation('setup', { keyPrefix: 'scanner' });
+    const scannerQuery = useLiveScanner();
+    const forgetScanner = useForgetScanner();
+    const [isConfirming, setIsConfirming] = useState(false);
+
+    function openConfirmation(): void {
+        forgetScanner.reset();
+        setIsConfirming(true);
+    }
+
+    function closeConfirmation(): void {
+        setIsConfirming(false);
+    }
+
+    return (
+        <TitledScreen title={t('title')}>
+            <QueryBoundary query={scannerQuery} skeleton={skeleton}>
+                {(scanner) =>
+                    scanner ? (
+                        <>
+                            <ScannerDetails scanner={scanner} />
+                            <ScannerActions onForget={openConfirmation} />
+                        </>
+                    ) : (
+                        <EmptyState
+                            illustration={
+                                <ScannerIllustration isPowered={false} screenFraction={0.32} />
+                            }
+                            title={t('notPairedTitle')}
+                            message={t('notPairedMessage')}
+                        >
+                            <Button label={t('setUp')} onPress={() => router.push('/setup')} />
+                        </EmptyState>
+                    )
+                }
+            </QueryBoundary>
+            <ConfirmationSheet
+                isOpen={isConfirming}
+                title={t('forgetTitle')}
+                message={t('forgetMessage')}
+                confirmLabel={t('forgetConfirm')}
+                isPending={forgetScanner.isPending}
+                error={forgetScanner.error}
+                onConfirm={() => forgetScanner.mutate(undefined, { onSuccess: closeConfirmation })}
+                onClose={closeConfirmation}
+            />
+        </TitledScreen>
+    );
+}
