@@ -20,11 +20,12 @@ commands = click.Group(help="Run one process of the development stack.")
 
 
 @commands.command("prepare")
-def run_prepare() -> None:
+@click.option("--reset", is_flag=True, help="First delete the database and the stored data.")
+def run_prepare(reset: bool) -> None:
     """Check PostgreSQL and Redis, then create and migrate the database."""
     from dev.prepare import prepare_services
 
-    prepare_services(settings)
+    prepare_services(settings, reset=reset)
 
 
 @commands.command("api")
@@ -68,6 +69,7 @@ def run_scanner_simulator() -> None:
     api_host = "127.0.0.1" if settings.api_host == "0.0.0.0" else settings.api_host
     run_simulator(
         api_url=f"http://{api_host}:{settings.api_port}",
+        host=settings.api_host,
         port=settings.simulator_port,
         preview_origin=settings.preview_origin,
         register_device=register_device,

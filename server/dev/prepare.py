@@ -1,11 +1,11 @@
 """Check the backing services, then create and migrate the development database."""
 
+import shutil
 import sys
 from urllib.parse import urlsplit
 
-from psycopg import sql
 from redis import Redis, RedisError
-from sqlalchemy import NullPool, create_engine, make_url, text
+from sqlalchemy import Connection, NullPool, create_engine, make_url, text
 from sqlalchemy.exc import DBAPIError
 
 from dev.settings import DevSettings
@@ -13,8 +13,10 @@ from statura.extensions import REDIS_OPTIONS
 from statura.migrations.commands import upgrade_database
 
 
-def prepare_services(settings: DevSettings) -> None:
+def prepare_services(settings: DevSettings, *, reset: bool) -> None:
     try:
+        if reset:
+            drop_database(settings.database_url)
         create_database(settings.database_url)
     except DBAPIError as error:
         sys.exit(_describe_failure("PostgreSQL", "DATABASE_URL", settings.database_url, error.orig))
@@ -24,20 +26,34 @@ def prepare_services(settings: DevSettings) -> None:
     except RedisError as error:
         sys.exit(_describe_failure("Redis", "REDIS_URL", settings.redis_url, error))
     upgrade_database(settings.database_url)
-    settings.data_directory.mkdir(parents=True, exist_ok=True)
+
+    settings.objects_directory.mkdir(parents=True, exist_ok=True)
+    if reset:
+        # Only what the stack wrote: DATA_DIRECTORY may name a directory with other content.
+        shutil.rmtree(settings.objects_directory)
+        settings.mail_file.unlink(missing_ok=True)
 
 
 def create_database(database_url: str) -> None:
     """Create the database that `database_url` names, unless it exists."""
-    url = make_url(database_url)
-    engine = create_engine(
-        url.set(database="postgres"), isolation_level="AUTOCOMMIT", poolclass=NullPool
-    )
-    with engine.connect() as connection:
+    name = make_url(database_url).database
+    with _connect_to_server(database_url) as connection:
         query = text("SELECT 1 FROM pg_database WHERE datname = :name")
-        if not connection.scalar(query, {"name": url.database}):
-            name = sql.Identifier(str(url.database)).as_string()
-            connection.exec_driver_sql(f"CREATE DATABASE {name} ENCODING 'UTF8' TEMPLATE template0")
+        if not connection.scalar(query, {"name": name}):
+            connection.execute(
+                text(f"CREATE DATABASE \"{name}\" ENCODING 'UTF8' TEMPLATE template0")
+            )
+
+
+def drop_database(database_url: str) -> None:
+    name = make_url(database_url).database
+    with _connect_to_server(database_url) as connection:
+        connection.execute(text(f'DROP DATABASE IF EXISTS "{name}" WITH (FORCE)'))
+
+
+def _connect_to_server(database_url: str) -> Connection:
+    url = make_url(database_url).set(database="postgres")
+    return create_engine(url, isolation_level="AUTOCOMMIT", poolclass=NullPool).connect()
 
 
 def _describe_failure(service: str, setting: str, url: str, error: BaseException | None) -> str:

@@ -30,3 +30,11 @@ class DevSettings(Settings):
     simulator_port: int = 5051
     preview_origin: str = "http://localhost:8081"
     data_directory: Path = SERVER_DIRECTORY / ".data"
+
+    @property
+    def objects_directory(self) -> Path:
+        return self.data_directory / "objects"
+
+    @property
+    def mail_file(self) -> Path:
+        return self.data_directory / "mail.jsonl"

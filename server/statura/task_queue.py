@@ -19,12 +19,14 @@ PERIODIC_TASK_INTERVALS_SECONDS = {
 
 
 def create_celery(app: Flask) -> Celery:
-    class AppContextTask(Task):
+    class AppContextTask(Task[..., object]):
         def __call__(self, *args: object, **kwargs: object) -> object:
             with app.app_context():
                 return self.run(*args, **kwargs)
 
-    celery = Celery("statura", broker=app.config["CELERY_BROKER_URL"], task_cls=AppContextTask)
+    celery: Celery = Celery(
+        "statura", broker=app.config["CELERY_BROKER_URL"], task_cls=AppContextTask
+    )
     celery.conf.update(
         imports=["statura.accounts.tasks", "statura.scans.tasks", "statura.storage.tasks"],
         # Workers alternate between the queues, so a backlog of meshes does not delay the rest.
