@@ -1,0 +1,102 @@
+import type { Page } from '@playwright/test';
+
+import { buildDailyScans } from '../daily-scans';
+import {
+    DEV_ACCOUNT,
+    expect,
+    logIn,
+    openTab,
+    pressButton,
+    setOffline,
+    test,
+} from '../e2e/support/fixtures';
+
+import { captureState } from './capture-state';
+import { replaceScans, SCAN_LIST_URL } from './replace-scans';
+
+async function openGraphs(page: Page) {
+    await logIn(page, DEV_ACCOUNT);
+    await openTab(page, 'Graphs');
+}
+
+async function selectOption(page: Page, name: string) {
+    await page.getByRole('radio', { name, exact: true }).click();
+}
+
+test('graphs with a history', async ({ page }) => {
+    await openGraphs(page);
+    await selectOption(page, 'Waist');
+    await page.getByRole('slider').tap();
+    await expect(page.getByRole('button', { name: 'Open scan' })).toBeVisible();
+    await captureState(page, 'graphs');
+
+    await selectOption(page, 'Body fat');
+    await pressButton(page, 'About Body fat');
+    await expect(page.getByRole('dialog')).toBeInViewport();
+    await captureState(page, 'info-body-fat');
+
+    await setOffline(page, true);
+    await page.goto('/graphs?metric=waistToHip');
+    await selectOption(page, '3M');
+    await captureState(page, 'graphs-offline-older-baseline');
+});
+
+test('graphs with 1,000 scans', async ({ page }) => {
+    await replaceScans(page, (storedScans) => {
+        const scans = buildDailyScans(1000, storedScans[0].localDate);
+        scans.at(-1).id = storedScans.at(-1).id;
+        return scans;
+    });
+    await openGraphs(page);
+    await page.getByRole('slider').tap({ position: { x: 30, y: 100 } });
+    await captureState(page, 'graphs-1000-scans');
+
+    await selectOption(page, '1M');
+    await captureState(page, 'graphs-distant-baseline');
+});
+
+test('graphs with too few scans in the range', async ({ page }) => {
+    await replaceScans(page, (scans) => scans.slice(-2));
+    await openGraphs(page);
+    await selectOption(page, '1M');
+    await captureState(page, 'graphs-short-range');
+});
+
+test('graphs with one scan', async ({ page }) => {
+    await replaceScans(page, (scans) => scans.slice(-1));
+    await openGraphs(page);
+    await expect(page.getByText('One more scan to go')).toBeVisible();
+    await captureState(page, 'graphs-one-scan');
+});
+
+test('graphs with no scans', async ({ page }) => {
+    await replaceScans(page, () => []);
+    await openGraphs(page);
+    await expect(page.getByText('Nothing to graph yet')).toBeVisible();
+    await captureState(page, 'graphs-empty');
+});
+
+test('graphs while loading', async ({ page }) => {
+    await page.route(SCAN_LIST_URL, () => {});
+    await openGraphs(page);
+    await captureState(page, 'graphs-loading');
+});
+
+test('graphs after a failed load', async ({ page }) => {
+    await page.route(SCAN_LIST_URL, (route) => route.abort());
+    await openGraphs(page);
+    await expect(page.getByRole('button', { name: 'Try again' })).toBeVisible();
+    await captureState(page, 'graphs-error');
+});
+
+test.describe('in the United States', () => {
+    test.use({ locale: 'en-US' });
+
+    test('graphs for a sample', async ({ page }) => {
+        await page.goto('/samples');
+        await pressButton(page, /Jonas/);
+        await openTab(page, 'Graphs');
+        await page.getByRole('slider').tap({ position: { x: 300, y: 100 } });
+        await captureState(page, 'graphs-sample-imperial');
+    });
+});
