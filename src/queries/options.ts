@@ -6,7 +6,7 @@ import type { SampleProfile, Scanner } from '@/api/types';
 import type { Account } from '@/session/account';
 
 import { queryKeys } from './keys';
-import { fetchScanList, type ScanList } from './scan-list';
+import { fetchAllScans, fetchScanList, type ScanList } from './scan-list';
 
 /** The key and fetch function of a query that has more than one caller. */
 export type QueryDefinition<Data> = { queryKey: QueryKey } & Pick<QueryOptions<Data>, 'queryFn'>;

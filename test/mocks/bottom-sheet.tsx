@@ -1,0 +1,25 @@
+import { useImperativeHandle, useState, type PropsWithChildren, type Ref } from 'react';
+import { ScrollView, View } from 'react-native';
+
+interface ModalProps extends PropsWithChildren {
+    ref: Ref<{ present(): void; dismiss(): void }>;
+    onDismiss?(): void;
+}
+
+/** The library's mock shows a closed sheet's content, and its real modal needs native layout. */
+export function BottomSheetModal({ ref, onDismiss, children }: ModalProps) {
+    const [isPresented, setIsPresented] = useState(false);
+    useImperativeHandle(ref, () => ({
+        present: () => setIsPresented(true),
+        dismiss: () => {
+            setIsPresented(false);
+            // The real modal calls onDismiss after its closing animation.
+            setTimeout(() => onDismiss?.());
+        },
+    }));
+    return isPresented ? <View>{children}</View> : null;
+}
+
+export function useBottomSheetScrollableCreator() {
+    return ScrollView;
+}
