@@ -4,6 +4,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '@/components/buttons/icon-button';
+import { MINIMUM_PASSWORD_LENGTH } from '@/helpers/validation';
 
 import { TextField, type TextFieldProps } from './text-field';
 
@@ -13,6 +14,7 @@ export function PasswordField(props: TextFieldProps): ReactNode {
     return (
         <TextField
             autoCapitalize="none"
+            autoComplete="current-password"
             autoCorrect={false}
             secureTextEntry={!isVisible}
             trailing={
@@ -26,4 +28,10 @@ export function PasswordField(props: TextFieldProps): ReactNode {
             {...props}
         />
     );
+}
+
+export function NewPasswordField(props: TextFieldProps): ReactNode {
+    const { t } = useTranslation();
+    const hint = t('form.passwordHint', { minimum: MINIMUM_PASSWORD_LENGTH });
+    return <PasswordField autoComplete="new-password" hint={hint} {...props} />;
 }

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useController } from 'react-hook-form';
+import { useController, useFormContext } from 'react-hook-form';
 
 import { FieldFrame } from './field-frame';
 import { Input, type InputProps } from './input';
@@ -8,13 +8,23 @@ export interface TextFieldProps extends InputProps {
     /** A string field of the enclosing FormProvider. */
     name: string;
     hint?: string;
+    /** The field that the return key moves to. */
+    nextFieldName?: string;
 }
 
-export function TextField({ name, hint, ...inputProps }: TextFieldProps): ReactNode {
+export function TextField({ name, hint, nextFieldName, ...inputProps }: TextFieldProps): ReactNode {
     const {
         field: { ref, value, onChange, onBlur },
         fieldState,
     } = useController<Record<string, string>>({ name });
+    const { setFocus } = useFormContext();
+    const returnKeyProps: Partial<InputProps> = nextFieldName
+        ? {
+              returnKeyType: 'next',
+              submitBehavior: 'submit',
+              onSubmitEditing: () => setFocus(nextFieldName),
+          }
+        : {};
     return (
         <FieldFrame label={inputProps.label} hint={hint} errorMessage={fieldState.error?.message}>
             <Input
@@ -23,6 +33,7 @@ export function TextField({ name, hint, ...inputProps }: TextFieldProps): ReactN
                 isInvalid={fieldState.invalid}
                 onChangeText={onChange}
                 onBlur={onBlur}
+                {...returnKeyProps}
                 {...inputProps}
             />
         </FieldFrame>

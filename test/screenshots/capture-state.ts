@@ -1,0 +1,59 @@
+import { AxeBuilder } from '@axe-core/playwright';
+import { expect, type Page } from '@playwright/test';
+
+const DEFAULT_VIEWPORT = { width: 390, height: 844 };
+const VIEWPORTS = [{ width: 320, height: 568 }, { width: 430, height: 932 }, DEFAULT_VIEWPORT];
+
+/** Sheets, lists and the viewer follow a resize over several frames and emit no final event. */
+const LAYOUT_DURATION_MS = 700;
+
+async function saveScreenshot(page: Page, name: string, variant: string) {
+    await page.waitForTimeout(LAYOUT_DURATION_MS);
+    await page.screenshot({ path: `screenshots/${name}/${variant}.png` });
+}
+
+async function checkAccessibility(page: Page, name: string) {
+    const { violations } = await new AxeBuilder({ page })
+        .exclude('iframe')
+        .setLegacyMode()
+        .options({ iframes: false })
+        .analyze();
+    const findings = violations
+        .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+        .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
+    expect.soft(findings, `axe findings in ${name}`).toEqual([]);
+}
+
+/**
+ * Emulates the system's 200% text size, which a browser does not apply to pixel sizes.
+ * The limits by font size are those of the Text component and the tab bar.
+ */
+function enlargeText() {
+    const elements = [...document.querySelectorAll<HTMLElement>('[dir=auto], [dir=auto] span')];
+    const styles = elements.map((element) => {
+        const { fontSize, lineHeight } = getComputedStyle(element);
+        const limit = { '48px': 1.2, '34px': 1.3, '28px': 1.4, '22px': 1.6 }[fontSize] ?? 2;
+        const scale = element.closest('[role=tab]') ? 1.15 : limit;
+        return {
+            fontSize: `${parseFloat(fontSize) * scale}px`,
+            lineHeight:
+                lineHeight === 'normal' ? lineHeight : `${parseFloat(lineHeight) * scale}px`,
+        };
+    });
+    return elements.map((element, index) => element.animate(styles[index], { fill: 'forwards' }));
+}
+
+/** Saves the current state in both themes, at each size and with large text, and runs axe on it. */
+export async function captureState(page: Page, name: string) {
+    for (const colorScheme of ['light', 'dark'] as const) {
+        await page.emulateMedia({ colorScheme });
+        for (const viewport of VIEWPORTS) {
+            await page.setViewportSize(viewport);
+            await saveScreenshot(page, name, `${colorScheme}-${viewport.width}`);
+        }
+        await checkAccessibility(page, `${name} (${colorScheme})`);
+    }
+    const overrides = await page.evaluateHandle(enlargeText);
+    await saveScreenshot(page, name, 'text-200');
+    await overrides.evaluate((animations) => animations.forEach((animation) => animation.cancel()));
+}
