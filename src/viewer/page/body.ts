@@ -52,7 +52,7 @@ export function disposeBody(body: Body): void {
     });
 }
 
-export async function parseModel(modelBase64: string): Promise<BufferGeometry> {
+async function parseModel(modelBase64: string): Promise<BufferGeometry> {
     const binaryText = atob(modelBase64);
     const bytes = new Uint8Array(binaryText.length).map((_, index) => binaryText.charCodeAt(index));
     const { scene } = await new GLTFLoader().parseAsync(bytes.buffer, '');

@@ -13,6 +13,8 @@ import type { ScanPair } from '../selection';
 
 const MODES = ['sideBySide', 'overlay', 'changeMap'] as const;
 
+type Mode = (typeof MODES)[number];
+
 const styles = StyleSheet.create((theme) => ({
     // Two bodies need the screen's margins too.
     viewer: { flex: 1, marginHorizontal: -theme.space(4) },
@@ -25,7 +27,7 @@ export const BodyComparison = memo(function BodyComparison({
     pair: ScanPair;
 }): ReactNode {
     const { t } = useTranslation('compare');
-    const [mode, setMode] = useState<(typeof MODES)[number]>('sideBySide');
+    const [mode, setMode] = useState<Mode>('sideBySide');
     return (
         <>
             <Stage size="medium">
@@ -37,7 +39,7 @@ export const BodyComparison = memo(function BodyComparison({
                     </View>
                 )}
             </Stage>
-            <SegmentedControl
+            <SegmentedControl<Mode>
                 label={t('modeLabel')}
                 options={MODES.map((value) => ({ value, label: t(`modes.${value}`) }))}
                 value={mode}
