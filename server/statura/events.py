@@ -36,7 +36,7 @@ def emit_scanner_changed(user_id: UUID) -> None:
 
 def _accept_connection(auth: object = None) -> bool:
     token = auth.get("token") if isinstance(auth, dict) else None
-    if not isinstance(token, str):
+    if not isinstance(token, str) or not token.isascii():
         return False
     try:
         authenticate_token(token, "access")

@@ -2,7 +2,7 @@ from datetime import date, datetime
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import AfterValidator, EmailStr, Field, StrictBool, StringConstraints
+from pydantic import AfterValidator, BeforeValidator, EmailStr, Field, StrictBool, StringConstraints
 from pydantic_core import PydanticCustomError
 
 from statura.accounts.enums import Sex, Units
@@ -41,7 +41,13 @@ NewPassword = Annotated[str, Field(min_length=8, max_length=MAXIMUM_PASSWORD_LEN
 Name = Annotated[
     str, StringConstraints(strip_whitespace=True, min_length=1, max_length=100), WithoutNul
 ]
-BirthDate = Annotated[date, AfterValidator(_validate_birth_date), Field(examples=["1990-06-12"])]
+BirthDate = Annotated[
+    date,
+    # pydantic alone would read a number as a Unix time.
+    BeforeValidator(lambda value: date.fromisoformat(str(value))),
+    AfterValidator(_validate_birth_date),
+    Field(examples=["1990-06-12"]),
+]
 HeightCm = Annotated[float, Field(strict=True, ge=120, le=230)]
 ResetCode = Annotated[
     str, StringConstraints(strip_whitespace=True, pattern=f"^[0-9]{{{RESET_CODE_LENGTH}}}$")

@@ -20,7 +20,7 @@ def read_json_body() -> None:
         return
     request.max_content_length = MAXIMUM_JSON_BYTES
     try:
-        body = request.get_json(silent=True) if request.get_data() else {}
+        body = {} if request.get_data() in (b"", b"null") else request.get_json(silent=True)
     except RequestEntityTooLarge as error:
         message = f"body exceeds {MAXIMUM_JSON_BYTES} bytes"
         raise TooLargeError(ErrorCode.REQUEST_TOO_LARGE, message) from error
@@ -45,6 +45,11 @@ def read_upload_body() -> None:
     except RequestEntityTooLarge as error:
         message = f"upload exceeds {MAXIMUM_FILE_BYTES} bytes or {MAXIMUM_FORM_PART_COUNT} parts"
         raise TooLargeError(ErrorCode.FILE_TOO_LARGE, message, field="file") from error
+    # Werkzeug parses a truncated body as an empty form.
+    if not form and not request.files:
+        raise MalformedRequestError(
+            ErrorCode.MALFORMED_REQUEST, "body is not complete multipart/form-data"
+        )
     # flask-openapi3 parses each value as JSON and does not catch the errors of a huge one.
     if any(len(value) > MAXIMUM_FORM_VALUE_LENGTH for value in form.values()):
         raise MalformedRequestError(

@@ -1,0 +1,152 @@
+import pytest
+
+from statura.processing.sites import Site
+from tests.api.clients import run_concurrently
+
+
+def get_baseline_id(client):
+    return client.get("/me").json["baselineScanId"]
+
+
+def test_pages_list_every_scan_once_newest_first(client):
+    for day in (2, 1, 3, 2, 2):
+        client.import_scan(capturedAt=f"2026-01-0{day}T08:00:00Z")
+
+    first_page = client.get("/scans?limit=3").json
+    last_page = client.get("/scans", query_string={"cursor": first_page["nextCursor"]}).json
+
+    scans = first_page["items"] + last_page["items"]
+    assert [scan["localDate"][-1] for scan in scans] == ["3", "2", "2", "2", "1"]
+    assert len({scan["id"] for scan in scans}) == 5
+    assert last_page["nextCursor"] is None
+
+
+def test_revision_changes_with_each_write_and_not_otherwise(client, other_client):
+    def get_revision():
+        return client.get("/scans/revision").json["revision"]
+
+    client.import_scan()
+    revisions = [get_revision()]
+    scan_id = client.import_scan().json["id"]
+    revisions.append(get_revision())
+    client.patch(f"/scans/{scan_id}", json={"note": "edited"})
+    revisions.append(get_revision())
+    other_client.import_scan()
+
+    assert len(set(revisions)) == 3
+    assert get_revision() == revisions[-1]
+
+
+def test_scan_date_is_its_local_date(create_scan):
+    scan = create_scan(capturedAt="2026-06-13T03:30:00Z", timeZone="America/Los_Angeles")
+
+    assert scan["localDate"] == "2026-06-12"
+
+
+def test_waist_to_hip_rounds_half_up_in_decimal(create_scan, pipeline):
+    pipeline.circumferences_cm = {Site.WAIST: 85.5, Site.HIPS: 100.0}
+
+    assert create_scan()["waistToHip"] == 0.86
+
+
+def test_waist_to_height_uses_the_profile_height(create_scan):
+    assert create_scan()["waistToHeight"] == 0.46
+
+
+def test_circumferences_are_stored_to_a_millimetre(create_scan, pipeline):
+    pipeline.circumferences_cm[Site.NECK] = 36.25
+
+    assert create_scan()["measurements"][0] == {"site": "neck", "valueCm": 36.3}
+
+
+def test_fat_and_lean_mass_follow_from_the_rounded_percentage(create_scan, monkeypatch):
+    monkeypatch.setattr("statura.scans.metrics.estimate_body_fat_pct", lambda **inputs: 20.4321)
+
+    scan = create_scan(weightKg="79.56")
+
+    assert (scan["bodyFatPct"], scan["fatMassKg"], scan["leanMassKg"]) == (20.4, 16.23024, 63.32976)
+
+
+def test_body_fat_uses_the_age_at_capture(create_scan, monkeypatch):
+    monkeypatch.setattr(
+        "statura.scans.metrics.estimate_body_fat_pct", lambda age_years, **inputs: age_years
+    )
+
+    assert create_scan(capturedAt="2020-06-12T08:00:00Z")["bodyFatPct"] == 30.0
+
+
+def test_file_is_served_with_its_media_type_and_is_not_cacheable(client, create_scan):
+    response = client.get(f"/scans/{create_scan()['id']}/files/model.glb")
+
+    assert (response.data, response.mimetype) == (b"model.glb at 172.5 cm", "model/gltf-binary")
+    assert response.headers["Cache-Control"] == "no-store"
+
+
+@pytest.mark.parametrize("name", ["mesh", "..", "..%2Fmesh"])
+def test_only_output_files_are_served(client, create_scan, name):
+    assert client.get(f"/scans/{create_scan()['id']}/files/{name}").status_code == 404
+
+
+def test_processing_scan_has_no_files(client):
+    scan_id = client.import_scan().json["id"]
+
+    assert client.get(f"/scans/{scan_id}/files/model.glb").status_code == 404
+
+
+def test_first_ready_scan_becomes_the_baseline(client, create_scan):
+    first_scan = create_scan(capturedAt="2026-02-01T08:00:00Z")
+    create_scan(capturedAt="2026-01-01T08:00:00Z")
+
+    assert get_baseline_id(client) == first_scan["id"]
+
+
+def test_two_first_scans_on_two_workers_give_one_baseline(client, worker):
+    scan_ids = [client.import_scan().json["id"] for _ in range(2)]
+
+    run_concurrently(worker.run_next_task, worker.run_next_task)
+    worker.run_queued_tasks()
+
+    assert [client.get_scan(scan_id)["metricsVersion"] for scan_id in scan_ids] == [1, 1]
+    assert get_baseline_id(client) in scan_ids
+
+
+def test_user_sets_the_baseline(client, create_scan):
+    create_scan()
+    second_scan = create_scan()
+
+    client.post(f"/scans/{second_scan['id']}/baseline")
+
+    assert get_baseline_id(client) == second_scan["id"]
+
+
+def test_processing_scan_cannot_be_the_baseline(client):
+    scan_id = client.import_scan().json["id"]
+
+    assert client.post(f"/scans/{scan_id}/baseline").json["code"] == "scan_not_ready"
+
+
+def test_deleting_the_baseline_promotes_the_oldest_ready_scan(client, create_scan):
+    baseline_scan = create_scan(capturedAt="2026-01-01T08:00:00Z")
+    create_scan(capturedAt="2026-03-01T08:00:00Z")
+    oldest_ready_scan = create_scan(capturedAt="2026-02-01T08:00:00Z")
+    client.import_scan(capturedAt="2025-01-01T08:00:00Z")
+
+    client.delete(f"/scans/{baseline_scan['id']}")
+
+    assert get_baseline_id(client) == oldest_ready_scan["id"]
+
+
+def test_deleting_the_only_scan_clears_the_baseline(client, create_scan):
+    client.delete(f"/scans/{create_scan()['id']}")
+
+    assert get_baseline_id(client) is None
+
+
+def test_deleting_a_scan_purges_only_its_objects(client, create_scan, worker, storage):
+    create_scan()
+    first_scan_keys = set(storage.objects)
+
+    client.delete(f"/scans/{create_scan()['id']}")
+    worker.run_periodic_tasks()
+
+    assert set(storage.objects) == first_scan_keys

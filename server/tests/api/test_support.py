@@ -1,0 +1,26 @@
+from smtplib import SMTPServerDisconnected
+from unittest.mock import Mock
+
+MESSAGE = {"email": "ada@example.com", "subject": "Pairing", "message": "The light stays red."}
+
+
+def test_message_is_mailed_to_support_with_a_reply_address(anonymous_client, outbox):
+    anonymous_client.post("/support-messages", json=MESSAGE)
+
+    [mail] = outbox
+    assert (mail.recipients, mail.reply_to) == (["support@example.com"], "ada@example.com")
+    assert (mail.subject, mail.body) == ("[Statura] Pairing", "The light stays red.")
+
+
+def test_line_break_in_the_subject_adds_no_header(anonymous_client, outbox):
+    subject = "Pairing\r\nBcc: eve@example.com"
+
+    anonymous_client.post("/support-messages", json=MESSAGE | {"subject": subject})
+
+    assert outbox[0].subject == "[Statura] Pairing Bcc: eve@example.com"
+
+
+def test_mail_outage_is_reported(anonymous_client, monkeypatch):
+    monkeypatch.setattr("statura.mail.mail.send", Mock(side_effect=SMTPServerDisconnected))
+
+    assert anonymous_client.post("/support-messages", json=MESSAGE).status_code == 503
