@@ -1,12 +1,13 @@
-import { useFocusEffect } from 'expo-router';
+import { useIsFocused } from 'expo-router';
 import X from 'lucide-react-native/icons/x';
-import { type PropsWithChildren, type ReactNode, useCallback } from 'react';
-import { BackHandler, View } from 'react-native';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { IconButton } from '@/components/buttons/icon-button';
 import { NavigationBar } from '@/components/layout/navigation-bar';
 import { Screen } from '@/components/layout/screen';
+import { useAndroidBackButton } from '@/hooks/use-android-back-button';
 import { useNavigateBack } from '@/hooks/use-navigate-back';
 
 const styles = StyleSheet.create((theme) => ({
@@ -23,7 +24,7 @@ const styles = StyleSheet.create((theme) => ({
 interface GuideFrameProps<Step> extends PropsWithChildren {
     steps: readonly Step[];
     step: Step;
-    onStepChange(step: Step): void;
+    onStepChange(step: NoInfer<Step>): void;
     closeLabel: string;
 }
 
@@ -39,21 +40,15 @@ export function GuideFrame<Step extends string>({
     const stepIndex = steps.indexOf(step);
     const previousStep = steps[stepIndex - 1];
 
-    const handleBackPress = useCallback(() => {
+    function handleBackPress(): void {
         if (previousStep) {
             onStepChange(previousStep);
         } else {
             navigateBack();
         }
-        return true;
-    }, [previousStep, onStepChange, navigateBack]);
+    }
 
-    useFocusEffect(
-        useCallback(() => {
-            const subscription = BackHandler.addEventListener('hardwareBackPress', handleBackPress);
-            return () => subscription.remove();
-        }, [handleBackPress]),
-    );
+    useAndroidBackButton(useIsFocused(), handleBackPress);
 
     return (
         <Screen>

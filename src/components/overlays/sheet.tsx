@@ -8,11 +8,12 @@ import {
 import X from 'lucide-react-native/icons/x';
 import { type PropsWithChildren, type ReactNode, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Keyboard, View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { StyleSheet, useUnistyles } from 'react-native-unistyles';
 
 import { IconButton } from '@/components/buttons/icon-button';
 import { Text } from '@/components/primitives/text';
+import { useAndroidBackButton } from '@/hooks/use-android-back-button';
 
 const LIST_SNAP_POINTS = ['80%'];
 
@@ -99,16 +100,7 @@ export function Sheet({
         isPresentedRef.current = isOpen;
     }, [isOpen]);
 
-    useEffect(() => {
-        if (!isOpen) {
-            return;
-        }
-        const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-            onClose();
-            return true;
-        });
-        return () => subscription.remove();
-    }, [isOpen, onClose]);
+    useAndroidBackButton(isOpen, onClose);
 
     function handleDismiss(): void {
         if (isPresentedRef.current) {

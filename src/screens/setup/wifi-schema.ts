@@ -7,6 +7,8 @@ const MINIMUM_PASSPHRASE_BYTES = 8;
 const MAXIMUM_PASSPHRASE_BYTES = 63;
 const HEXADECIMAL_KEY_PATTERN = /^[0-9a-f]{64}$/i;
 
+const t = i18n.getFixedT(null, 'setup', 'wifi');
+
 function countBytes(text: string): number {
     return new TextEncoder().encode(text).length;
 }
@@ -23,9 +25,9 @@ function isValidPassword(password: string): boolean {
 export const wifiSchema = z.object({
     ssid: z
         .string()
-        .min(1, i18n.t('setup:wifi.ssidRequired'))
-        .refine((ssid) => countBytes(ssid) <= MAXIMUM_SSID_BYTES, i18n.t('setup:wifi.ssidTooLong')),
-    password: z.string().refine(isValidPassword, i18n.t('setup:wifi.passwordLength')),
+        .min(1, t('ssidRequired'))
+        .refine((ssid) => countBytes(ssid) <= MAXIMUM_SSID_BYTES, t('ssidTooLong')),
+    password: z.string().refine(isValidPassword, t('passwordLength')),
 });
 
 export type WifiCredentials = z.infer<typeof wifiSchema>;

@@ -1,0 +1,37 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { renderApp } from '@test/render-app';
+
+/** Presses Next until the last step and returns each step's title. */
+function readAllSteps() {
+    const titles = [screen.getByRole('heading').props.children];
+    while (screen.queryByRole('button', { name: 'Next' })) {
+        fireEvent.press(screen.getByRole('button', { name: 'Next' }));
+        titles.push(screen.getByRole('heading').props.children);
+    }
+    return titles;
+}
+
+test('covers pose, clothing, lighting and process', async () => {
+    await renderApp({ url: '/tutorial', mode: 'sample' });
+
+    expect(readAllSteps()).toEqual([
+        'Stand like a letter A',
+        'Wear something tight',
+        'Keep the light even',
+        'Hold still for one turn',
+    ]);
+});
+
+test.each([
+    ['/tutorial?next=scan', 'Take your first scan', '/scan/new'],
+    ['/tutorial', 'Done', '/'],
+])('%s ends with "%s", which opens %s', async (url, buttonName, expectedPathname) => {
+    const app = await renderApp({ url });
+    readAllSteps();
+
+    fireEvent.press(screen.getByRole('button', { name: buttonName }));
+    await app.advanceTime(0);
+
+    expect(screen).toHavePathname(expectedPathname);
+});
