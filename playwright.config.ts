@@ -27,7 +27,7 @@ export default defineConfig({
         {
             name: 'screenshots',
             testDir: 'test/screenshots',
-            use: { deviceScaleFactor: 2, storageState: SYSTEM_APPEARANCE_STATE },
+            use: { storageState: SYSTEM_APPEARANCE_STATE },
         },
     ],
     use: {

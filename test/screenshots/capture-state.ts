@@ -32,7 +32,10 @@ function enlargeText() {
     const elements = [...document.querySelectorAll<HTMLElement>('[dir=auto], [dir=auto] span')];
     const styles = elements.map((element) => {
         const { fontSize, lineHeight } = getComputedStyle(element);
-        const limit = { '48px': 1.2, '34px': 1.3, '28px': 1.4, '22px': 1.6 }[fontSize] ?? 2;
+        const limit =
+            parseFloat(fontSize) > 48
+                ? 1
+                : ({ '48px': 1.2, '34px': 1.3, '28px': 1.4, '22px': 1.6 }[fontSize] ?? 2);
         const scale = element.closest('[role=tab]') ? 1.15 : limit;
         return {
             fontSize: `${parseFloat(fontSize) * scale}px`,

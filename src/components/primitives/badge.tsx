@@ -16,7 +16,7 @@ const styles = StyleSheet.create((theme) => ({
         maxWidth: '100%',
         paddingHorizontal: theme.space(2.5),
         paddingVertical: theme.space(1),
-        borderRadius: theme.radius.pill,
+        borderRadius: theme.radius.smallCard,
         backgroundColor: theme.colors[fill],
     }),
     label: { flexShrink: 1 },
@@ -34,7 +34,7 @@ export function Badge({ label, fill = 'control', icon }: BadgeProps): ReactNode 
     return (
         <View style={styles.badge(fill)}>
             {icon && <Icon icon={icon} color={color} size={12} strokeWidth={2.5} />}
-            <Text variant="footnoteStrong" color={color} numberOfLines={1} style={styles.label}>
+            <Text variant="footnoteStrong" color={color} style={styles.label}>
                 {label}
             </Text>
         </View>

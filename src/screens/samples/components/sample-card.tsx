@@ -6,7 +6,6 @@ import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import type { ReadyScan, SampleProfile } from '@/api/types';
-import { Glow } from '@/components/body/glow';
 import { ScanImage } from '@/components/body/scan-image';
 import { Badge } from '@/components/primitives/badge';
 import { Icon } from '@/components/primitives/icon';
@@ -84,7 +83,6 @@ export function SampleCard({ sample, onPress }: SampleCardProps): ReactNode {
     return (
         <Touchable onPress={onPress} style={styles.card}>
             <View style={styles.figure}>
-                <Glow />
                 {latestScan && <ScanImage scan={latestScan} name="front.webp" />}
             </View>
             <View style={styles.details}>

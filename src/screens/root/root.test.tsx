@@ -1,0 +1,43 @@
+import { screen } from '@testing-library/react-native';
+
+import { pressButton } from '@test/interactions';
+import { renderApp } from '@test/render-app';
+
+test.each([
+    ['signedOut', '/', '/welcome'],
+    ['signedOut', '/measure', '/welcome'],
+    ['account', '/log-in', '/'],
+    ['sample', '/scan/import', '/'],
+])('in mode %s, %s opens %s', async (mode, url, expectedPathname) => {
+    const app = await renderApp({ mode, url });
+
+    expect(app.getPathname()).toBe(expectedPathname);
+});
+
+test('an unknown link offers the way home', async () => {
+    const app = await renderApp({ url: '/no-such-screen' });
+
+    await pressButton('Go home');
+
+    expect(app.getPathname()).toBe('/');
+});
+
+test('Welcome explains a session that the server ended', async () => {
+    const app = await renderApp();
+    app.api.revokeSessions();
+
+    await app.relaunch();
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/Your session has ended/);
+});
+
+test('a retry opens the app after storage failed to open', async () => {
+    const app = await renderApp();
+    jest.spyOn(console, 'error').mockImplementationOnce(() => {});
+    jest.spyOn(app.services, 'openStorage').mockRejectedValueOnce(new Error('keychain is locked'));
+    await app.relaunch();
+
+    await pressButton('Try again');
+
+    expect(screen.getByText('No scans yet')).toBeOnTheScreen();
+});
