@@ -8,7 +8,7 @@ from typing import Literal
 
 COEFFICIENTS_PATH = Path(__file__).with_name("body_fat_coefficients.json")
 
-# The training data is sparse or absent outside these ranges, so inputs are clamped to them.
+# Inputs are clamped to ranges that the training data covers, the result to a physiological one.
 AGE_RANGE_YEARS = (18.0, 85.0)
 HEIGHT_RANGE_CM = (140.0, 195.0)
 BMI_RANGE = (16.0, 55.0)
