@@ -19,7 +19,7 @@ POLL_INTERVAL_S = 0.1
 def run_simulator(
     *,
     api_url: str,
-    host: str = "127.0.0.1",
+    host: str,
     port: int,
     preview_origin: str,
     register_device: Callable[[str], str],

@@ -27,7 +27,7 @@ from statura.processing.sites import Site
 
 FIGURE_SHAPES = (
     BodyShape(
-        sex="female", height_cm=168, weight_kg=65, muscle=0.3, hips=0.3, abdomen=-0.7, chest=0.6
+        sex="female", height_cm=168, weight_kg=65, muscle=0.3, hips=0.3, abdomen=-0.7, chest=0.35
     ),
     BodyShape(sex="male", height_cm=180, weight_kg=80, muscle=0.7, shoulders=0.1, abdomen=-0.2),
 )

@@ -20,7 +20,7 @@ class HistoryScan:
     tags: tuple[str, ...]
 
 
-@dataclass(frozen=True, kw_only=True)
+@dataclass(frozen=True)
 class SampleHistory:
     """A sample profile with its scans, oldest first."""
 
@@ -124,25 +124,7 @@ _VICTOR_SCANS = _create_scans(
 )
 
 SAMPLE_HISTORIES = (
-    SampleHistory(
-        id="maya",
-        display_name="Maya",
-        birth_date=date(1993, 2, 9),
-        goal="losing_fat",
-        scans=_MAYA_SCANS,
-    ),
-    SampleHistory(
-        id="jonas",
-        display_name="Jonas",
-        birth_date=date(1999, 11, 2),
-        goal="building_muscle",
-        scans=_JONAS_SCANS,
-    ),
-    SampleHistory(
-        id="victor",
-        display_name="Victor",
-        birth_date=date(1973, 12, 28),
-        goal="getting_back_in_shape",
-        scans=_VICTOR_SCANS,
-    ),
+    SampleHistory("maya", "Maya", date(1993, 2, 9), "losing_fat", _MAYA_SCANS),
+    SampleHistory("jonas", "Jonas", date(1999, 11, 2), "building_muscle", _JONAS_SCANS),
+    SampleHistory("victor", "Victor", date(1973, 12, 28), "getting_back_in_shape", _VICTOR_SCANS),
 )

@@ -36,7 +36,8 @@ def create_display_mesh(mesh: Mesh) -> DisplayMesh:
 
     normals = _normalize_vectors(vertex_faces @ mesh.area_vectors)
     # One averaging pass hides sensor noise and decimation artifacts without moving a vertex.
-    normals = _normalize_vectors(vertex_faces @ normals[mesh.faces].mean(axis=1))
+    face_normals: FloatArray = normals[mesh.faces].mean(axis=1)
+    normals = _normalize_vectors(vertex_faces @ face_normals)
 
     occluder = decimate_mesh(mesh, OCCLUDER_TRIANGLE_COUNT)
     visibility = compute_ambient_visibility(mesh.vertices, normals, occluder)

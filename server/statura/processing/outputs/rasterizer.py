@@ -89,7 +89,7 @@ def _compute_spans(
     end_rows = _find_first_pixels(corner_y[2], height_px)
     face_indices, rows = expand_ranges(first_rows, end_rows)
 
-    row_centers = rows + 0.5
+    row_centers = rows.astype(np.float64) + 0.5
     top, middle, bottom = np.stack([corner_x, corner_y], axis=1).take(face_indices, axis=2)
     is_upper_part = row_centers < middle[1]
     long_edge_x = _intersect_edges(top, bottom, row_centers)

@@ -64,10 +64,13 @@ def test_view_has_500_pixels_a_metre_and_the_floor_at_row_1060(output_files, out
 @pytest.mark.parametrize(
     ("output_file", "expected_sign"), [(OutputFile.FRONT, 1), (OutputFile.BACK, -1)]
 )
-def test_raised_left_hand_is_not_mirrored(output_files, output_file, expected_sign):
+def test_wider_left_arm_is_not_mirrored(output_files, output_file, expected_sign):
     rows, columns = np.nonzero(decode_alpha(output_files[output_file]) > 127)
 
-    assert np.sign(rows[columns.argmin()] - rows[columns.argmax()]) == expected_sign
+    arm_span_center = (columns.min() + columns.max()) / 2
+    head_center = columns[rows < 220].mean()
+
+    assert np.sign(arm_span_center - head_center) == expected_sign
 
 
 @pytest.mark.parametrize(
