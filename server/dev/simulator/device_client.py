@@ -9,7 +9,8 @@ from pydantic import BaseModel, ConfigDict
 from pydantic.alias_generators import to_camel
 
 FIRMWARE_VERSION = "1.4.2"
-RETRYABLE_CLIENT_ERROR_STATUSES = {408, 429}
+# The server answers a truncated upload with 400.
+RETRYABLE_CLIENT_ERROR_STATUSES = {400, 408, 429}
 
 FailureReason = Literal["unstable_weight", "capture_failed"]
 

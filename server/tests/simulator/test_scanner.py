@@ -144,7 +144,7 @@ def test_fail_next_capture_fails_only_one_attempt(scanner, device_api, advance_c
     assert [upload.attempt_number for upload in device_api.uploads] == [2]
 
 
-@pytest.mark.parametrize("status", [429, 503])
+@pytest.mark.parametrize("status", [400, 429, 503])
 def test_unacknowledged_upload_is_repeated_with_the_same_file(status, device_api, advance_clock):
     device_api.upload_status = status
     device_api.start_capture()
