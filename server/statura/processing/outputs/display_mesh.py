@@ -4,7 +4,6 @@ from dataclasses import dataclass
 
 import fast_simplification
 import numpy as np
-from scipy.sparse import coo_array
 
 from statura.processing.arrays import FloatArray, IntArray
 from statura.processing.mesh import Mesh
@@ -27,22 +26,15 @@ class DisplayMesh:
 
 def create_display_mesh(mesh: Mesh) -> DisplayMesh:
     """Add the vertex attributes that shading needs."""
-    corner_faces = np.repeat(np.arange(len(mesh.faces)), 3)
-    vertex_faces = coo_array(
-        (np.ones(mesh.faces.size), (mesh.faces.ravel(), corner_faces)),
-        shape=(len(mesh.vertices), len(mesh.faces)),
-    ).tocsr()
-    face_counts = np.bincount(mesh.faces.ravel(), minlength=len(mesh.vertices)).clip(min=1)
-
-    normals = _normalize_vectors(vertex_faces @ mesh.area_vectors)
+    normals = _normalize_vectors(_sum_adjacent_faces(mesh, mesh.area_vectors))
     # One averaging pass hides sensor noise and decimation artifacts without moving a vertex.
-    face_normals: FloatArray = normals[mesh.faces].mean(axis=1)
-    normals = _normalize_vectors(vertex_faces @ face_normals)
+    normals = _normalize_vectors(_sum_adjacent_faces(mesh, normals[mesh.faces].mean(axis=1)))
 
     occluder = decimate_mesh(mesh, OCCLUDER_TRIANGLE_COUNT)
     visibility = compute_ambient_visibility(mesh.vertices, normals, occluder)
+    face_counts = _sum_adjacent_faces(mesh, np.ones(len(mesh.faces))).clip(min=1)
     for _ in range(VISIBILITY_SMOOTHING_PASS_COUNT):
-        visibility = vertex_faces @ visibility[mesh.faces].mean(axis=1) / face_counts
+        visibility = _sum_adjacent_faces(mesh, visibility[mesh.faces].mean(axis=1)) / face_counts
     return DisplayMesh(mesh.vertices, mesh.faces, normals, visibility)
 
 
@@ -54,6 +46,13 @@ def decimate_mesh(mesh: Mesh, triangle_count: int) -> Mesh:
         mesh.vertices * DECIMATION_SCALE, mesh.faces, target_count=triangle_count
     )
     return Mesh(vertices / DECIMATION_SCALE, faces.astype(np.int64))
+
+
+def _sum_adjacent_faces(mesh: Mesh, face_values: FloatArray) -> FloatArray:
+    """Return, for each vertex, the sum of face_values over the faces that use it."""
+    sums = np.zeros((len(mesh.vertices), *face_values.shape[1:]))
+    np.add.at(sums, mesh.faces.ravel(), np.repeat(face_values, 3, axis=0))
+    return sums
 
 
 def _normalize_vectors(vectors: FloatArray) -> FloatArray:
