@@ -36,6 +36,7 @@ export function SiteFigure({ sex, site }: { sex: Sex; site: Site }): ReactNode {
             <Figure sex={sex} />
             <View style={styles.overlay}>
                 <Svg {...FIGURE_SIZE} fill="none" strokeLinecap="round">
+                    <Path d={path} stroke={colors.accent} strokeOpacity={0.25} strokeWidth={24} />
                     <Path d={path} stroke={colors.onAccent} strokeOpacity={0.55} strokeWidth={5} />
                     <Path d={path} stroke={colors.accent} strokeWidth={3} />
                 </Svg>

@@ -5,7 +5,7 @@ import { createTimeScale, createValueScale, type SeriesPoint } from '@/helpers/s
 
 import { getTimeTicks, type TimeTick } from './time-ticks';
 
-export const CHART_HEIGHT = 240;
+export const CHART_HEIGHT = 264;
 export const PLOT_BOTTOM = CHART_HEIGHT - 24;
 /** The chart extends this far into the card's padding, where the first time label can overhang. */
 export const PLOT_LEFT = 20;

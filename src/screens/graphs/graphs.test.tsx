@@ -1,9 +1,10 @@
-import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { buildDailyScans } from '@test/daily-scans';
 import { buildScan } from '@test/factories';
+import { pressButton, pressControl } from '@test/interactions';
 import { renderApp } from '@test/render-app';
 
 const SCANS = [
@@ -15,8 +16,7 @@ const SCANS = [
 ];
 
 const getChart = () => screen.getByRole('adjustable');
-const selectOption = (name) => userEvent.press(screen.getByRole('radio', { name }));
-const pressButton = (name) => userEvent.press(screen.getByRole('button', { name }));
+const selectOption = (name) => pressControl('radio', name);
 const fireAction = (actionName) =>
     fireEvent(getChart(), 'accessibilityAction', { nativeEvent: { actionName } });
 

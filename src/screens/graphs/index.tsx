@@ -22,7 +22,7 @@ function GraphsSkeleton(): ReactNode {
     return (
         <Skeleton>
             <SkeletonBlock height={44} />
-            <SkeletonBlock height={416} />
+            <SkeletonBlock height={440} />
             <SkeletonBlock height={48} />
         </Skeleton>
     );

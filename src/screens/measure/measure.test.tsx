@@ -1,8 +1,9 @@
-import { screen, userEvent, within } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 import { Polygon } from 'react-native-svg';
 
 import { buildDailyScans } from '@test/daily-scans';
 import { buildScan, buildUnfinishedScan } from '@test/factories';
+import { pressButton, pressControl } from '@test/interactions';
 import { renderApp } from '@test/render-app';
 
 const FILE_ROUTE = 'GET /scans/:id/files/:name';
@@ -67,7 +68,7 @@ describe('cards', () => {
     test('a card expands to its history', async () => {
         await renderMeasure();
 
-        await userEvent.press(getButton(/^Hips,/));
+        await pressButton(/^Hips,/);
 
         expect(getButton(/^Hips,/)).toBeExpanded();
         expect(getHistory('Hips')).toHaveTextContent(
@@ -78,7 +79,7 @@ describe('cards', () => {
     test('an expanded card collapses', async () => {
         await renderMeasure();
 
-        await userEvent.press(getButton(/^Waist,/));
+        await pressButton(/^Waist,/);
 
         expect(screen.queryByLabelText('Waist history')).toBeNull();
     });
@@ -86,7 +87,7 @@ describe('cards', () => {
     test('an expanded card links to the graph of its metric', async () => {
         await renderMeasure();
 
-        await userEvent.press(getButton('View graph'));
+        await pressButton('View graph');
 
         expect(screen).toHavePathnameWithParams('/graphs?metric=waist');
         expect(screen.getByRole('radio', { name: 'Waist' })).toBeChecked();
@@ -95,10 +96,10 @@ describe('cards', () => {
     test('the info button opens the sheet of its metric until it is closed', async () => {
         await renderMeasure();
 
-        await userEvent.press(getButton('About Neck'));
+        await pressButton('About Neck');
         expect(screen.getByText(/narrowest part of your neck/)).toBeOnTheScreen();
 
-        await userEvent.press(getButton('Close'));
+        await pressButton('Close');
         expect(screen.queryByText(/narrowest part of your neck/)).toBeNull();
     });
 });
@@ -133,8 +134,7 @@ describe('cross-section', () => {
         expect(screen.getByText('The cross-section didn’t load.')).toBeOnTheScreen();
 
         app.api.clearFailures();
-        await userEvent.press(getButton('Try again'));
-        await app.advanceTime(0);
+        await pressButton('Try again');
 
         expect(getCrossSection()).toBeOnTheScreen();
     });
@@ -143,7 +143,7 @@ describe('cross-section', () => {
         const app = await renderMeasure({ url: '/graphs' });
         app.services.fileCache.files.clear();
         await app.setOffline(true);
-        await userEvent.press(screen.getByRole('tab', { name: 'Measure' }));
+        await pressControl('tab', 'Measure');
         await app.advanceTime(0);
         expect(screen.getByText(/when you’re back online/)).toBeOnTheScreen();
 
@@ -166,7 +166,7 @@ describe('states', () => {
         });
 
         app.api.clearFailures();
-        await userEvent.press(getButton('Try again'));
+        await pressButton('Try again');
 
         expect(await screen.findByRole('button', { name: /^Hips,/ })).toBeOnTheScreen();
     });
@@ -175,7 +175,7 @@ describe('states', () => {
         await renderMeasure({ scans: [] });
         expect(screen.getByText('No measurements yet')).toBeOnTheScreen();
 
-        await userEvent.press(getButton('Start first scan'));
+        await pressButton('Start first scan');
 
         expect(screen).toHavePathname('/scan/new');
     });

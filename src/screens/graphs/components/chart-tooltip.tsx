@@ -19,8 +19,8 @@ const TOOLTIP_OFFSET = 18;
 const styles = StyleSheet.create((theme) => ({
     guide: {
         position: 'absolute',
+        bottom: CHART_HEIGHT - PLOT_BOTTOM,
         width: 1,
-        height: PLOT_BOTTOM,
         marginLeft: -0.5,
         backgroundColor: theme.colors.secondaryText,
         pointerEvents: 'none',
@@ -70,13 +70,13 @@ export function ChartTooltip({
 }: ChartTooltipProps): ReactNode {
     const formatter = useFormatter();
     const { x, y } = point;
-    const rowPosition =
-        y >= TOOLTIP_SIZE.height + TOOLTIP_OFFSET
-            ? { bottom: CHART_HEIGHT - y + TOOLTIP_OFFSET }
-            : { top: y + TOOLTIP_OFFSET };
+    const isAbovePoint = y >= TOOLTIP_SIZE.height + TOOLTIP_OFFSET;
+    const rowPosition = isAbovePoint
+        ? { bottom: CHART_HEIGHT - y + TOOLTIP_OFFSET }
+        : { top: y + TOOLTIP_OFFSET };
     return (
         <>
-            <View style={[styles.guide, { left: x }]} />
+            <View style={[styles.guide, { left: x, top: isAbovePoint ? y - TOOLTIP_OFFSET : y }]} />
             <View style={[styles.marker, { left: x, top: y }]} />
             <View pointerEvents="box-none" style={[styles.row, rowPosition]}>
                 <View style={[styles.spacer, { width: Math.max(x - TOOLTIP_SIZE.width / 2, 0) }]} />

@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect, useRef, useState } from 'react';
+import { type ReactNode, useCallback, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type LayoutRectangle, type ScrollView, useWindowDimensions, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -18,15 +18,21 @@ export function MetricPicker({ selectedMetric, onSelect }: MetricPickerProps): R
     const windowWidth = useWindowDimensions().width;
     const isMotionReduced = useReducedMotion();
     const scrollViewRef = useRef<ScrollView>(null);
-    const [chipCenters, setChipCenters] = useState<Partial<Record<MetricKey, number>>>({});
-    const scrollOffset = Math.max((chipCenters[selectedMetric] ?? 0) - windowWidth / 2, 0);
+    const chipCentersRef = useRef(new Map<MetricKey, number>());
 
-    useEffect(() => {
-        scrollViewRef.current?.scrollTo({ x: scrollOffset, animated: !isMotionReduced });
-    }, [scrollOffset, isMotionReduced]);
+    const centerSelectedChip = useCallback(() => {
+        const chipCenter = chipCentersRef.current.get(selectedMetric) ?? 0;
+        const x = Math.max(chipCenter - windowWidth / 2, 0);
+        scrollViewRef.current?.scrollTo({ x, animated: !isMotionReduced });
+    }, [selectedMetric, windowWidth, isMotionReduced]);
 
-    function storeChipCenter(metric: MetricKey, { x, width }: LayoutRectangle): void {
-        setChipCenters((centers) => ({ ...centers, [metric]: x + width / 2 }));
+    useEffect(centerSelectedChip, [centerSelectedChip]);
+
+    function handleChipLayout(metric: MetricKey, { x, width }: LayoutRectangle): void {
+        chipCentersRef.current.set(metric, x + width / 2);
+        if (metric === selectedMetric) {
+            centerSelectedChip();
+        }
     }
 
     return (
@@ -34,7 +40,7 @@ export function MetricPicker({ selectedMetric, onSelect }: MetricPickerProps): R
             {METRIC_KEYS.map((metric) => (
                 <View
                     key={metric}
-                    onLayout={({ nativeEvent }) => storeChipCenter(metric, nativeEvent.layout)}
+                    onLayout={({ nativeEvent }) => handleChipLayout(metric, nativeEvent.layout)}
                 >
                     <Chip
                         label={t(`metrics:labels.${metric}`)}

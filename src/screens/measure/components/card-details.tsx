@@ -14,7 +14,7 @@ import { CrossSection } from './cross-section';
 import { HistoryRows } from './history-rows';
 
 const styles = StyleSheet.create((theme) => ({
-    details: { gap: theme.space(3), paddingBottom: theme.space(1) },
+    details: { gap: theme.space(3), paddingVertical: theme.space(1) },
     columns: {
         flexDirection: 'row',
         flexWrap: 'wrap',

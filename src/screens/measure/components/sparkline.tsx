@@ -7,8 +7,9 @@ import type { ReadyScan } from '@/api/types';
 import type { MetricKey } from '@/helpers/metrics';
 import { createSeries, createTimeScale, createValueScale } from '@/helpers/series';
 import { useFormatter } from '@/hooks/use-formatter';
+import { useIsCompactLayout } from '@/hooks/use-is-compact-layout';
 
-const WIDTH = 76;
+const WIDTHS = { regular: 76, compact: 44 };
 const HEIGHT = 36;
 const DOT_RADIUS = 3.5;
 
@@ -20,6 +21,7 @@ interface SparklineProps {
 
 export function Sparkline({ scans, metric }: SparklineProps): ReactNode {
     const { colors } = useUnistyles().theme;
+    const width = useIsCompactLayout() ? WIDTHS.compact : WIDTHS.regular;
     const series = createSeries(scans, metric, useFormatter());
     const latestPoint = series.at(-1);
     if (!latestPoint || series.length < 2) {
@@ -27,11 +29,11 @@ export function Sparkline({ scans, metric }: SparklineProps): ReactNode {
     }
 
     const values = series.map(({ value }) => value);
-    const getX = createTimeScale(series, [DOT_RADIUS, WIDTH - DOT_RADIUS]);
+    const getX = createTimeScale(series, [DOT_RADIUS, width - DOT_RADIUS]);
     const getY = createValueScale(values, metric, [HEIGHT - DOT_RADIUS, DOT_RADIUS]);
     return (
         <View aria-hidden>
-            <Svg width={WIDTH} height={HEIGHT}>
+            <Svg width={width} height={HEIGHT}>
                 <Polyline
                     points={series.flatMap(({ timeMs, value }) => [getX(timeMs), getY(value)])}
                     fill="none"
