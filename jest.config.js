@@ -1,5 +1,8 @@
 const iosPreset = require('jest-expo/ios/jest-preset');
 
+// West of Greenwich, a date that is parsed as UTC shows as the previous day.
+process.env.TZ = 'America/Los_Angeles';
+
 /** Dependencies that publish ES modules or JSX, which Babel must transform for Jest. */
 const TRANSFORMED_PACKAGES = [
     '@?react-native',

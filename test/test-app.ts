@@ -30,6 +30,8 @@ export interface TestApp {
     account: FakeAccount;
     services: FakeServices;
     advanceTime(durationMs: number): Promise<void>;
+    /** Calls action inside act, and resolves once its requests have settled. */
+    runAction(action: () => unknown): Promise<void>;
     setOffline(isOffline: boolean): Promise<void>;
     enterForeground(): Promise<void>;
 }
@@ -92,15 +94,17 @@ export async function createTestApp(options: TestAppOptions): Promise<TestApp> {
         account,
         services,
         advanceTime: (durationMs) => advanceTime(api, durationMs),
+        async runAction(action) {
+            await act(async () => void action());
+            await settleApp(api);
+        },
         async setOffline(isOffline) {
             api.isReachable = !isOffline;
-            act(() => services.networkMonitor.setConnected(!isOffline));
-            await settleApp(api);
+            await app.runAction(() => services.networkMonitor.setConnected(!isOffline));
         },
         async enterForeground() {
             focusManager.setFocused(false);
-            await act(async () => focusManager.setFocused(true));
-            await settleApp(api);
+            await app.runAction(() => focusManager.setFocused(true));
         },
     };
     await prepare?.(app);

@@ -22,7 +22,7 @@ export function getAccountScansOptions(account: Account | null): QueryDefinition
             const getCachedList = (): ScanList | undefined => client.getQueryData(queryKey);
             const list = await fetchScanList(account.http, getCachedList);
             const cachedList = getCachedList();
-            if (cachedList && cachedList !== list) {
+            if (cachedList && cachedList.revision !== list.revision) {
                 // A scan that finished or was deleted elsewhere can have moved the baseline.
                 void account.cache.invalidateQuery('user');
             }

@@ -1,7 +1,20 @@
 import { QueryClient } from '@tanstack/react-query';
 import { shallow } from 'zustand/shallow';
 
+import { UnmergedScanList } from './scan-list';
+
 const STALE_TIME_MS = 60_000;
+
+/**
+ * Runs as a scan list, or a selection from it, is stored. The library's default compares by
+ * index, so one new scan would replace every scan object after it.
+ */
+function reconcileScanData(previous: unknown, next: unknown): unknown {
+    if (next instanceof UnmergedScanList) {
+        return next.mergeWithCache();
+    }
+    return shallow(previous, next) ? previous : next;
+}
 
 /** Requests fail at once while offline; the session refetches failed queries on reconnect. */
 export function createQueryClient(): QueryClient {
@@ -11,9 +24,6 @@ export function createQueryClient(): QueryClient {
             mutations: { networkMode: 'always' },
         },
     });
-    // The default compares by index, so one new scan would replace every scan object after it.
-    queryClient.setQueryDefaults(['scans'], {
-        structuralSharing: (previous, next) => (shallow(previous, next) ? previous : next),
-    });
+    queryClient.setQueryDefaults(['scans'], { structuralSharing: reconcileScanData });
     return queryClient;
 }

@@ -79,19 +79,38 @@ function mergeScanLists(baseList: ScanList, cachedList: ScanList, fetchedList: S
     };
 }
 
-/** Brings the account's cached list up to date. An unchanged list costs one small request. */
+/**
+ * A query result whose merge is deferred to the moment it is stored. TanStack Query stores a
+ * result several microtasks after queryFn returns, and another response can write in between.
+ */
+export class UnmergedScanList implements ScanList {
+    constructor(
+        readonly items: Scan[],
+        readonly revision: string,
+        private readonly baseList: ScanList,
+        private readonly getCachedList: () => ScanList | undefined,
+    ) {}
+
+    mergeWithCache(): ScanList {
+        const cachedList = this.getCachedList() ?? this.baseList;
+        return this.revision === this.baseList.revision
+            ? cachedList
+            : mergeScanLists(this.baseList, cachedList, this);
+    }
+}
+
+/** Fetches the account's scans. An unchanged list costs one small request. */
 export async function fetchScanList(
     http: AxiosInstance,
     getCachedList: () => ScanList | undefined,
 ): Promise<ScanList> {
     const baseList = getCachedList();
     const { revision } = (await http.get<ScanRevision>('/scans/revision')).data;
-    if (revision === baseList?.revision) {
-        return getCachedList() ?? baseList;
-    }
-    const fetchedList = { items: await fetchAllScans(http, '/scans'), revision };
-    const cachedList = getCachedList();
-    return baseList && cachedList ? mergeScanLists(baseList, cachedList, fetchedList) : fetchedList;
+    const items =
+        revision === baseList?.revision ? baseList.items : await fetchAllScans(http, '/scans');
+    return baseList
+        ? new UnmergedScanList(items, revision, baseList, getCachedList)
+        : { items, revision };
 }
 
 export function selectReadyScans(list: ScanList): ReadyScan[] {

@@ -22,6 +22,7 @@ export interface ImportUpload {
     scanId: string;
     input: ImportInput;
     status: 'uploading' | 'uploaded' | 'failed';
+    startedAtMs: number;
     /** From 0 to 1. */
     progress: number;
     error: unknown;
@@ -77,7 +78,14 @@ export class ImportUploader {
         input: ImportInput,
         signal: AbortSignal,
     ): Promise<void> {
-        let upload: ImportUpload = { scanId, input, status: 'uploading', progress: 0, error: null };
+        let upload: ImportUpload = {
+            scanId,
+            input,
+            status: 'uploading',
+            startedAtMs: Date.now(),
+            progress: 0,
+            error: null,
+        };
         const updateUpload = (changes: Partial<ImportUpload>): void => {
             if (!signal.aborted) {
                 upload = { ...upload, ...changes };

@@ -1,5 +1,5 @@
 import { useImperativeHandle, useState, type PropsWithChildren, type Ref } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, View, type ScrollViewProps } from 'react-native';
 
 interface ModalProps extends PropsWithChildren {
     ref: Ref<{ present(): void; dismiss(): void }>;
@@ -20,6 +20,10 @@ export function BottomSheetModal({ ref, onDismiss, children }: ModalProps) {
     return isPresented ? <View>{children}</View> : null;
 }
 
+function renderScrollView(props: ScrollViewProps, ref: Ref<ScrollView>) {
+    return <ScrollView {...props} ref={ref} />;
+}
+
 export function useBottomSheetScrollableCreator() {
-    return ScrollView;
+    return renderScrollView;
 }

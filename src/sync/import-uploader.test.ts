@@ -1,0 +1,78 @@
+import { renderSessionHook } from '@test/render-session';
+
+import { useScanImport } from '@/queries/scan-import';
+import { useScans } from '@/queries/scans';
+
+import { getCaptureInstant } from './import-uploader';
+
+const INPUT = {
+    file: { uri: 'file:///picked/gym.obj', name: 'gym.obj', sizeBytes: 1000 },
+    weightKg: 72.5,
+    weightText: '72,5',
+    localDate: '2026-03-01',
+};
+
+function renderSubject() {
+    const useSubject = () => ({ ...useScanImport(), scans: useScans().data });
+    return renderSessionHook(useSubject, { now: '2026-06-12T09:00:00Z' });
+}
+
+test('an upload reports its progress', async () => {
+    const { result, api, runAction } = await renderSubject();
+    api.holdResponses('POST /scans/import');
+
+    await runAction(() => result.current.startImport(INPUT));
+
+    expect(result.current.upload).toMatchObject({ status: 'uploading', progress: 0.5 });
+});
+
+test('a finished upload adds its scan', async () => {
+    const { result, runAction } = await renderSubject();
+
+    await runAction(() => result.current.startImport(INPUT));
+
+    expect(result.current.scans).toMatchObject([
+        { id: result.current.upload.scanId, state: 'processing', weightKg: 72.5 },
+    ]);
+});
+
+test('a refusal keeps the input and names the cause', async () => {
+    const { result, api, runAction } = await renderSubject();
+    api.failRequests('POST /scans/import', { status: 413, code: 'file_too_large' });
+
+    await runAction(() => result.current.startImport(INPUT));
+
+    expect(result.current.upload).toMatchObject({ status: 'failed', input: INPUT });
+    expect(result.current.upload.error.code).toBe('file_too_large');
+});
+
+test('a repeat after a lost response makes one scan', async () => {
+    const { result, api, account, runAction } = await renderSubject();
+    api.loseNextResponse('POST /scans/import');
+    await runAction(() => result.current.startImport(INPUT));
+
+    await runAction(() => result.current.startImport(INPUT));
+
+    expect(result.current.upload.status).toBe('uploaded');
+    expect(account.scans.size).toBe(1);
+});
+
+test('a cancelled upload reports no failure', async () => {
+    const { result, api, runAction } = await renderSubject();
+    const releaseResponses = api.holdResponses('POST /scans/import');
+    await runAction(() => result.current.startImport(INPUT));
+
+    await runAction(() => result.current.clearImport());
+    await runAction(releaseResponses);
+
+    expect(result.current.upload).toBeNull();
+});
+
+test.each([
+    ['today is the current time, never a future noon', '2026-06-12', new Date(2026, 5, 12, 6, 15)],
+    ['an earlier date is its local noon', '2026-03-01', new Date(2026, 2, 1, 12)],
+])('the capture instant of %s', (_name, localDate, expectedDate) => {
+    jest.useFakeTimers({ now: new Date(2026, 5, 12, 6, 15) });
+
+    expect(getCaptureInstant(localDate)).toBe(expectedDate.toISOString());
+});
