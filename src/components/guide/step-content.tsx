@@ -37,7 +37,7 @@ const styles = StyleSheet.create((theme, runtime) => ({
     tips: { gap: theme.space(2) },
     tip: { flexDirection: 'row', alignItems: 'center', gap: theme.space(3) },
     tipNumber: {
-        minWidth: theme.space(6),
+        minWidth: theme.space(2) + theme.typography.footnoteStrong.lineHeight * runtime.fontScale,
         padding: theme.space(1),
         borderRadius: theme.radius.pill,
         backgroundColor: theme.colors.accent,

@@ -68,7 +68,7 @@ export function Canvas({ visibleHeight = 360, children }: CanvasProps): ReactNod
                     </LinearGradient>
                     <LinearGradient id={`${prefix}floor`} x2={0} y2={1}>
                         <Stop offset={0} stopColor={colors.control} />
-                        <Stop offset={1} stopColor={colors.control} stopOpacity={0} />
+                        <Stop offset={1} stopColor={colors.control} stopOpacity={0.5} />
                     </LinearGradient>
                     <RadialGradient id={`${prefix}shadow`}>
                         <Stop offset={0.4} stopColor={colors.onAccent} stopOpacity={0.4} />

@@ -18,7 +18,7 @@ export function PlaceScene(): ReactNode {
         <G>
             <Floor y={226} />
             <Path
-                d="M120 226l-84 120M170 226l-46 120M220 226l-8 120M270 226l30 120M320 226l68 120"
+                d="M120 226l-140 200M170 226l-77 200M220 226l-13 200M270 226l50 200M320 226l113 200"
                 stroke={paints.card}
                 strokeWidth={1.5}
             />

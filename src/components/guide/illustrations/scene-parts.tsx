@@ -52,7 +52,7 @@ export function Person({ view, x, y, height }: PersonProps): ReactNode {
 /** A floor that starts at y and fades toward the viewer. */
 export function Floor({ y }: Pick<Point, 'y'>): ReactNode {
     const paints = usePaints();
-    return <Rect x={-180} y={y} width={720} height={130} fill={paints.floor} />;
+    return <Rect x={-180} y={y} width={720} height={200} fill={paints.floor} />;
 }
 
 /** Text centered on x, y. */
