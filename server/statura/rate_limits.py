@@ -51,7 +51,7 @@ RATE_LIMITS = (
 
 
 def init_rate_limits(app: Flask, multiplier: int) -> None:
-    Limiter(
+    limiter = Limiter(
         get_remote_address,
         app=app,
         application_limits=[_create_limit(rate_limit, multiplier) for rate_limit in RATE_LIMITS],
@@ -60,6 +60,11 @@ def init_rate_limits(app: Flask, multiplier: int) -> None:
         in_memory_fallback_enabled=True,
         headers_enabled=True,
     )
+    # Heartbeats and polling skip the limiter, which parses every limit on each request it checks.
+    limited_endpoints = {rate_limit.endpoint for rate_limit in RATE_LIMITS}
+    limiter.request_filter(
+        lambda: request.endpoint not in limited_endpoints or request.method == "OPTIONS"
+    )
 
 
 def _create_limit(rate_limit: RateLimit, multiplier: int) -> ApplicationLimit:
@@ -67,5 +72,5 @@ def _create_limit(rate_limit: RateLimit, multiplier: int) -> ApplicationLimit:
         f"{rate_limit.request_count * multiplier} per {rate_limit.period}",
         key_function=rate_limit.get_key,
         scope=rate_limit.endpoint,
-        exempt_when=lambda: request.endpoint != rate_limit.endpoint or request.method == "OPTIONS",
+        exempt_when=lambda: request.endpoint != rate_limit.endpoint,
     )

@@ -2,6 +2,7 @@ from datetime import date, datetime
 from typing import Annotated
 from uuid import UUID
 
+from email_validator import validate_email
 from pydantic import AfterValidator, BeforeValidator, EmailStr, Field, StrictBool, StringConstraints
 from pydantic_core import PydanticCustomError
 
@@ -22,6 +23,12 @@ MAXIMUM_PASSWORD_LENGTH = 256
 RESET_CODE_LENGTH = 6
 
 
+def _normalize_email(email: str) -> str:
+    """Return the lowercase ASCII form. Flask-Mail cannot send to a non-ASCII local part."""
+    address = validate_email(email, allow_smtputf8=False, check_deliverability=False)
+    return f"{address.local_part}@{address.ascii_domain}".lower()
+
+
 def _validate_birth_date(birth_date: date) -> date:
     age_years = compute_age_years(birth_date, get_current_time().date())
     if age_years < ADULT_AGE_YEARS:
@@ -35,7 +42,7 @@ def _validate_birth_date(birth_date: date) -> date:
     return birth_date
 
 
-Email = Annotated[EmailStr, AfterValidator(str.lower)]
+Email = Annotated[EmailStr, AfterValidator(_normalize_email)]
 Password = Annotated[str, Field(min_length=1, max_length=MAXIMUM_PASSWORD_LENGTH), WithoutNul]
 NewPassword = Annotated[str, Field(min_length=8, max_length=MAXIMUM_PASSWORD_LENGTH), WithoutNul]
 Name = Annotated[

@@ -3,12 +3,14 @@
 import hashlib
 
 from flask import g
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from statura.errors import ErrorCode, UnauthorizedError
 from statura.extensions import db
 from statura.scanners.models import Scanner
 from statura.web.blueprints import BearerScheme
+
+SCANNER_QUERY = select(Scanner).where(Scanner.secret_hash == bindparam("secret_hash"))
 
 
 def hash_secret(secret: str) -> str:
@@ -22,7 +24,7 @@ def get_current_scanner() -> Scanner:
 
 
 def _authenticate_device(secret: str) -> None:
-    scanner = db.session.scalar(select(Scanner).where(Scanner.secret_hash == hash_secret(secret)))
+    scanner = db.session.scalar(SCANNER_QUERY, {"secret_hash": hash_secret(secret)})
     if scanner is None:
         raise UnauthorizedError(ErrorCode.UNAUTHORIZED, "device secret is not registered")
     g.scanner = scanner

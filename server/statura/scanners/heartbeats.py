@@ -1,6 +1,6 @@
 """Heartbeats, which are most of the server's traffic."""
 
-from sqlalchemy import select, text
+from sqlalchemy import bindparam, select, text
 
 from statura.accounts.models import User
 from statura.dates import get_current_time
@@ -11,6 +11,12 @@ from statura.scanners.schemas import ActiveCapture, Heartbeat
 from statura.scans.captures import advance_capture_phase
 from statura.scans.models import IS_ACTIVE_CAPTURE, Scan
 from statura.scans.schemas import MAXIMUM_WEIGHT_KG, MINIMUM_WEIGHT_KG
+
+ACTIVE_CAPTURE_QUERY = (
+    select(Scan.id.label("scan_id"), Scan.attempt_number, User.height_cm, User.sex)
+    .join(User, User.id == Scan.user_id)
+    .where(Scan.scanner_id == bindparam("scanner_id"), IS_ACTIVE_CAPTURE)
+)
 
 
 def record_heartbeat(scanner: Scanner, heartbeat: Heartbeat) -> ActiveCapture | None:
@@ -41,9 +47,5 @@ def _is_body_weight(weight_kg: float | None) -> bool:
 
 
 def _find_active_capture(scanner: Scanner) -> ActiveCapture | None:
-    row = db.session.execute(
-        select(Scan.id.label("scan_id"), Scan.attempt_number, User.height_cm, User.sex)
-        .join(User, User.id == Scan.user_id)
-        .where(Scan.scanner_id == scanner.id, IS_ACTIVE_CAPTURE)
-    ).first()
+    row = db.session.execute(ACTIVE_CAPTURE_QUERY, {"scanner_id": scanner.id}).first()
     return ActiveCapture.model_validate(row) if row else None

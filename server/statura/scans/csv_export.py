@@ -11,6 +11,7 @@ from sqlalchemy import select
 
 from statura.accounts.enums import Units
 from statura.accounts.models import User
+from statura.dates import get_local_date
 from statura.extensions import db
 from statura.processing.sites import Site
 from statura.scans.enums import ScanState
@@ -53,15 +54,32 @@ VALUE_COLUMNS: dict[str, UnitKind] = {
 
 def export_scans(user: User) -> str:
     units = [DISPLAY_UNITS[user.units][kind] for kind in VALUE_COLUMNS.values()]
-    scans = db.session.scalars(
-        select(Scan).where(Scan.user_id == user.id, Scan.state == ScanState.READY)
+    rows = db.session.execute(
+        select(
+            Scan.captured_at,
+            Scan.time_zone,
+            Scan.circumferences_cm,
+            Scan.weight_kg,
+            Scan.body_fat_pct,
+            Scan.lean_mass_kg,
+            Scan.fat_mass_kg,
+            Scan.waist_to_hip,
+        )
+        .where(Scan.user_id == user.id, Scan.state == ScanState.READY)
+        .order_by(Scan.captured_at)
     )
+    csv_rows = []
+    for captured_at, time_zone, circumferences_cm, *metrics in rows:
+        values = [*metrics, *(circumferences_cm[site] for site in Site)]
+        local_date = get_local_date(captured_at, time_zone).isoformat()
+        csv_rows.append([local_date, *map(format_value, values, units)])
+
     output = StringIO()
     writer = csv.writer(output)
     headers = [name + unit.header_suffix for name, unit in zip(VALUE_COLUMNS, units, strict=True)]
     writer.writerow(["Date", *headers])
-    for scan in sorted(scans, key=lambda scan: (scan.local_date, scan.captured_at)):
-        writer.writerow([scan.local_date, *map(format_value, _get_column_values(scan), units)])
+    # After travel across time zones, a later scan can have an earlier local date.
+    writer.writerows(sorted(csv_rows, key=lambda row: row[0]))
     return output.getvalue()
 
 
@@ -70,15 +88,3 @@ def format_value(value: float | None, unit: DisplayUnit) -> str:
     if value is None:
         return ""
     return str(round_half_up(to_decimal(value) / unit.size_in_stored_unit, unit.decimal_places))
-
-
-def _get_column_values(scan: Scan) -> list[float | None]:
-    circumferences_cm = scan.circumferences_cm
-    return [
-        scan.weight_kg,
-        scan.body_fat_pct,
-        scan.lean_mass_kg,
-        scan.fat_mass_kg,
-        scan.waist_to_hip,
-        *(circumferences_cm[site] for site in Site),
-    ]

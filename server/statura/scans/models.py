@@ -1,4 +1,3 @@
-from dataclasses import dataclass
 from datetime import date, datetime, timedelta
 from uuid import UUID
 
@@ -14,15 +13,10 @@ from statura.processing.outputs.files import OutputFile
 from statura.processing.sites import Site
 from statura.scanners.models import Scanner
 from statura.scans.enums import CapturePhase, FailureReason, ScanState
+from statura.scans.schemas import Measurement
 
 MESH_OBJECT_NAME = "mesh"
 FOUR_UP_FILES = (OutputFile.FRONT, OutputFile.BACK, OutputFile.LEFT, OutputFile.RIGHT)
-
-
-@dataclass(slots=True)
-class Measurement:
-    site: Site
-    value_cm: float
 
 
 class Scan(Model):
@@ -85,7 +79,7 @@ class Scan(Model):
     @property
     def measurements(self) -> list[Measurement]:
         values_cm = self.circumferences_cm
-        return [Measurement(site, values_cm[site]) for site in Site if site in values_cm]
+        return [{"site": site, "valueCm": values_cm[site]} for site in Site if site in values_cm]
 
     @property
     def model_key(self) -> OutputFile | None:

@@ -5,6 +5,7 @@ from uuid import UUID
 
 from pydantic import AfterValidator, BaseModel, Field, RootModel, StringConstraints
 from pydantic_core import PydanticCustomError
+from typing_extensions import TypedDict
 
 from statura.dates import get_current_time
 from statura.errors import ErrorCode
@@ -97,9 +98,10 @@ class ScanPatch(PatchSchema):
     time_zone: TimeZone | Omitted = OMITTED
 
 
-class Measurement(ResponseSchema):
+# Not a model, because a page holds thousands of these and a dict is several times cheaper.
+class Measurement(TypedDict):
     site: Site
-    value_cm: float
+    valueCm: float
 
 
 class Scan(ResponseSchema):

@@ -33,6 +33,7 @@ def test_sign_up_refuses_an_email_that_differs_only_by_case(client):
     ("field", "value", "expected_code"),
     [
         ("email", "ada@", "invalid_email"),
+        ("email", "jürgen@example.com", "invalid_email"),
         ("password", "1234567", "password_too_short"),
         ("password", "x" * 257, "too_long"),
         ("name", "   ", "required"),

@@ -20,6 +20,12 @@ def test_line_break_in_the_subject_adds_no_header(anonymous_client, outbox):
     assert outbox[0].subject == "[Statura] Pairing Bcc: eve@example.com"
 
 
+def test_international_reply_address_is_encoded(anonymous_client, outbox):
+    anonymous_client.post("/support-messages", json=MESSAGE | {"email": "ada@maße.example.com"})
+
+    assert b"Reply-To: ada@xn--mae-6ka.example.com" in outbox[0].as_bytes()
+
+
 def test_mail_outage_is_reported(anonymous_client, monkeypatch):
     monkeypatch.setattr("statura.mail.mail.send", Mock(side_effect=SMTPServerDisconnected))
 
