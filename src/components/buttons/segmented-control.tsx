@@ -8,6 +8,7 @@ import { Touchable } from '@/components/primitives/touchable';
 const styles = StyleSheet.create((theme) => ({
     track: {
         flexDirection: 'row',
+        flexWrap: 'wrap',
         padding: theme.space(0.5),
         borderRadius: theme.radius.smallCard,
         backgroundColor: theme.colors.card,
