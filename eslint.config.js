@@ -55,4 +55,9 @@ module.exports = defineConfig([
             ],
         },
     },
+    {
+        // The dev entry evaluates one of two modules, which a static import cannot do.
+        files: ['dev/index.ts'],
+        rules: { '@typescript-eslint/no-require-imports': 'off' },
+    },
 ]);
