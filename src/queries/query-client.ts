@@ -16,7 +16,7 @@ function reconcileScanData(previous: unknown, next: unknown): unknown {
     return shallow(previous, next) ? previous : next;
 }
 
-/** Requests fail at once while offline; the session refetches failed queries on reconnect. */
+/** Requests fail at once while offline; refetchAfterOutage repeats them. */
 export function createQueryClient(): QueryClient {
     const queryClient = new QueryClient({
         defaultOptions: {
@@ -26,4 +26,11 @@ export function createQueryClient(): QueryClient {
     });
     queryClient.setQueryDefaults(['scans'], { structuralSharing: reconcileScanData });
     return queryClient;
+}
+
+/** Includes fresh queries, because a request whose response was lost can have changed them. */
+export async function refetchAfterOutage(queryClient: QueryClient): Promise<void> {
+    await queryClient.invalidateQueries({
+        predicate: ({ queryKey, state }) => queryKey[0] !== 'scanFile' || state.status === 'error',
+    });
 }

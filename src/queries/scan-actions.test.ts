@@ -49,6 +49,16 @@ test('starting again after a lost response makes one scan', async () => {
     expect(result.current.scans).toMatchObject([{ state: 'capturing' }]);
 });
 
+test('a scan whose start response was lost appears on reconnect', async () => {
+    const { result, api, runAction, advanceTime } = await renderSubject([]);
+    api.loseNextResponse('POST /scans');
+    await runAction(() => result.current.startScan());
+
+    await advanceTime(5000);
+
+    expect(result.current.scans).toMatchObject([{ state: 'capturing' }]);
+});
+
 test('a retried scan is followed until it is ready', async () => {
     const failedScan = buildUnfinishedScan({ id: 'scan-1', state: 'failed' });
     const { result, api, runAction, advanceTime } = await renderSubject([failedScan]);

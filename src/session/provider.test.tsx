@@ -1,6 +1,6 @@
 import { createTestApp } from '@test/test-app';
 import { render, screen, userEvent } from '@testing-library/react-native';
-import { Button, Text } from 'react-native';
+import { Text } from 'react-native';
 
 import { ServicesContext } from '@/services/context';
 
@@ -14,14 +14,18 @@ test('a failure to open storage can be retried', async () => {
         <ServicesContext value={services}>
             <SessionProvider
                 fallback={null}
-                renderError={(retry) => <Button title="Retry" onPress={retry} />}
+                renderError={(retry) => (
+                    <Text role="button" onPress={retry}>
+                        Retry
+                    </Text>
+                )}
             >
                 <Text>Content</Text>
             </SessionProvider>
         </ServicesContext>,
     );
 
-    await userEvent.press(await screen.findByRole('button', { name: /retry/i }));
+    await userEvent.press(await screen.findByRole('button', { name: 'Retry' }));
 
     expect(await screen.findByText('Content')).toBeOnTheScreen();
 });

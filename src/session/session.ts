@@ -8,7 +8,7 @@ import type { AuthSession, SampleProfile } from '@/api/types';
 import { CachePersister } from '@/queries/cache-persister';
 import { queryKeys } from '@/queries/keys';
 import { getAccountScansOptions, getScannerOptions } from '@/queries/options';
-import { createQueryClient } from '@/queries/query-client';
+import { createQueryClient, refetchAfterOutage } from '@/queries/query-client';
 import type { Services } from '@/services/services';
 import type { DeviceStorage, TokenStore } from '@/services/storage';
 import { createPreferencesStore, type Preferences } from '@/stores/preferences';
@@ -77,12 +77,7 @@ export class Session {
         this.connectivity = new Connectivity(services.networkMonitor, () =>
             this.publicHttp.get('/health'),
         );
-        this.connectivity.watchReconnection(() => {
-            void this.queryClient.refetchQueries({
-                type: 'active',
-                predicate: (query) => query.isStale() || query.state.status === 'error',
-            });
-        });
+        this.connectivity.watchReconnection(() => void refetchAfterOutage(this.queryClient));
 
         this.store = this.restoreState();
         const { account, hasAccountData } = this.store.getState();

@@ -13,6 +13,7 @@ export class Connectivity {
     readonly store = createStore(() => ({ isOffline: false }));
     private readonly stopWatching: () => void;
     private isConnected = true;
+    private isClosed = false;
     private probeTimer: ReturnType<typeof setInterval> | undefined;
 
     constructor(
@@ -34,7 +35,7 @@ export class Connectivity {
     }
 
     setOffline(): void {
-        if (!this.isOffline()) {
+        if (!this.isOffline() && !this.isClosed) {
             this.probeTimer = setInterval(() => void this.probeServer(), PROBE_INTERVAL_MS);
             this.store.setState({ isOffline: true });
         }
@@ -50,6 +51,7 @@ export class Connectivity {
     }
 
     close(): void {
+        this.isClosed = true;
         this.stopWatching();
         clearInterval(this.probeTimer);
     }

@@ -57,6 +57,15 @@ test('a repeat after a lost response makes one scan', async () => {
     expect(account.scans.size).toBe(1);
 });
 
+test('the file is sent once when the access token has expired', async () => {
+    const { result, api, runAction } = await renderSubject();
+    api.expireAccessTokens();
+
+    await runAction(() => result.current.startImport(INPUT));
+
+    expect(api.countRequests('POST /scans/import')).toBe(1);
+});
+
 test('a cancelled upload reports no failure', async () => {
     const { result, api, runAction } = await renderSubject();
     const releaseResponses = api.holdResponses('POST /scans/import');

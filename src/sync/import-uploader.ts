@@ -94,6 +94,8 @@ export class ImportUploader {
         };
         this.store.setState({ upload });
         try {
+            // Refreshes an expired access token with a small request, so the file is sent once.
+            await this.context.http.get('/me');
             const formData = this.createFormData(scanId, input);
             const { data: scan } = await this.context.http.post<Scan>('/scans/import', formData, {
                 signal,
