@@ -16,13 +16,20 @@ const styles = StyleSheet.create((theme) => ({
 interface SubmitButtonProps {
     label: string;
     onPress(): void;
+    variant?: 'primary' | 'destructive';
+    requiresConnection?: boolean;
 }
 
 /** The end of a form inside a FormProvider: the request's error, then the button. */
-export function SubmitButton({ label, onPress }: SubmitButtonProps): ReactNode {
+export function SubmitButton({
+    label,
+    onPress,
+    variant,
+    requiresConnection = true,
+}: SubmitButtonProps): ReactNode {
     const { t } = useTranslation();
     const { errors, isSubmitting } = useFormState();
-    const isOffline = useIsOffline();
+    const isOffline = useIsOffline() && requiresConnection;
     const errorMessage = errors.root?.message;
     return (
         <View style={styles.container}>
@@ -34,6 +41,7 @@ export function SubmitButton({ label, onPress }: SubmitButtonProps): ReactNode {
             )}
             <Button
                 label={label}
+                variant={variant}
                 isDisabled={isOffline}
                 isPending={isSubmitting}
                 onPress={onPress}

@@ -26,6 +26,8 @@ interface ListRowProps {
     subtitle?: string;
     icon?: LucideIcon;
     value?: string;
+    /** A decoration before value. */
+    valueIndicator?: ReactNode;
     /** Replaces the chevron of a pressable row. */
     trailing?: ReactNode;
     onPress?(): void;
@@ -39,6 +41,7 @@ export function ListRow({
     subtitle,
     icon,
     value,
+    valueIndicator,
     onPress,
     isDestructive = false,
     isDisabled = false,
@@ -59,6 +62,7 @@ export function ListRow({
                     </Text>
                 )}
             </View>
+            {valueIndicator}
             {value !== undefined && (
                 <Text variant="caption" color="secondaryText" style={styles.value}>
                     {value}
