@@ -6,7 +6,7 @@ import femaleFigure from '@assets/figures/female.webp';
 import maleFigure from '@assets/figures/male.webp';
 
 const FIGURE_SOURCES = { female: femaleFigure, male: maleFigure };
-const IMAGE_STYLE = { width: '100%', height: '100%' } as const;
+const IMAGE_STYLE = { position: 'absolute', width: '100%', height: '100%' } as const;
 
 /** A decorative body in the scan pose. It fits its parent, and its own aspect ratio is 2:3. */
 export function Figure({ sex = 'female' }: { sex: Sex | undefined }): ReactNode {

@@ -18,7 +18,7 @@ const VIEWFINDER_PATH = [
 
 const styles = StyleSheet.create((theme, runtime) => ({
     frame: { height: Math.round(0.32 * runtime.screen.height), aspectRatio: 3 / 4 },
-    figure: { flex: 1, padding: theme.space(2), opacity: 0.45 },
+    figure: { flex: 1, margin: theme.space(2), opacity: 0.45 },
     viewfinder: { ...StyleSheet.absoluteFillObject },
 }));
 

@@ -1,6 +1,7 @@
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useEffect } from 'react';
 
+import { isImportedScan } from '@/api/scan-state';
 import { QueryBoundary } from '@/components/feedback/query-boundary';
 import { ScanNotFound } from '@/components/feedback/scan-not-found';
 import { Skeleton, SkeletonBlock } from '@/components/feedback/skeleton';
@@ -12,8 +13,8 @@ import { useScanProgress } from '@/queries/scan-progress';
 import { useScan } from '@/queries/scans';
 
 import { FailedScan } from './components/failed-scan';
-import { RunningScan } from './components/running-scan';
-import { RunningUpload } from './components/running-upload';
+import { ProgressLayout } from './components/progress-layout';
+import { getScanProgress, getUploadProgress } from './progress';
 import { useSpokenCues } from './use-spoken-cues';
 
 function ProgressSkeleton(): ReactNode {
@@ -44,18 +45,39 @@ export function ScanProgressScreen(): ReactNode {
         }
     }, [isImportFinished, clearImport]);
 
+    function cancelUpload(): void {
+        clearImport();
+        // The server may already have the whole file.
+        deletion.deleteScan();
+    }
+
     if (upload?.status === 'uploading') {
-        return <RunningUpload upload={upload} abortUpload={clearImport} />;
+        const { input, progress, startedAtMs } = upload;
+        return (
+            <ProgressLayout
+                source="import"
+                getProgress={(timeMs) =>
+                    getUploadProgress(progress, timeMs - startedAtMs, input.file.sizeBytes)
+                }
+                weightKg={input.weightKg}
+                deletion={{ ...deletion, deleteScan: cancelUpload }}
+            />
+        );
     }
     if (scan?.failureReason) {
         return <FailedScan scan={scan} reason={scan.failureReason} deletion={deletion} />;
     }
     if (scan) {
+        // A cached scan's age is unknown, so its progress does not advance.
+        const receivedAtMs = progressQuery.data?.receivedAtMs;
         return (
             <>
-                <RunningScan
-                    scan={scan}
-                    receivedAtMs={progressQuery.data?.receivedAtMs}
+                <ProgressLayout
+                    source={isImportedScan(scan) ? 'import' : 'capture'}
+                    getProgress={(timeMs) =>
+                        getScanProgress(scan, timeMs - (receivedAtMs ?? timeMs))
+                    }
+                    weightKg={scan.weightKg}
                     deletion={deletion}
                 />
                 {scan.state === 'ready' && <Redirect href={`/scan/${scanId}`} />}

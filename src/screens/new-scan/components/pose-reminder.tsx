@@ -10,9 +10,15 @@ import { useProfile } from '@/queries/profile';
 
 const REMINDERS = ['arms', 'feet', 'clothing'] as const;
 
-const styles = StyleSheet.create((theme, runtime) => ({
-    card: { flexDirection: 'row', alignItems: 'center', gap: theme.space(4) },
-    figure: { flex: 1, height: Math.round(0.35 * runtime.screen.height) },
+const styles = StyleSheet.create((theme) => ({
+    card: {
+        flexGrow: 1,
+        maxHeight: theme.space(100),
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: theme.space(4),
+    },
+    figure: { flex: 1, alignSelf: 'stretch', marginHorizontal: -theme.space(3) },
     reminders: { maxWidth: '60%', gap: theme.space(4) },
 }));
 

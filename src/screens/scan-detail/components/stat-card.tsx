@@ -15,6 +15,7 @@ const styles = StyleSheet.create((theme) => ({
     // Cards share a row equally, and one whose text needs more width wraps to the next row.
     card: {
         flexGrow: 1,
+        justifyContent: 'space-between',
         maxWidth: '100%',
         paddingVertical: theme.space(3.5),
         paddingLeft: theme.space(4),

@@ -3,21 +3,28 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
-import { Button } from '@/components/buttons/button';
 import { Notice } from '@/components/feedback/notice';
 import { Text } from '@/components/primitives/text';
+import type { ScanDeletion } from '@/hooks/use-scan-deletion';
 import { useServices } from '@/services/context';
 import { useIsOffline } from '@/session/hooks';
 
 import type { Progress } from '../progress';
 import { useCurrentTimeMs } from '../use-current-time';
+import { CancelButton } from './cancel-button';
 import { ProgressHeader } from './progress-header';
 import { ProgressPanel } from './progress-panel';
 import { type ScanSource, StepList } from './step-list';
 
 const styles = StyleSheet.create((theme, runtime) => ({
     screen: { flex: 1, paddingBottom: runtime.insets.bottom, backgroundColor: theme.colors.screen },
-    details: { gap: theme.space(2), paddingHorizontal: theme.space(4), paddingTop: theme.space(4) },
+    content: { flexGrow: 1 },
+    details: {
+        gap: theme.space(2),
+        paddingHorizontal: theme.space(4),
+        paddingTop: theme.space(4),
+        paddingBottom: theme.space(2),
+    },
     footer: { padding: theme.space(2), alignItems: 'center' },
 }));
 
@@ -25,7 +32,7 @@ interface ProgressLayoutProps {
     source: ScanSource;
     getProgress(currentTimeMs: number): Progress;
     weightKg: number | null;
-    onCancel(): void;
+    deletion: ScanDeletion;
 }
 
 /** The screen of a running scan. It advances with the clock and keeps the display on. */
@@ -33,7 +40,7 @@ export function ProgressLayout({
     source,
     getProgress,
     weightKg,
-    onCancel,
+    deletion,
 }: ProgressLayoutProps): ReactNode {
     const { t } = useTranslation('capture');
     const { device } = useServices();
@@ -46,7 +53,7 @@ export function ProgressLayout({
     return (
         <View style={styles.screen}>
             <ProgressHeader title={t(`sources.${source}.title`)} hasSpeech={source === 'capture'} />
-            <ScrollView bounces={false} tabIndex={0}>
+            <ScrollView contentContainerStyle={styles.content} bounces={false} tabIndex={0}>
                 <ProgressPanel source={source} progress={progress} />
                 <View style={styles.details}>
                     {isOffline && <Notice severity="warning" message={t('connectionLost')} />}
@@ -59,13 +66,7 @@ export function ProgressLayout({
                         {t(`estimates.${estimate.kind}`, { count: estimate.count })}
                     </Text>
                 )}
-                <Button
-                    label={t(`sources.${source}.cancel`)}
-                    variant="text"
-                    size="small"
-                    isDisabled={isOffline}
-                    onPress={onCancel}
-                />
+                <CancelButton source={source} deletion={deletion} />
             </View>
         </View>
     );

@@ -16,6 +16,8 @@ const DIAMETER_PER_WINDOW_HEIGHT = 0.3;
 
 const styles = StyleSheet.create((theme, runtime) => ({
     panel: {
+        flexGrow: 1,
+        justifyContent: 'center',
         alignItems: 'center',
         paddingHorizontal: theme.space(5),
         paddingBottom: Math.round(0.03 * runtime.screen.height),

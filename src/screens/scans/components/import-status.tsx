@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useScanImport } from '@/queries/scan-import';
+import { useScans } from '@/queries/scans';
 
 import { ReminderCard } from './reminder-card';
 
@@ -12,8 +13,9 @@ import { ReminderCard } from './reminder-card';
 export function ImportStatus(): ReactNode {
     const { t } = useTranslation('scans');
     const { upload, clearImport } = useScanImport();
+    const isOnServer = useScans().data?.some(({ id }) => id === upload?.scanId);
 
-    if (!upload || upload.status === 'uploaded') {
+    if (!upload || upload.status === 'uploaded' || isOnServer) {
         return null;
     }
     const hasFailed = upload.status === 'failed';

@@ -1,0 +1,128 @@
+import { screen } from '@testing-library/react-native';
+
+import { pressButton } from '@test/interactions';
+import { renderApp } from '@test/render-app';
+import { renderScanProgress, SCAN_ID } from '@test/render-scan';
+
+test.each([
+    ['capturing', null, 'Starting', 'Ready'],
+    ['capturing', 'countdown', 'Get into position', 'Ready'],
+    ['capturing', 'weighing', 'Weighing you', 'Ready'],
+    ['capturing', 'rotating', 'Hold still', 'Capturing'],
+    ['uploading', 'uploading', 'Sending your scan', 'Uploading'],
+    ['processing', null, 'Building your model', 'Processing'],
+] as const)(
+    'state %s in phase %s shows "%s"',
+    async (state, capturePhase, expectedTitle, expectedStep) => {
+        await renderScanProgress({ state, capturePhase });
+
+        expect(screen.getByRole('progressbar', { name: expectedTitle })).toBeOnTheScreen();
+        expect(screen.getByLabelText(/in progress/)).toHaveTextContent(expectedStep, {
+            exact: false,
+        });
+        expect(screen.getByText(/^Your results in about \d+ seconds$/)).toBeOnTheScreen();
+    },
+);
+
+test('the seconds count down between polls', async () => {
+    const app = await renderScanProgress({ capturePhase: 'rotating', phaseElapsedMs: 10_000 });
+
+    await app.advanceTime(2500);
+
+    expect(screen.getByRole('progressbar')).toHaveTextContent(/^8\s*seconds left$/);
+});
+
+test('says "Taking longer than usual" five minutes after the capture', async () => {
+    const app = await renderScanProgress({ state: 'processing', phaseElapsedMs: 299_000 });
+    expect(screen.queryByText('Taking longer than usual')).toBeNull();
+
+    await app.advanceTime(1500);
+
+    expect(screen.getByText('Taking longer than usual')).toBeOnTheScreen();
+});
+
+test('opens Scan detail when the scan is ready, however late', async () => {
+    const app = await renderScanProgress({ state: 'processing', phaseElapsedMs: 400_000 });
+
+    app.api.completeScan(SCAN_ID);
+    await app.advanceTime(3000);
+
+    expect(app.getPathname()).toBe('/scan/scan-1');
+});
+
+test('keeps the screen awake only while the scan runs', async () => {
+    const app = await renderScanProgress();
+    expect(app.services.device.wakeLockCount).toBe(1);
+
+    await app.updateScan({ state: 'failed', failureReason: 'capture_failed' });
+
+    expect(app.services.device.wakeLockCount).toBe(0);
+});
+
+test('a minimized scan finishes in the list', async () => {
+    const app = await renderScanProgress();
+
+    await pressButton('Minimize');
+    app.api.completeScan(SCAN_ID, { bodyFatPct: 31.5 });
+    await app.advanceTime(3000);
+
+    expect(screen.getByRole('button', { name: /31.5 %/ })).toBeOnTheScreen();
+});
+
+test('a relaunch offline shows the last known stage', async () => {
+    const app = await renderScanProgress({ state: 'processing' });
+    await app.advanceTime(2000);
+    await app.setOffline(true);
+
+    await app.relaunch();
+    await pressButton(/Processing…/);
+
+    expect(screen.getByRole('heading', { name: 'Building your model' })).toBeOnTheScreen();
+});
+
+test('a lost connection replaces the estimate with a notice', async () => {
+    const app = await renderScanProgress();
+
+    await app.setOffline(true);
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/^Connection lost/);
+    expect(screen.queryByText(/Your results/)).toBeNull();
+});
+
+test('catches up after a reconnection', async () => {
+    const app = await renderScanProgress();
+    await app.setOffline(true);
+    app.api.completeScan(SCAN_ID);
+
+    await app.setOffline(false);
+    await app.advanceTime(3000);
+
+    expect(app.getPathname()).toBe('/scan/scan-1');
+});
+
+test('reports a scan that does not exist', async () => {
+    await renderApp({ url: '/scan/unknown/progress' });
+
+    expect(screen.getByRole('heading', { name: 'Scan not found' })).toBeOnTheScreen();
+});
+
+describe('cancel', () => {
+    test('deletes the scan once confirmed', async () => {
+        const app = await renderScanProgress();
+
+        await pressButton('Cancel scan');
+        await pressButton('Stop and discard');
+
+        expect(app.account.scans.size).toBe(0);
+        expect(app.getPathname()).toBe('/');
+    });
+
+    test('keeps the scan when declined', async () => {
+        const app = await renderScanProgress();
+
+        await pressButton('Cancel scan');
+        await pressButton('Keep going');
+
+        expect(app.account.scans.size).toBe(1);
+    });
+});

@@ -1,0 +1,135 @@
+import { act, screen, userEvent } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
+
+import { buildDailyScans } from '@test/daily-scans';
+import { buildScan, buildUnfinishedScan } from '@test/factories';
+import { pressButton } from '@test/interactions';
+import { renderApp } from '@test/render-app';
+
+function getRows() {
+    return screen.getAllByRole('button', { name: /body fat/ });
+}
+
+test('shows a skeleton while the scans load', async () => {
+    await renderApp({ prepare: ({ api }) => api.holdResponses('GET /scans') });
+
+    expect(screen.getByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen();
+});
+
+test('retries a failed load', async () => {
+    const app = await renderApp({
+        scans: [buildScan()],
+        prepare: ({ api }) => api.failRequests('GET /scans', { status: 429, code: 'rate_limited' }),
+    });
+
+    app.api.clearFailures();
+    await pressButton('Try again');
+
+    expect(getRows()).toHaveLength(1);
+});
+
+test('groups scans by month, newest first', async () => {
+    const dates = ['2026-04-10', '2026-11-21', '2026-11-02'];
+    await renderApp({ scans: dates.map((localDate) => buildScan({ localDate })) });
+
+    const texts = screen.getAllByText(/Apr|Nov/).map((text) => text.props.children);
+    expect(texts).toEqual([
+        'November 2026',
+        'Sat, Nov 21',
+        'Mon, Nov 2',
+        'April 2026',
+        'Fri, Apr 10',
+    ]);
+});
+
+test('a row shows the body fat and the first two tags', async () => {
+    await renderApp({
+        scans: [buildScan({ bodyFatPct: 38.7, tags: ['morning', 'fasted', 'gym'] })],
+    });
+
+    expect(getRows()[0]).toHaveTextContent(/morning.*fasted.*\+1.*38\.7 %/);
+});
+
+test('a row shows the local date of its capture', async () => {
+    const scan = buildScan({
+        capturedAt: '2026-06-13T03:30:00Z',
+        timeZone: 'America/Los_Angeles',
+        localDate: '2026-06-12',
+    });
+    await renderApp({ scans: [scan] });
+
+    expect(getRows()[0]).toHaveTextContent(/Fri, Jun 12/);
+});
+
+test('only the baseline has the badge', async () => {
+    await renderApp({ scans: buildDailyScans(2, '2026-06-12') });
+
+    expect(screen.getByRole('button', { name: /Baseline/ })).toHaveTextContent(/Thu, Jun 11/);
+});
+
+test.each([
+    { scan: buildScan({ id: 'a' }), rowName: /body fat/, expectedPath: '/scan/a' },
+    {
+        scan: buildUnfinishedScan({ id: 'b', state: 'processing' }),
+        rowName: /Processing…/,
+        expectedPath: '/scan/b/progress',
+    },
+    {
+        scan: buildUnfinishedScan({ id: 'c', state: 'failed' }),
+        rowName: /The scanner couldn’t finish/,
+        expectedPath: '/scan/c/progress',
+    },
+])('the row of a $scan.state scan opens $expectedPath', async ({ scan, rowName, expectedPath }) => {
+    const app = await renderApp({ scans: [scan] });
+
+    await pressButton(rowName);
+
+    expect(app.getPathname()).toBe(expectedPath);
+});
+
+test('pull to refresh loads a scan taken on another phone', async () => {
+    const app = await renderApp({ scans: [buildScan()] });
+    app.account.scans.set('scan-2', buildScan({ id: 'scan-2' }));
+
+    act(() => void screen.UNSAFE_getByType(RefreshControl).props.onRefresh());
+    await app.advanceTime(0);
+
+    expect(getRows()).toHaveLength(2);
+});
+
+test('the tag filter ignores case', async () => {
+    await renderApp({ scans: ['gym', 'Gym', 'fasted'].map((tag) => buildScan({ tags: [tag] })) });
+
+    await userEvent.press(screen.getByRole('radio', { name: /gym/i }));
+
+    expect(getRows()).toHaveLength(2);
+});
+
+test('offline, the scans stay and New scan and Import are disabled', async () => {
+    const app = await renderApp({ scans: [buildScan()] });
+
+    await app.setOffline(true);
+
+    expect(getRows()).toHaveLength(1);
+    expect(screen.getByRole('button', { name: 'New scan' })).toBeDisabled();
+    expect(screen.getByRole('button', { name: 'Import a scan' })).toBeDisabled();
+});
+
+test('sample mode has no New scan or Import', async () => {
+    await renderApp({ mode: 'sample' });
+
+    expect(getRows()).toHaveLength(2);
+    expect(screen.queryByRole('button', { name: /New scan|Import/ })).toBeNull();
+});
+
+test('shows a notice while past scans are recomputed', async () => {
+    await renderApp({ scans: [buildScan({ isRecomputing: true })] });
+
+    expect(screen.getByText(/updating your past scans/)).toBeOnTheScreen();
+});
+
+test('renders only the visible rows of 1,000 scans', async () => {
+    await renderApp({ scans: buildDailyScans(1000, '2026-06-12') });
+
+    expect(getRows().length).toBeLessThan(40);
+});
