@@ -9,7 +9,7 @@ import { queryKeys } from './keys';
 import { fetchAllScans, fetchScanList, type ScanList } from './scan-list';
 
 /** The key and fetch function of a query that has more than one caller. */
-export type QueryDefinition<Data> = { queryKey: QueryKey } & Pick<QueryOptions<Data>, 'queryFn'>;
+type QueryDefinition<Data> = { queryKey: QueryKey } & Pick<QueryOptions<Data>, 'queryFn'>;
 
 export function getAccountScansOptions(account: Account | null): QueryDefinition<ScanList> {
     const queryKey = queryKeys.scans(account?.userId);
