@@ -16,23 +16,28 @@ import { LightingScene, ProcessScene } from './illustrations/room-scenes';
 import { UnboxScene } from './illustrations/unbox-scene';
 import type { GuideStep } from './steps';
 
+const MINIMUM_CROPPED_HEIGHT = 96;
+/** The band of a scene, in canvas units, that a cropped illustration always shows. */
+const CROPPED_SCENE_HEIGHT = 200;
+
 const styles = StyleSheet.create((theme, runtime) => ({
     illustration: {
         overflow: 'hidden',
         borderRadius: theme.radius.card,
         borderCurve: 'continuous',
         backgroundColor: theme.colors.card,
-        variants: {
-            isCompact: {
-                true: { height: Math.round(0.22 * runtime.screen.height) },
-                false: {
-                    flexGrow: 1,
-                    minHeight: Math.round(0.36 * runtime.screen.height),
-                    maxHeight: Math.round(1.1 * runtime.screen.width),
-                },
-            },
-        },
     },
+    fullHeight: {
+        flexGrow: 1,
+        minHeight: Math.round(0.36 * runtime.screen.height),
+        maxHeight: Math.round(1.1 * runtime.screen.width),
+    },
+    croppedHeight: (reservedHeight: number) => ({
+        height: Math.max(
+            MINIMUM_CROPPED_HEIGHT,
+            runtime.screen.height - runtime.insets.top - runtime.insets.bottom - reservedHeight,
+        ),
+    }),
     heading: { gap: theme.space(1), paddingTop: theme.space(2) },
     tips: { gap: theme.space(2) },
     tip: { flexDirection: 'row', alignItems: 'center', gap: theme.space(3) },
@@ -57,18 +62,15 @@ const SCENES: Record<GuideStep, ComponentType> = {
     process: ProcessScene,
 };
 
-const COMPACT_SCENE_HEIGHT = 200;
-
 interface StepContentProps {
     steps: readonly GuideStep[];
     step: GuideStep;
-    /** Crops the illustration to leave room for a list or a form. */
-    isCompact?: boolean;
+    /** Crops the illustration so that this much of the screen's height remains. */
+    reservedHeight?: number;
 }
 
 /** A step's illustration, text and numbered tips, as children of a ScreenBody. */
-export function StepContent({ steps, step, isCompact = false }: StepContentProps): ReactNode {
-    styles.useVariants({ isCompact });
+export function StepContent({ steps, step, reservedHeight }: StepContentProps): ReactNode {
     const { t } = useTranslation('setup');
     const wallDistance = t(`wallDistance.${useUnits()}`);
     const tips: string[] = t(`steps.${step}.tips`, { returnObjects: true, wallDistance });
@@ -78,8 +80,13 @@ export function StepContent({ steps, step, isCompact = false }: StepContentProps
 
     return (
         <>
-            <View style={styles.illustration}>
-                <Canvas visibleHeight={isCompact ? COMPACT_SCENE_HEIGHT : undefined}>
+            <View
+                style={[
+                    styles.illustration,
+                    reservedHeight ? styles.croppedHeight(reservedHeight) : styles.fullHeight,
+                ]}
+            >
+                <Canvas visibleHeight={reservedHeight ? CROPPED_SCENE_HEIGHT : undefined}>
                     <Scene />
                 </Canvas>
             </View>

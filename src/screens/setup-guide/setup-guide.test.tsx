@@ -1,17 +1,14 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
+import { pressButton } from '@test/interactions';
 import { renderApp } from '@test/render-app';
-
-function pressNext() {
-    fireEvent.press(screen.getByRole('button', { name: 'Next' }));
-}
 
 test('the pair step does not use Bluetooth', async () => {
     const app = await renderApp({ url: '/setup-guide', mode: 'sample' });
 
-    pressNext();
-    pressNext();
-    pressNext();
+    await pressButton('Next');
+    await pressButton('Next');
+    await pressButton('Next');
 
     expect(screen.getByRole('heading', { name: 'Pair your scanner' })).toBeOnTheScreen();
     expect(app.services.scannerLink.isScanning).toBe(false);
@@ -23,7 +20,7 @@ test.each([
 ] as const)('gives the wall distance in %s units', async (units, expectedText) => {
     await renderApp({ url: '/setup-guide', user: { units } });
 
-    pressNext();
+    await pressButton('Next');
 
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });

@@ -17,6 +17,9 @@ import { WifiForm } from './components/wifi-form';
 import { useSetupStep } from './use-setup-step';
 import { wifiSchema } from './wifi-schema';
 
+/** The height of a step's header, text and list or form. */
+const RESERVED_HEIGHTS = { pair: 460, wifi: 640 };
+
 /** The guided setup. With `?step=pair` it only pairs and sends Wi-Fi credentials. */
 export function SetupScreen(): ReactNode {
     const { t } = useTranslation(['setup', 'common']);
@@ -63,7 +66,11 @@ export function SetupScreen(): ReactNode {
             closeLabel={t(isPairingOnly ? 'common:actions.close' : 'actions.skip')}
         >
             <ScreenBody key={step}>
-                <StepContent steps={steps} step={step} isCompact={isInteractive} />
+                <StepContent
+                    steps={steps}
+                    step={step}
+                    reservedHeight={isInteractive ? RESERVED_HEIGHTS[step] : undefined}
+                />
                 {step === 'pair' && <ScannerPicker onConnected={handleConnected} />}
                 {step === 'wifi' && deviceId !== null && (
                     <WifiForm form={wifiForm} deviceId={deviceId} onPaired={handlePaired} />

@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
+import { pressButton } from '@test/interactions';
 import { renderSetup } from '@test/render-setup';
 
 const PAIR_URL = '/setup?step=pair';
@@ -39,7 +40,7 @@ test('a later advertisement updates the signal and keeps the name', async () => 
 test('denied permission links to Settings', async () => {
     const app = await renderSetup(PAIR_URL, { errorCodes: { scanDevices: 'permissionDenied' } });
 
-    await app.pressButton('Open Settings');
+    await pressButton('Open Settings');
 
     expect(app.services.device.openSettingsCount).toBe(1);
 });
@@ -68,7 +69,7 @@ test('Try again finds the scanner once Bluetooth is on', async () => {
     const app = await renderSetup(PAIR_URL, { errorCodes: { scanDevices: 'bluetoothOff' } });
     app.scannerLink.errorCodes = {};
 
-    await app.pressButton('Try again');
+    await pressButton('Try again');
 
     expect(screen.getByText(SCANNER_NAME)).toBeOnTheScreen();
 });
@@ -83,9 +84,9 @@ test('reports that nothing was found after 15 seconds', async () => {
 });
 
 test('a failed connection returns to the list with its cause', async () => {
-    const app = await renderSetup(PAIR_URL, { errorCodes: { connectDevice: 'connectionFailed' } });
+    await renderSetup(PAIR_URL, { errorCodes: { connectDevice: 'connectionFailed' } });
 
-    await app.pressButton(SCANNER_NAME);
+    await pressButton(SCANNER_NAME);
 
     expect(screen.getByRole('alert')).toHaveTextContent(/couldn’t connect/);
     expect(screen.getByRole('button', { name: SCANNER_NAME })).toBeEnabled();
@@ -93,7 +94,7 @@ test('a failed connection returns to the list with its cause', async () => {
 
 test('waits for the scanner’s button before the Wi-Fi step', async () => {
     const app = await renderSetup(PAIR_URL, { isButtonPressed: false });
-    await app.pressButton(SCANNER_NAME);
+    await pressButton(SCANNER_NAME);
     expect(screen.getByText(/confirm it’s yours/)).toBeOnTheScreen();
 
     app.scannerLink.isButtonPressed = true;
@@ -104,7 +105,7 @@ test('waits for the scanner’s button before the Wi-Fi step', async () => {
 
 test('reports a connection that drops before the button is pressed', async () => {
     const app = await renderSetup(PAIR_URL, { isButtonPressed: false });
-    await app.pressButton(SCANNER_NAME);
+    await pressButton(SCANNER_NAME);
 
     app.scannerLink.connectedDeviceId = null;
     await app.advanceTime(500);
@@ -115,16 +116,16 @@ test('reports a connection that drops before the button is pressed', async () =>
 test('selecting a scanner stops the search', async () => {
     const app = await renderSetup(PAIR_URL);
 
-    await app.pressButton(SCANNER_NAME);
+    await pressButton(SCANNER_NAME);
 
     expect(app.scannerLink).toMatchObject({ isScanning: false, connectedDeviceId: 'ble-1' });
 });
 
 test('leaving setup disconnects the scanner', async () => {
     const app = await renderSetup(PAIR_URL);
-    await app.pressButton(SCANNER_NAME);
+    await pressButton(SCANNER_NAME);
 
-    await app.pressButton('Close');
+    await pressButton('Close');
 
     expect(app.scannerLink.connectedDeviceId).toBeNull();
 });

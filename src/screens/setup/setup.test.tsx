@@ -1,20 +1,21 @@
 import { screen } from '@testing-library/react-native';
 
-import { renderSetup } from '@test/render-setup';
+import { pressButton } from '@test/interactions';
+import { renderSetup, submitWifi } from '@test/render-setup';
 
 async function completeSetup() {
     const app = await renderSetup('/setup');
     for (const buttonName of ['Next', 'Next', 'Next', /Statura 0001/]) {
-        await app.pressButton(buttonName);
+        await pressButton(buttonName);
     }
-    await app.submitWifi();
+    await submitWifi();
     return app;
 }
 
 test('a completed setup leads to the first-scan tutorial', async () => {
-    const app = await completeSetup();
+    await completeSetup();
 
-    await app.pressButton('Learn how to scan');
+    await pressButton('Learn how to scan');
 
     expect(screen).toHavePathnameWithParams('/tutorial?next=scan');
 });
@@ -28,26 +29,26 @@ test('a completed setup starts from the first step next time', async () => {
 });
 
 test('Back returns to the previous step', async () => {
-    const app = await renderSetup('/setup');
-    await app.pressButton('Next');
+    await renderSetup('/setup');
+    await pressButton('Next');
 
-    await app.pressButton('Back');
+    await pressButton('Back');
 
     expect(screen.getByRole('heading', { name: 'Unbox your scanner' })).toBeOnTheScreen();
 });
 
 test('skipping opens the Scans tab', async () => {
-    const app = await renderSetup('/setup');
+    await renderSetup('/setup');
 
-    await app.pressButton('Skip setup for now');
+    await pressButton('Skip setup for now');
 
     expect(screen).toHavePathname('/');
 });
 
 test('a skipped setup resumes at its step after a relaunch', async () => {
     const app = await renderSetup('/setup');
-    await app.pressButton('Next');
-    await app.pressButton('Skip setup for now');
+    await pressButton('Next');
+    await pressButton('Skip setup for now');
 
     await app.relaunch({ url: '/setup' });
 
@@ -55,9 +56,9 @@ test('a skipped setup resumes at its step after a relaunch', async () => {
 });
 
 test('the first step offers an import', async () => {
-    const app = await renderSetup('/setup');
+    await renderSetup('/setup');
 
-    await app.pressButton('No scanner? Import a scan');
+    await pressButton('No scanner? Import a scan');
 
     expect(screen).toHavePathname('/scan/import');
 });

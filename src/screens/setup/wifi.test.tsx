@@ -1,17 +1,18 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import { renderSetup } from '@test/render-setup';
+import { fillField, pressButton } from '@test/interactions';
+import { renderSetup, submitWifi } from '@test/render-setup';
 
 async function renderWifiStep() {
     const app = await renderSetup('/setup?step=pair');
-    await app.pressButton(/Statura 0001/);
+    await pressButton(/Statura 0001/);
     return app;
 }
 
 test('the credentials go to the scanner and only the claim token to the server', async () => {
     const app = await renderWifiStep();
 
-    await app.submitWifi('Café', 'wifi-password');
+    await submitWifi('Café', 'wifi-password');
 
     expect(app.scannerLink.sentCredentials).toEqual([{ ssid: 'Café', password: 'wifi-password' }]);
     expect(app.api.requests.find(({ route }) => route === 'PUT /scanner').body).toEqual({
@@ -21,18 +22,18 @@ test('the credentials go to the scanner and only the claim token to the server',
 });
 
 test('re-pairing ends without the tutorial', async () => {
-    const app = await renderWifiStep();
-    await app.submitWifi();
+    await renderWifiStep();
+    await submitWifi();
 
-    await app.pressButton('Done');
+    await pressButton('Done');
 
     expect(screen).toHavePathname('/');
 });
 
 test('an empty network name shows an inline error', async () => {
-    const app = await renderWifiStep();
+    await renderWifiStep();
 
-    await app.submitWifi('');
+    await submitWifi('');
 
     expect(screen.getByText('Enter your Wi-Fi name.')).toBeOnTheScreen();
 });
@@ -46,7 +47,7 @@ test.each([
     const app = await renderWifiStep();
     app.scannerLink.errorCodes = { sendWifi: errorCode };
 
-    await app.submitWifi('Home', 'wifi-password');
+    await submitWifi('Home', 'wifi-password');
 
     expect(screen.getByRole('alert')).toHaveTextContent(expectedText);
     expect(screen.getByLabelText('Wi-Fi password')).toHaveDisplayValue('wifi-password');
@@ -56,7 +57,7 @@ test('a failed join names a trailing space as the likely cause', async () => {
     const app = await renderWifiStep();
     app.scannerLink.errorCodes = { sendWifi: 'wifiFailed' };
 
-    await app.submitWifi('Home ');
+    await submitWifi('Home ');
 
     expect(screen.getByRole('alert')).toHaveTextContent(/starts or ends with a space/);
 });
@@ -65,7 +66,7 @@ test('Connect reconnects after a dropped connection', async () => {
     const app = await renderWifiStep();
     app.scannerLink.connectedDeviceId = null;
 
-    await app.submitWifi();
+    await submitWifi();
 
     expect(screen.getByRole('heading', { name: 'Your scanner is ready' })).toBeOnTheScreen();
 });
@@ -73,10 +74,10 @@ test('Connect reconnects after a dropped connection', async () => {
 test('a retry after an expired claim asks the scanner for a new token', async () => {
     const app = await renderWifiStep();
     app.api.failRequests('PUT /scanner', { status: 409, code: 'invalid_claim_token', count: 1 });
-    await app.submitWifi();
+    await submitWifi();
     expect(screen.getByRole('alert')).toHaveTextContent(/Pairing took too long/);
 
-    await app.pressButton('Connect');
+    await pressButton('Connect');
 
     expect(app.scannerLink.sentCredentials).toHaveLength(2);
 });
@@ -84,11 +85,11 @@ test('a retry after an expired claim asks the scanner for a new token', async ()
 test('a retry after a network failure reuses the claim token', async () => {
     const app = await renderWifiStep();
     app.api.isReachable = false;
-    await app.submitWifi();
+    await submitWifi();
     await app.setOffline(false);
     await app.advanceTime(30_000);
 
-    await app.pressButton('Connect');
+    await pressButton('Connect');
 
     expect(screen.getByRole('heading', { name: 'Your scanner is ready' })).toBeOnTheScreen();
     expect(app.scannerLink.sentCredentials).toHaveLength(1);
@@ -103,20 +104,20 @@ test('Connect is disabled offline', async () => {
 });
 
 test('going back to the list keeps what was typed', async () => {
-    const app = await renderWifiStep();
-    fireEvent.changeText(screen.getByLabelText('Wi-Fi name'), 'Home');
+    await renderWifiStep();
+    await fillField('Wi-Fi name', 'Home');
 
-    await app.pressButton('Back');
-    await app.pressButton(/Statura 0001/);
+    await pressButton('Back');
+    await pressButton(/Statura 0001/);
 
     expect(screen.getByLabelText('Wi-Fi name')).toHaveDisplayValue('Home');
 });
 
 test('closing with typed text asks first', async () => {
-    const app = await renderWifiStep();
-    fireEvent.changeText(screen.getByLabelText('Wi-Fi name'), 'Home');
+    await renderWifiStep();
+    await fillField('Wi-Fi name', 'Home');
 
-    await app.pressButton('Close');
+    await pressButton('Close');
 
     expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
 });

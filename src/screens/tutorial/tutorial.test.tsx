@@ -1,12 +1,13 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
+import { pressButton } from '@test/interactions';
 import { renderApp } from '@test/render-app';
 
 /** Presses Next until the last step and returns each step's title. */
-function readAllSteps() {
+async function readAllSteps() {
     const titles = [screen.getByRole('heading').props.children];
     while (screen.queryByRole('button', { name: 'Next' })) {
-        fireEvent.press(screen.getByRole('button', { name: 'Next' }));
+        await pressButton('Next');
         titles.push(screen.getByRole('heading').props.children);
     }
     return titles;
@@ -15,7 +16,7 @@ function readAllSteps() {
 test('covers pose, clothing, lighting and process', async () => {
     await renderApp({ url: '/tutorial', mode: 'sample' });
 
-    expect(readAllSteps()).toEqual([
+    expect(await readAllSteps()).toEqual([
         'Stand like a letter A',
         'Wear something tight',
         'Keep the light even',
@@ -27,11 +28,10 @@ test.each([
     ['/tutorial?next=scan', 'Take your first scan', '/scan/new'],
     ['/tutorial', 'Done', '/'],
 ])('%s ends with "%s", which opens %s', async (url, buttonName, expectedPathname) => {
-    const app = await renderApp({ url });
-    readAllSteps();
+    await renderApp({ url });
+    await readAllSteps();
 
-    fireEvent.press(screen.getByRole('button', { name: buttonName }));
-    await app.advanceTime(0);
+    await pressButton(buttonName);
 
     expect(screen).toHavePathname(expectedPathname);
 });

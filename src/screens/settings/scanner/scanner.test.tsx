@@ -1,13 +1,10 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { buildScanner } from '@test/factories';
+import { pressButton } from '@test/interactions';
 import { renderApp } from '@test/render-app';
 
 const url = '/settings/scanner';
-
-async function pressButton(name: string) {
-    fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 test.each([
     ['online', 'Ready for your next scan.'],
@@ -62,6 +59,14 @@ test('Forget scanner is disabled offline', async () => {
     await app.setOffline(true);
 
     expect(screen.getByRole('button', { name: 'Forget scanner' })).toBeDisabled();
+});
+
+test('the status is unknown while the phone is offline', async () => {
+    const app = await renderApp({ url, scanner: buildScanner({ status: 'online' }) });
+
+    await app.setOffline(true);
+
+    expect(screen.getByText('Unknown')).toBeOnTheScreen();
 });
 
 test('offers setup when no scanner is paired', async () => {

@@ -12,6 +12,7 @@ import { Card } from '@/components/primitives/card';
 import { Text } from '@/components/primitives/text';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useServices } from '@/services/context';
+import { useIsOffline } from '@/session/hooks';
 
 const styles = StyleSheet.create((theme) => ({
     card: { flexDirection: 'row', alignItems: 'center', gap: theme.space(3) },
@@ -22,7 +23,8 @@ export function ScannerDetails({ scanner }: { scanner: Scanner }): ReactNode {
     const { t } = useTranslation('setup', { keyPrefix: 'scanner' });
     const { formatDate, formatTime } = useFormatter();
     const { timeZone } = useServices().device.getRegion();
-    const { status, serial, firmware, lastSeenAt } = scanner;
+    const { serial, firmware, lastSeenAt } = scanner;
+    const status = useIsOffline() ? 'unknown' : scanner.status;
 
     return (
         <>
