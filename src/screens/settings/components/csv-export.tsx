@@ -40,7 +40,7 @@ export function CsvExport({ title }: { title?: string }): ReactNode {
                     icon={FileSpreadsheet}
                     title={t('export.action')}
                     subtitle={getSubtitle()}
-                    trailing={exportCsv.isPending && <Spinner />}
+                    trailing={exportCsv.isPending ? <Spinner /> : undefined}
                     isDisabled={scanCount === 0 || isOffline || exportCsv.isPending}
                     onPress={exportCsv.mutate}
                 />

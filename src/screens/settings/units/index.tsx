@@ -21,6 +21,13 @@ export function UnitsScreen(): ReactNode {
     // Without an account, the choice is stored on the phone and needs no connection.
     const hasAccount = useUser().data !== undefined;
     const isReadOnly = useIsOffline() && hasAccount;
+
+    function selectUnits(units: Units): void {
+        if (!setUnits.isPending) {
+            setUnits.mutate(units);
+        }
+    }
+
     return (
         <TitledScreen title={t('title')} subtitle={t('subtitle')}>
             <OptionGroup label={t('title')}>
@@ -32,8 +39,8 @@ export function UnitsScreen(): ReactNode {
                         preview={<UnitsPreview units={units} />}
                         isSelected={units === selectedUnits}
                         isPending={setUnits.isPending && units === setUnits.variables}
-                        isDisabled={isReadOnly || setUnits.isPending}
-                        onSelect={() => setUnits.mutate(units)}
+                        isDisabled={isReadOnly}
+                        onSelect={() => selectUnits(units)}
                     />
                 ))}
             </OptionGroup>
