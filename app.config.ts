@@ -35,7 +35,6 @@ const config: ExpoConfig = {
     name: 'Statura',
     slug: 'statura',
     scheme: 'statura',
-    version: '0.1.0',
     platforms: ['ios', 'android'],
     orientation: 'portrait',
     userInterfaceStyle: 'automatic',

@@ -1,6 +1,9 @@
 import type { Device } from '@/services/services';
 
+import { version } from '../../package.json';
+
 export const device: Device = {
+    appVersion: version,
     getRegion() {
         const { region } = new Intl.Locale(navigator.language).maximize();
         return {

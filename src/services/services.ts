@@ -31,6 +31,7 @@ export interface Region {
 }
 
 export interface Device {
+    readonly appVersion: string;
     getRegion(): Region;
     createUuid(): string;
     openSettings(): Promise<void>;

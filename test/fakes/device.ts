@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import type { Device, MailComposer, Region, Speech } from '@/services/services';
 
 export class FakeDevice implements Device {
+    readonly appVersion = '1.2.3';
     region: Region = { languageTag: 'en-US', timeZone: 'UTC', units: 'metric' };
     openSettingsCount = 0;
     hapticCount = 0;

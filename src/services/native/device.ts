@@ -4,9 +4,11 @@ import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { getCalendars, getLocales } from 'expo-localization';
 import { Linking } from 'react-native';
 
+import { version } from '../../../package.json';
 import type { Device } from '../services';
 
 export const device: Device = {
+    appVersion: version,
     getRegion() {
         const [{ regionCode, measurementSystem }] = getLocales();
         const [{ timeZone }] = getCalendars();
