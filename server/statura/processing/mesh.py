@@ -19,17 +19,17 @@ class Mesh:
     @cached_property
     def area_vectors(self) -> FloatArray:
         """Each face's normal, scaled to the face's area."""
-        first, second, third = (self.vertices[corners] for corners in self.faces.T)
+        first, second, third = (self.vertices.take(corners, axis=0) for corners in self.faces.T)
         return np.asarray(np.cross(second - first, third - first) / 2)
 
     @cached_property
     def face_areas(self) -> FloatArray:
-        return np.asarray(np.linalg.norm(self.area_vectors, axis=1))
+        return np.asarray(np.sqrt(np.einsum("ij,ij->i", self.area_vectors, self.area_vectors)))
 
     @cached_property
     def face_centers(self) -> FloatArray:
-        first, second, third = (self.vertices[corners] for corners in self.faces.T)
-        return (first + second + third) / 3
+        first, second, third = (self.vertices.take(corners, axis=0) for corners in self.faces.T)
+        return np.asarray((first + second + third) / 3)
 
     @property
     def height(self) -> float:
@@ -38,10 +38,10 @@ class Mesh:
 
     def select_faces(self, is_selected: BoolArray) -> "Mesh":
         """Return the selected faces with only the vertices that they use."""
-        faces = self.faces[is_selected]
+        faces = self.faces.compress(is_selected, axis=0)
         is_used = np.zeros(len(self.vertices), dtype=bool)
         is_used[faces] = True
-        return Mesh(self.vertices[is_used], (np.cumsum(is_used) - 1)[faces])
+        return Mesh(self.vertices.compress(is_used, axis=0), (np.cumsum(is_used) - 1)[faces])
 
     def rotate(self, rotation_matrix: FloatArray) -> "Mesh":
         return Mesh(self.vertices @ rotation_matrix.T, self.faces)

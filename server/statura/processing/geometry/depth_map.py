@@ -42,7 +42,7 @@ def compute_depth_map(sections: Sequence[Section], columns: FloatArray) -> Depth
     edge_indices, column_indices = expand_ranges(
         np.minimum(start_columns, end_columns), np.maximum(start_columns, end_columns)
     )
-    starts, ends = edges[edge_indices, 0], edges[edge_indices, 1]
+    starts, ends = edges.take(edge_indices, axis=0).swapaxes(0, 1)
     fractions = (columns[column_indices] - starts[:, 0]) / (ends[:, 0] - starts[:, 0])
     depths = starts[:, 1] + fractions * (ends[:, 1] - starts[:, 1])
     cells = edge_rows[edge_indices] * len(columns) + column_indices

@@ -1,39 +1,46 @@
 """Find the surfaces that separate the arms from the trunk and the legs from each other.
 
-At each level a boundary lies in the gap between two parts or, where they are merged, on the straight
-line from the front crease to the back crease. The suffix _H marks a fraction of the body's height.
+At each level a boundary lies in the gap between two parts or, where they are merged, on the
+straight line from the front crease to the back crease.
+
+The suffix _H marks a fraction of the body's height.
 """
 
 from dataclasses import dataclass
 
 import numpy as np
+from scipy.ndimage import gaussian_filter1d
 
-from statura.processing.arrays import BoolArray, FloatArray, IntArray
+from statura.processing.arrays import BoolArray, FloatArray
 from statura.processing.geometry.axis import VERTICAL_AXIS
 from statura.processing.geometry.depth_map import DepthMap, compute_depth_map, find_gaps
 from statura.processing.geometry.sections import compute_sections
-from statura.processing.measuring.creases import compute_concavity, trace_best_path
+from statura.processing.measuring.creases import compute_concavity, trace_path
 from statura.processing.mesh import Mesh, X, Y, Z
 
 ROW_STEP_H = 0.005
 COLUMN_STEP_H = 0.001
+SIDE_MARGIN_H = 0.02
 ARM_LEVELS_H = (0.3, 0.78)
 LEG_LEVELS_H = (0.05, 0.48)
-CREASE_ARC_LENGTH_H = 0.015
+CREASE_ARC_LENGTH_H = 0.02
+# Blurring draws a boundary to the middle of a gap, or of a crease with a flat bottom.
+SCORE_BLUR_COLUMNS = 2
 
 # Scores are on the scale of compute_concavity.
 GAP_SCORE = 1.5
 # Below the fingertips the boundary runs outside the body. Any crease scores higher.
 OUTSIDE_SCORE = 0.05
-EXCLUDED_SCORE = -100.0
-ARM_STEP_PENALTY = 0.004
-LEG_STEP_PENALTY = 0.04
+EXCLUDED_SCORE = -5.0
+
+# Standard deviation of a boundary's sideways step between rows. The legs' is nearly straight.
+ARM_STEP_COLUMNS = 2.0
+LEG_STEP_COLUMNS = 0.7
 
 HIGHEST_FINGERTIP_LEVEL_H = 0.62
 MINIMUM_TRUNK_HALF_WIDTH_H = 0.055
 MINIMUM_ARM_WIDTH_H = 0.02
 MAXIMUM_LEG_BOUNDARY_OFFSET_H = 0.025
-GAP_CLEARANCE_COLUMNS = 10
 
 
 @dataclass(frozen=True)
@@ -61,7 +68,7 @@ def find_arm_boundaries(mesh: Mesh, height_m: float) -> tuple[Boundary, Boundary
     scores = score_cells(depth_map, height_m)
     left, right = (
         trace_boundary(
-            depth_map, scores, select_arm_cells(depth_map, sign, height_m), ARM_STEP_PENALTY
+            depth_map, scores, select_arm_cells(depth_map, sign, height_m), ARM_STEP_COLUMNS
         )
         for sign in (1, -1)
     )
@@ -74,13 +81,13 @@ def find_leg_boundary(trunk: Mesh, height_m: float) -> Boundary:
     is_central = np.abs(compute_lateral_offsets(depth_map)) < (
         MAXIMUM_LEG_BOUNDARY_OFFSET_H * height_m
     )
-    return trace_boundary(depth_map, score_cells(depth_map, height_m), is_central, LEG_STEP_PENALTY)
+    return trace_boundary(depth_map, score_cells(depth_map, height_m), is_central, LEG_STEP_COLUMNS)
 
 
 def sample_levels(mesh: Mesh, levels_h: tuple[float, float], height_m: float) -> DepthMap:
     levels = np.arange(*levels_h, ROW_STEP_H) * height_m
     column_step = COLUMN_STEP_H * height_m
-    margin = 2 * GAP_CLEARANCE_COLUMNS * column_step
+    margin = SIDE_MARGIN_H * height_m
     x = mesh.vertices[:, X]
     columns = np.arange(x.min() - margin, x.max() + margin, column_step)
     return compute_depth_map(compute_sections(mesh, VERTICAL_AXIS, levels), columns)
@@ -93,7 +100,8 @@ def score_cells(depth_map: DepthMap, height_m: float) -> FloatArray:
         for depths in (depth_map.front, -depth_map.back)
     ]
     empty_scores = np.where(find_gaps(depth_map.is_covered), GAP_SCORE, OUTSIDE_SCORE)
-    return np.where(depth_map.is_covered, concavities, empty_scores)
+    scores = np.where(depth_map.is_covered, concavities, empty_scores)
+    return gaussian_filter1d(scores, SCORE_BLUR_COLUMNS)
 
 
 def compute_lateral_offsets(depth_map: DepthMap) -> FloatArray:
@@ -121,26 +129,24 @@ def select_arm_cells(depth_map: DepthMap, sign: int, height_m: float) -> BoolArr
 
 
 def trace_boundary(
-    depth_map: DepthMap, scores: FloatArray, is_allowed: BoolArray, step_penalty: float
+    depth_map: DepthMap, scores: FloatArray, is_allowed: BoolArray, step_deviation: float
 ) -> Boundary:
     front_scores, back_scores = np.where(is_allowed, scores, EXCLUDED_SCORE)
     return Boundary(
-        front=locate_path(depth_map, depth_map.front, trace_best_path(front_scores, step_penalty)),
-        back=locate_path(depth_map, depth_map.back, trace_best_path(back_scores, step_penalty)),
+        front=locate_path(depth_map, depth_map.front, trace_path(front_scores, step_deviation)),
+        back=locate_path(depth_map, depth_map.back, trace_path(back_scores, step_deviation)),
     )
 
 
-def locate_path(depth_map: DepthMap, depths: FloatArray, path: IntArray) -> FloatArray:
-    """Return the (x, y, z) points of a path. In a gap, z is that of the nearest surface."""
-    points = []
-    for level, row_depths, column in zip(depth_map.levels, depths, path, strict=True):
-        covered_columns = np.flatnonzero(np.isfinite(row_depths))
-        if len(covered_columns) == 0:
-            continue
-        steps = covered_columns - column
-        # Centering the point in the free space around it keeps it clear of both parts.
-        lower = steps[steps <= 0].max(initial=-GAP_CLEARANCE_COLUMNS)
-        upper = steps[steps >= 0].min(initial=GAP_CLEARANCE_COLUMNS)
-        x = np.interp(column + (lower + upper) / 2, np.arange(len(row_depths)), depth_map.columns)
-        points.append((x, level, row_depths[covered_columns[np.abs(steps).argmin()]]))
-    return np.array(points)
+def locate_path(depth_map: DepthMap, depths: FloatArray, path: FloatArray) -> FloatArray:
+    """Return the (x, y, z) points of a path. In a gap, z is interpolated between its two sides."""
+    columns = depth_map.columns
+    path_x = np.interp(path, np.arange(len(columns)), columns)
+    rows = zip(path_x, depth_map.levels, depths, depth_map.is_covered, strict=True)
+    return np.array(
+        [
+            (x, level, np.interp(x, columns[is_covered], row_depths[is_covered]))
+            for x, level, row_depths, is_covered in rows
+            if is_covered.any()
+        ]
+    )

@@ -1,15 +1,18 @@
 """Trace the crease between two body parts on the front or back of a depth map.
 
-One section alone often has a shallow or ambiguous crease. The best path through all the sections
+One section alone often has a shallow or ambiguous crease. A smooth path through all the sections
 continues the crease from where it is distinct, which is what makes repeat scans agree.
 """
 
 import numpy as np
-from numpy.lib.stride_tricks import sliding_window_view
 
-from statura.processing.arrays import FloatArray, IntArray
+from statura.processing.arrays import FloatArray
 
-MAXIMUM_STEP_COLUMNS = 25
+MAXIMUM_STEP_COLUMNS = 15
+# A path whose total score is higher by this much is e times as probable.
+SCORE_SCALE = 0.05
+# Keeps the product of the two passes from underflowing to zero.
+MINIMUM_PROBABILITY = 1e-100
 
 
 def compute_concavity(columns: FloatArray, depths: FloatArray, arc_length: float) -> FloatArray:
@@ -35,20 +38,26 @@ def compute_concavity(columns: FloatArray, depths: FloatArray, arc_length: float
     return concavity
 
 
-def trace_best_path(scores: FloatArray, step_penalty: float) -> IntArray:
-    """Return the column in each row that maximizes the total score (the Viterbi algorithm).
+def trace_path(scores: FloatArray, step_deviation: float) -> FloatArray:
+    """Return the expected column, in each row, of a path that favors high scores.
 
-    Moving n columns between two rows costs step_penalty * n**2.
+    The path is a random walk whose steps have a standard deviation of step_deviation columns, and
+    the forward-backward algorithm gives its distribution. Unlike the single best path, the expected
+    path changes continuously with scores.
     """
     steps = np.arange(-MAXIMUM_STEP_COLUMNS, MAXIMUM_STEP_COLUMNS + 1)
-    step_costs = step_penalty * steps**2
-    totals = np.pad(scores, [(0, 0), (MAXIMUM_STEP_COLUMNS,) * 2], constant_values=-np.inf)
-    reachable_totals = sliding_window_view(totals, len(steps), axis=1)
-    unpadded_totals = totals[:, MAXIMUM_STEP_COLUMNS:-MAXIMUM_STEP_COLUMNS]
-    for row_index in range(1, len(scores)):
-        unpadded_totals[row_index] += (reachable_totals[row_index - 1] - step_costs).max(axis=1)
+    step_weights = np.exp(-((steps / step_deviation) ** 2) / 2)
+    likelihoods = np.exp(scores / SCORE_SCALE)
+    forward = predict_rows(likelihoods, step_weights)
+    backward = predict_rows(likelihoods[::-1], step_weights)[::-1]
+    probabilities = forward * likelihoods * backward
+    return np.asarray(probabilities @ np.arange(scores.shape[1]) / probabilities.sum(axis=1))
 
-    path = [unpadded_totals[-1].argmax()]
-    for row_totals in reachable_totals[-2::-1]:
-        path.append(path[-1] + steps[(row_totals[path[-1]] - step_costs).argmax()])
-    return np.array(path[::-1])
+
+def predict_rows(likelihoods: FloatArray, step_weights: FloatArray) -> FloatArray:
+    """Return the distribution of the path's column in each row, given the rows before it."""
+    predictions = np.ones_like(likelihoods)
+    for index in range(1, len(likelihoods)):
+        weights = np.convolve(predictions[index - 1] * likelihoods[index - 1], step_weights, "same")
+        predictions[index] = weights / weights.sum() + MINIMUM_PROBABILITY
+    return predictions

@@ -15,23 +15,25 @@ from statura.processing.geometry.sections import Contour, Section, compute_conto
 from statura.processing.mesh import Mesh, Y
 
 NECK_LEVELS_H = np.linspace(0.83, 0.89, 25)
-TILTS_DEGREES = (0, 5, 10, 15, 20, 25)
-LOWEST_SURFACE_LEVEL_H = 0.75
-DEPTH_SAMPLES_H = np.linspace(-0.2, 0.2, 401)
-# A section ends where it narrows and then widens again by at least this much.
-MINIMUM_CONSTRICTION_H = 0.002
+TILTS_DEGREES = (5, 10, 15, 20, 25)
+# Every plane that is searched crosses the body within these levels.
+SURFACE_LEVELS_H = (0.77, 0.96)
+DEPTH_SAMPLES_H = np.linspace(-0.2, 0.2, 201)
+# The neck ends where a section narrows to this ratio of its width and then widens by this much.
+MAXIMUM_CONSTRICTION_WIDTH_RATIO = 0.6
+MINIMUM_WIDENING_H = 0.002
 
 
 def find_neck_contour(body: Mesh, height_m: float) -> Contour:
-    is_high = body.vertices[:, Y] > LOWEST_SURFACE_LEVEL_H * height_m
-    upper_body = body.select_faces(is_high[body.faces[:, 0]])
-    center = find_smallest_contour(upper_body, VERTICAL_AXIS, height_m).centroid
+    levels_h = body.vertices[body.faces[:, 0], Y] / height_m
+    surface = body.select_faces((levels_h > SURFACE_LEVELS_H[0]) & (levels_h < SURFACE_LEVELS_H[1]))
+    horizontal_contour = find_smallest_contour(surface, VERTICAL_AXIS, height_m)
     axes = [
-        Axis(center, np.array([0, np.cos(tilt), np.sin(tilt)]))
+        Axis(horizontal_contour.centroid, np.array([0, np.cos(tilt), np.sin(tilt)]))
         for tilt in np.radians(TILTS_DEGREES)
     ]
-    contours = [find_smallest_contour(upper_body, axis, height_m) for axis in axes]
-    return min(contours, key=lambda contour: contour.circumference)
+    contours = [find_smallest_contour(surface, axis, height_m) for axis in axes]
+    return min(horizontal_contour, *contours, key=lambda contour: contour.circumference)
 
 
 def find_smallest_contour(mesh: Mesh, axis: Axis, height_m: float) -> Contour:
@@ -44,30 +46,30 @@ def find_smallest_contour(mesh: Mesh, axis: Axis, height_m: float) -> Contour:
         [replace(section, edges=section.edges[:, :, ::-1]) for section in sections], depths
     )
     neck_sections = [
-        trim_at_constrictions(section, depths, widths, MINIMUM_CONSTRICTION_H * height_m)
+        trim_at_constrictions(section, depths, widths, MINIMUM_WIDENING_H * height_m)
         for section, widths in zip(sections, side_view.thickness, strict=True)
     ]
-    contours = [compute_contour(section) for section in neck_sections if section.has_area]
+    contours = [contour for section in neck_sections if (contour := compute_contour(section))]
     if not contours:
         raise MeshRejectedError(RejectionReason.INCOMPLETE_BODY, "every neck section is empty")
     return min(contours, key=lambda contour: contour.circumference)
 
 
 def trim_at_constrictions(
-    section: Section, depths: FloatArray, widths: FloatArray, minimum_constriction: float
+    section: Section, depths: FloatArray, widths: FloatArray, minimum_widening: float
 ) -> Section:
     """Keep the part of section between the constrictions on either side of its widest point."""
     widest = int(widths.argmax())
-    back = depths[widest - find_constriction(widths[widest::-1], minimum_constriction)]
-    front = depths[widest + find_constriction(widths[widest:], minimum_constriction)]
+    back = depths[widest - find_constriction(widths[widest::-1], minimum_widening)]
+    front = depths[widest + find_constriction(widths[widest:], minimum_widening)]
     edge_depths = section.edges[:, :, 1]
     edges = section.edges[((edge_depths >= back) & (edge_depths <= front)).any(axis=1)]
     return replace(section, edges=edges.clip([-np.inf, back], [np.inf, front]))
 
 
-def find_constriction(widths: FloatArray, minimum_constriction: float) -> int:
-    """Return the index of the smallest width before widths rises by minimum_constriction."""
-    has_risen = np.logical_or.accumulate(
-        widths > np.minimum.accumulate(widths) + minimum_constriction
-    )
+def find_constriction(widths: FloatArray, minimum_widening: float) -> int:
+    """Return the index of the smallest width before widths rises by minimum_widening."""
+    minimum_widths = np.minimum.accumulate(widths)
+    is_narrow = minimum_widths < MAXIMUM_CONSTRICTION_WIDTH_RATIO * widths[0]
+    has_risen = np.logical_or.accumulate(is_narrow & (widths > minimum_widths + minimum_widening))
     return int(widths[~has_risen].argmin())

@@ -11,14 +11,11 @@ import numpy as np
 from statura.processing.arrays import FloatArray
 from statura.processing.errors import MeshRejectedError, RejectionReason
 from statura.processing.geometry.axis import VERTICAL_AXIS, Axis, fit_axis
-from statura.processing.geometry.clipping import clip_mesh
 from statura.processing.geometry.sections import Contour, compute_contour, compute_sections
-from statura.processing.measuring.boundaries import find_arm_boundaries, find_leg_boundary
+from statura.processing.measuring.parts import split_arms, split_legs
 from statura.processing.mesh import Mesh, Y
 
 SHOULDER_LEVEL_H = 0.8
-HIP_LEVEL_H = 0.5
-LOWEST_FINGERTIP_LEVEL_H = 0.3
 ELBOW_DISTANCE_H = 0.17
 
 # The ranges whose section centroids define each axis.
@@ -55,27 +52,22 @@ class Segment:
     def compute_contours(self, distances: FloatArray) -> list[Contour]:
         """Return the contour at each of the ascending distances, in meters along the axis."""
         sections = compute_sections(self.mesh, self.axis, distances)
-        if not all(section.has_area for section in sections):
+        contours = [contour for section in sections if (contour := compute_contour(section))]
+        if len(contours) < len(sections):
             raise MeshRejectedError(
                 RejectionReason.INCOMPLETE_BODY, "a limb or the trunk has an empty section"
             )
-        return [compute_contour(section) for section in sections]
+        return contours
 
 
 def split_segments(body: Mesh, height_m: float) -> dict[SegmentName, Segment]:
     """Return the nine segments of a body in the standard frame."""
-    left_boundary, right_boundary = find_arm_boundaries(body, height_m)
-    level_offsets = body.vertices[:, Y] - LOWEST_FINGERTIP_LEVEL_H * height_m
-    left_offsets = np.minimum(left_boundary.compute_offsets(body.vertices), level_offsets)
-    right_offsets = np.minimum(-right_boundary.compute_offsets(body.vertices), level_offsets)
-    left_upper_arm, left_forearm = fit_arm(clip_mesh(body, left_offsets), height_m)
-    right_upper_arm, right_forearm = fit_arm(clip_mesh(body, right_offsets), height_m)
-
-    trunk = clip_mesh(body, -np.maximum(left_offsets, right_offsets))
-    legs = clip_mesh(trunk, HIP_LEVEL_H * height_m - trunk.vertices[:, Y])
-    leg_offsets = find_leg_boundary(legs, height_m).compute_offsets(legs.vertices)
-    left_thigh, left_lower_leg = fit_leg(clip_mesh(legs, leg_offsets), height_m)
-    right_thigh, right_lower_leg = fit_leg(clip_mesh(legs, -leg_offsets), height_m)
+    left_arm, right_arm, trunk = split_arms(body, height_m)
+    left_leg, right_leg = split_legs(trunk, height_m)
+    left_upper_arm, left_forearm = fit_arm(left_arm, height_m)
+    right_upper_arm, right_forearm = fit_arm(right_arm, height_m)
+    left_thigh, left_lower_leg = fit_leg(left_leg, height_m)
+    right_thigh, right_lower_leg = fit_leg(right_leg, height_m)
     return {
         SegmentName.TRUNK: Segment(trunk, VERTICAL_AXIS),
         SegmentName.LEFT_UPPER_ARM: left_upper_arm,

@@ -8,18 +8,26 @@ from dataclasses import dataclass
 
 import numpy as np
 
-from statura.processing.arrays import BoolArray, FloatArray
+from statura.processing.arrays import FloatArray
 from statura.processing.errors import MeshRejectedError, RejectionReason
 from statura.processing.geometry.axis import VERTICAL_AXIS
 from statura.processing.geometry.depth_map import compute_depth_map, find_gaps
 from statura.processing.geometry.sections import compute_sections
+from statura.processing.geometry.topology import compute_half_edge_lengths
 from statura.processing.mesh import Mesh
 
 ROW_COUNT = 100
-COLUMNS_H = np.linspace(-0.75, 0.75, 601)
+COLUMN_STEP_H = 0.0025
+COLUMNS_H = np.arange(-0.75, 0.75, COLUMN_STEP_H)
+
+# Several times a body's values. They bound the time and memory that sections take.
+MAXIMUM_EXTENT_H = 3
+MAXIMUM_AREA_H2 = 8
+MAXIMUM_TOTAL_EDGE_LENGTH_H = 20_000
 
 FOOT_ROWS = slice(0, 4)
 ANKLE_ROWS = slice(4, 13)
+LOWER_LEG_ROWS = slice(4, 20)
 CALF_ROWS = slice(13, 26)
 TORSO_ROWS = slice(52, 76)
 SHOULDER_ROWS = slice(74, 86)
@@ -27,12 +35,12 @@ HEAD_ROWS = slice(91, 96)
 
 MINIMUM_HEAD_TO_NECK_RATIO = 1.1
 MINIMUM_SHOULDER_TO_HEAD_RATIO = 1.6
-MINIMUM_LEG_ROW_COUNT = 20
 MINIMUM_FOOT_TO_ANKLE_RATIO = 1.25
 MINIMUM_CALVES_WIDTH_TO_DEPTH_RATIO = 1.35
 MAXIMUM_CENTER_OFFSET_H = 0.2
 MAXIMUM_SHOULDER_WIDTH_H = 0.6
-MAXIMUM_FOOT_LENGTH_H = 0.27
+MINIMUM_RAISED_ARM_GAP_H = 0.03
+BARE_HEAD_DEPTH_H = 0.15
 MAXIMUM_HEAD_WIDTH_H = 0.19
 CALF_DEPTH_RANGE_H = (0.035, 0.15)
 TORSO_DEPTH_RANGE_H = (0.08, 0.4)
@@ -46,11 +54,12 @@ class Proportions:
     """Covered length along X, without gaps."""
     depths: FloatArray
     centers: FloatArray
-    has_gap: BoolArray
+    gap_widths: FloatArray
 
 
 def check_anatomy(mesh: Mesh) -> None:
     """Raise MeshRejectedError unless the mesh, in the standard frame, is a whole standing body."""
+    check_surface_size(mesh)
     proportions = compute_proportions(mesh)
     pose_fault, missing_part = find_pose_fault(proportions), find_missing_part(proportions)
     if pose_fault is None and missing_part is None:
@@ -64,6 +73,17 @@ def check_anatomy(mesh: Mesh) -> None:
     )
 
 
+def check_surface_size(mesh: Mesh) -> None:
+    if (
+        np.ptp(mesh.vertices) >= MAXIMUM_EXTENT_H * mesh.height
+        or mesh.face_areas.sum() > MAXIMUM_AREA_H2 * mesh.height**2
+        or compute_half_edge_lengths(mesh).sum() > MAXIMUM_TOTAL_EDGE_LENGTH_H * mesh.height
+    ):
+        raise MeshRejectedError(
+            RejectionReason.NOT_A_BODY, "mesh has far more surface than a body of its height"
+        )
+
+
 def compute_proportions(mesh: Mesh) -> Proportions:
     unit_mesh = Mesh(mesh.vertices / mesh.height, mesh.faces)
     sections = compute_sections(unit_mesh, VERTICAL_AXIS, (np.arange(ROW_COUNT) + 0.5) / ROW_COUNT)
@@ -74,23 +94,25 @@ def compute_proportions(mesh: Mesh) -> Proportions:
         if len(section.edges) > 0
     ]
     return Proportions(
-        widths=depth_map.is_covered.sum(axis=1) * (COLUMNS_H[1] - COLUMNS_H[0]),
+        widths=depth_map.is_covered.sum(axis=1) * COLUMN_STEP_H,
         depths=depth_map.thickness.max(axis=1),
         centers=np.array(centers),
-        has_gap=np.asarray(find_gaps(depth_map.is_covered).any(axis=1)),
+        gap_widths=find_gaps(depth_map.is_covered).sum(axis=1) * COLUMN_STEP_H,
     )
 
 
 def find_pose_fault(proportions: Proportions) -> str | None:
-    center_offset = np.ptp(proportions.centers, axis=0).max()
+    # Each row is compared with its counterpart at the other end, such as ankles with head.
+    center_offset = np.abs(proportions.centers - proportions.centers[::-1]).max()
     if center_offset > MAXIMUM_CENTER_OFFSET_H:
         return f"body is not upright: sections are offset by {center_offset:.2f} of its height"
-    if proportions.widths[SHOULDER_ROWS].max() > MAXIMUM_SHOULDER_WIDTH_H and has_feet(proportions):
+    if not has_feet(proportions) or np.median(proportions.depths[HEAD_ROWS]) > BARE_HEAD_DEPTH_H:
+        # The rows of a truncated body say nothing about its arms.
+        return None
+    if proportions.widths[SHOULDER_ROWS].max() > MAXIMUM_SHOULDER_WIDTH_H:
         return "arms are at shoulder level"
-    if proportions.has_gap[HEAD_ROWS].all() and has_feet(proportions):
-        return "arms are above shoulder level"
-    if proportions.depths[FOOT_ROWS].max() > MAXIMUM_FOOT_LENGTH_H and has_feet(proportions):
-        return "lower legs are on the floor"
+    if np.median(proportions.gap_widths[HEAD_ROWS]) > MINIMUM_RAISED_ARM_GAP_H:
+        return "an arm is above shoulder level"
     return None
 
 
@@ -118,7 +140,7 @@ def has_body_part(proportions: Proportions) -> bool:
     """Look for a head or two legs at both ends, since part of a body may be upside down."""
     return any(
         starts_with_head(proportions.widths[::step])
-        or bool(proportions.has_gap[::step][FOOT_ROWS.stop : MINIMUM_LEG_ROW_COUNT].all())
+        or bool(proportions.gap_widths[::step][LOWER_LEG_ROWS].all())
         for step in (1, -1)
     )
 

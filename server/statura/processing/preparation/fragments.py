@@ -24,7 +24,8 @@ def remove_fragments(mesh: Mesh) -> Mesh:
     """Return the connected components that make up the body, in any unit and orientation."""
     vertex_labels = label_components(len(mesh.vertices), *list_half_edges(mesh))
     face_labels = vertex_labels[mesh.faces[:, 0]]
-    is_oblique = np.abs(mesh.area_vectors).min(axis=1) > OBLIQUE_NORMAL_COMPONENT * mesh.face_areas
+    x, y, z = np.abs(mesh.area_vectors).T
+    is_oblique = np.minimum(np.minimum(x, y), z) > OBLIQUE_NORMAL_COMPONENT * mesh.face_areas
     areas = np.bincount(face_labels, mesh.face_areas)
     oblique_areas = np.bincount(face_labels, mesh.face_areas * is_oblique)
     if not oblique_areas.any():
@@ -45,6 +46,8 @@ def remove_fragments(mesh: Mesh) -> Mesh:
 
 def find_touching_labels(components: dict[int, FloatArray], main_label: int) -> list[int]:
     """Return main_label and the labels of the components that touch it, directly or in a chain."""
+    if len(components) == 1:
+        return [main_label]
     maximum_distance = MAXIMUM_PART_DISTANCE_RATIO * np.ptp(components[main_label], axis=0).max()
     trees = {
         label: KDTree(points[:: 1 + len(points) // DISTANCE_SAMPLE_COUNT])

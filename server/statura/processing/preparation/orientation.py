@@ -40,6 +40,14 @@ def rotate_to_face_forward(mesh: Mesh) -> Mesh:
     return mesh if forward_offset >= 0 else mesh.rotate(np.diag([-1.0, 1.0, -1.0]))
 
 
+def move_to_origin(mesh: Mesh) -> Mesh:
+    """Put the feet on y = 0, and the surface's median, which arms barely move, on x = z = 0."""
+    x, z = (
+        compute_weighted_median(mesh.face_centers[:, index], mesh.face_areas) for index in (X, Z)
+    )
+    return Mesh(mesh.vertices - [x, mesh.vertices[:, Y].min(), z], mesh.faces)
+
+
 def compute_elongation(mesh: Mesh, axis_index: int) -> float:
     """Return the axis's share of the surface's variance, without the ends, where a floor may be."""
     weights = mesh.face_areas * select_band(mesh, axis_index, MIDDLE_BAND)
@@ -76,3 +84,7 @@ def select_band(mesh: Mesh, axis_index: int, band: tuple[float, float]) -> BoolA
     lower, upper = coordinates.min() + np.ptp(coordinates) * np.array(band)
     centers = mesh.face_centers[:, axis_index]
     return np.asarray((centers >= lower) & (centers < upper))
+
+
+def compute_weighted_median(values: FloatArray, weights: FloatArray) -> float:
+    return float(np.quantile(values, 0.5, weights=weights, method="inverted_cdf"))

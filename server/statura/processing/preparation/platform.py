@@ -3,12 +3,12 @@
 import numpy as np
 from scipy.spatial.transform import Rotation
 
-from statura.processing.arrays import BoolArray, FloatArray
+from statura.processing.arrays import BoolArray
 from statura.processing.geometry.clipping import clip_mesh
 from statura.processing.geometry.topology import weld_vertices
 from statura.processing.mesh import Mesh, Y
 from statura.processing.preparation.fragments import remove_fragments
-from statura.processing.preparation.orientation import select_band
+from statura.processing.preparation.orientation import compute_weighted_median, select_band
 
 # The suffix _H marks a fraction of the mesh's height, and _H2 a fraction of its square.
 PLATFORM_BAND_H = (-0.01, 0.25)
@@ -66,7 +66,3 @@ def find_platform_top(mesh: Mesh, thickness: float, minimum_area: float) -> floa
         return None
     is_in_layer = np.abs(levels - layer_levels[-1]) <= thickness
     return compute_weighted_median(levels[is_in_layer], areas[is_in_layer])
-
-
-def compute_weighted_median(values: FloatArray, weights: FloatArray) -> float:
-    return float(np.quantile(values, 0.5, weights=weights, method="inverted_cdf"))

@@ -1,10 +1,14 @@
 """Run the preparation stages in order."""
 
 from statura.processing.geometry.topology import weld_vertices
-from statura.processing.mesh import Mesh, Y
+from statura.processing.mesh import Mesh
 from statura.processing.preparation.anatomy import check_anatomy
 from statura.processing.preparation.fragments import remove_fragments
-from statura.processing.preparation.orientation import rotate_to_face_forward, rotate_upright
+from statura.processing.preparation.orientation import (
+    move_to_origin,
+    rotate_to_face_forward,
+    rotate_upright,
+)
 from statura.processing.preparation.platform import remove_platform
 from statura.processing.preparation.repair import fill_holes, wind_outward
 from statura.processing.preparation.smoothing import smooth_surface
@@ -15,22 +19,17 @@ def prepare_body(mesh: Mesh, profile_height_m: float | None) -> Mesh:
     """Return the welded, closed and smoothed body in the standard frame, or refuse the mesh.
 
     The standard frame is in meters, with Y up, the body facing +Z, the person's left at +X, the
-    feet on y = 0 and the bounding box centered on x = z = 0.
+    feet on y = 0 and the body's axis on x = z = 0.
     """
     mesh = remove_fragments(weld_vertices(mesh))
     mesh = rotate_upright(mesh)
     mesh = remove_platform(mesh)
     mesh = rotate_to_face_forward(mesh)
-    mesh = center_and_scale(mesh, infer_meters_per_unit(mesh.height, profile_height_m))
+    mesh = Mesh(mesh.vertices * infer_meters_per_unit(mesh.height, profile_height_m), mesh.faces)
     mesh = wind_outward(mesh)
     mesh = fill_holes(mesh)
+    mesh = smooth_surface(mesh)
+    mesh = move_to_origin(mesh)
     check_anatomy(mesh)
     check_height(mesh.height, profile_height_m)
-    return smooth_surface(mesh)
-
-
-def center_and_scale(mesh: Mesh, meters_per_unit: float) -> Mesh:
-    minimum, maximum = mesh.vertices.min(axis=0), mesh.vertices.max(axis=0)
-    origin = (minimum + maximum) / 2
-    origin[Y] = minimum[Y]
-    return Mesh((mesh.vertices - origin) * meters_per_unit, mesh.faces)
+    return mesh

@@ -1,0 +1,101 @@
+import numpy as np
+import pytest
+
+from benchmarks.variations import create_box, create_ellipsoid
+from statura.processing.geometry.axis import VERTICAL_AXIS, Axis, fit_axis
+from statura.processing.geometry.clipping import clip_mesh
+from statura.processing.geometry.depth_map import compute_depth_map, find_gaps
+from statura.processing.geometry.sections import Section, compute_contour, compute_sections
+from statura.processing.geometry.topology import group_half_edges, weld_vertices
+from statura.processing.mesh import Mesh, Y, concatenate_meshes
+
+UNIT_CUBE = create_box(1, 0)
+TWO_CUBES = concatenate_meshes([create_box(1, [-1, 0, 0]), create_box(1, [1, 0, 0])])
+
+
+def cut_at_origin(mesh, axis=VERTICAL_AXIS):
+    return compute_sections(mesh, axis, np.zeros(1))[0]
+
+
+def test_contour_of_box_has_its_perimeter_and_center():
+    contour = compute_contour(cut_at_origin(create_box([2, 1, 3], [5, 0, 7])))
+
+    assert contour.circumference == pytest.approx(10)
+    assert contour.centroid == pytest.approx([5, 0, 7])
+
+
+def test_contour_of_unit_circle_has_length_two_pi():
+    angles = np.linspace(0, 2 * np.pi, 2000)
+    edges = np.column_stack([np.cos(angles), np.sin(angles)]).reshape(-1, 2, 2)
+
+    contour = compute_contour(Section(VERTICAL_AXIS, 0, edges))
+
+    assert contour.circumference == pytest.approx(6.2832, abs=0.001)
+
+
+def test_contour_spans_the_gap_between_two_loops():
+    assert compute_contour(cut_at_origin(TWO_CUBES)).circumference == pytest.approx(8)
+
+
+def test_tilted_section_of_square_prism_is_a_rectangle():
+    axis = Axis(np.zeros(3), np.array([0.6, 0.8, 0]))
+
+    contour = compute_contour(cut_at_origin(create_box([1, 10, 1], 0), axis))
+
+    assert contour.circumference == pytest.approx(4.5)
+
+
+def test_sections_of_sphere_shrink_away_from_its_equator():
+    sections = compute_sections(create_ellipsoid(1, 0), VERTICAL_AXIS, np.array([0, 0.6, 0.8]))
+
+    circumferences = [compute_contour(section).circumference for section in sections]
+
+    assert circumferences == pytest.approx([6.283, 5.027, 3.770], rel=0.01)
+
+
+def test_plane_that_misses_the_mesh_has_no_contour():
+    assert compute_contour(cut_at_origin(create_box(1, [0, 5, 0]))) is None
+
+
+def test_clipping_keeps_the_area_on_the_positive_side():
+    top = clip_mesh(UNIT_CUBE, UNIT_CUBE.vertices[:, Y] - 0.25)
+
+    assert top.face_areas.sum() == pytest.approx(2)
+
+
+def test_clipping_preserves_winding():
+    top = clip_mesh(UNIT_CUBE, UNIT_CUBE.vertices[:, Y])
+
+    assert ((top.area_vectors * top.face_centers).sum(axis=1) > 0).all()
+
+
+def test_depth_map_has_the_thickness_of_each_column():
+    depth_map = compute_depth_map([cut_at_origin(TWO_CUBES)], np.array([-2, -1.1, 0, 1.1, 2]))
+
+    assert depth_map.thickness[0] == pytest.approx([0, 1, 0, 1, 0])
+
+
+def test_only_enclosed_empty_cells_are_gaps():
+    is_covered = np.array([[False, True, False, True, False]])
+
+    assert find_gaps(is_covered).tolist() == [[False, False, True, False, False]]
+
+
+def test_fitted_axis_points_from_first_point_to_last():
+    axis = fit_axis(np.array([[6.0, 8, 0], [3, 4, 0], [0, 0, 0]]))
+
+    assert axis.direction == pytest.approx([-0.6, -0.8, 0])
+
+
+def test_welding_closes_a_cube_of_separate_triangles():
+    corners = UNIT_CUBE.vertices[UNIT_CUBE.faces].reshape(-1, 3)
+
+    cube = weld_vertices(Mesh(corners, np.arange(36).reshape(-1, 3)))
+
+    assert len(group_half_edges(cube, face_count=2)) == 18
+
+
+def test_welding_drops_the_back_faces_of_a_double_sided_mesh():
+    faces = np.vstack([UNIT_CUBE.faces, UNIT_CUBE.faces[:, ::-1]])
+
+    assert len(weld_vertices(Mesh(UNIT_CUBE.vertices, faces)).faces) == 12
