@@ -27,6 +27,7 @@ COUNTDOWN_DURATION_S = 10.0
 WEIGHING_DURATION_S = 2.0
 WEIGHING_TIMEOUT_S = 30.0
 ROTATION_DURATION_S = 20.0
+UPLOAD_DURATION_S = 2.0
 WEIGHT_CHANGES_KG = (-0.4, -0.3, -0.2, -0.1, 0.1, 0.2)
 
 
@@ -85,12 +86,15 @@ class SimulatedScanner:
         try:
             self._exchange_heartbeat(now_s)
             if self._capture is not None:
-                self._send_result(self._capture)
+                self._send_result(self._capture, now_s)
         except httpx.HTTPError as error:
             logger.warning("%s retries after a failed request: %s", self.serial, error)
 
+    def _get_phase_elapsed_s(self, capture: Capture, now_s: float) -> float:
+        return (now_s - capture.phase_started_at_s) * self.settings.speed_factor
+
     def _advance_capture(self, capture: Capture, now_s: float) -> None:
-        elapsed_s = (now_s - capture.phase_started_at_s) * self.settings.speed_factor
+        elapsed_s = self._get_phase_elapsed_s(capture, now_s)
         match capture.phase:
             case Phase.COUNTDOWN if elapsed_s >= COUNTDOWN_DURATION_S:
                 capture.enter_phase(Phase.WEIGHING, now_s)
@@ -116,11 +120,12 @@ class SimulatedScanner:
             self._capture = Capture(request, Phase.COUNTDOWN, now_s)
             self._weight_kg = clamp_weight_kg(self._weight_kg, request.height_cm)
 
-    def _send_result(self, capture: Capture) -> None:
+    def _send_result(self, capture: Capture, now_s: float) -> None:
+        elapsed_s = self._get_phase_elapsed_s(capture, now_s)
         if capture.failure_reason is not None:
             self.client.report_failure(capture.request, capture.failure_reason)
             self._capture = None
-        elif capture.phase is Phase.UPLOADING:
+        elif capture.phase is Phase.UPLOADING and elapsed_s >= UPLOAD_DURATION_S:
             self._upload_mesh(capture)
 
     def _upload_mesh(self, capture: Capture) -> None:

@@ -66,6 +66,16 @@ def test_phases_start_at_the_protocol_times(device_api, advance_clock):
     assert [phases_by_second.index(phase) for phase in phases] == [1, 10, 12, 32]
 
 
+def test_upload_takes_two_seconds(device_api, advance_clock):
+    device_api.start_capture()
+    advance_clock(34)
+    assert device_api.uploads == []
+
+    advance_clock(1)
+
+    assert len(device_api.uploads) == 1
+
+
 def test_speed_factor_shortens_a_capture_and_skips_no_phase(scanner, device_api, advance_clock):
     scanner.settings.speed_factor = 20
     device_api.start_capture()
@@ -148,7 +158,7 @@ def test_fail_next_capture_fails_only_one_attempt(scanner, device_api, advance_c
 def test_unacknowledged_upload_is_repeated_with_the_same_file(status, device_api, advance_clock):
     device_api.upload_status = status
     device_api.start_capture()
-    advance_clock(33)
+    advance_clock(35)
 
     device_api.upload_status = 204
     advance_clock(5)
