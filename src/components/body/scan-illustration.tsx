@@ -17,7 +17,10 @@ const VIEWFINDER_PATH = [
 ].join(' ');
 
 const styles = StyleSheet.create((theme, runtime) => ({
-    frame: { height: Math.round(0.32 * runtime.screen.height), aspectRatio: 3 / 4 },
+    frame: {
+        height: Math.round(0.45 * runtime.screen.height) - theme.space(28),
+        aspectRatio: 3 / 4,
+    },
     figure: { flex: 1, margin: theme.space(2), opacity: 0.45 },
     viewfinder: { ...StyleSheet.absoluteFillObject },
 }));

@@ -1,4 +1,4 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildScan } from '@test/factories';
 import { pressButton } from '@test/interactions';
@@ -28,7 +28,7 @@ test('correcting only the date does not round the stored weight', async () => {
     const app = await renderCorrection({ user: { units: 'imperial' } });
 
     await pressButton(/^Scan date/);
-    await userEvent.paste(screen.getByPlaceholderText('YYYY-MM-DD'), '2026-03-01');
+    fireEvent.changeText(screen.getByPlaceholderText('YYYY-MM-DD'), '2026-03-01');
     await pressButton('Save changes');
 
     expect(app.api.getScan(SCAN_ID)).toMatchObject({ localDate: '2026-03-01', weightKg: 72.46 });

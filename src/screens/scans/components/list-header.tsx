@@ -10,6 +10,7 @@ import { Button } from '@/components/buttons/button';
 import { IconButton } from '@/components/buttons/icon-button';
 import { Notice } from '@/components/feedback/notice';
 import { LargeTitle } from '@/components/layout/large-title';
+import { useIsCompactLayout } from '@/hooks/use-is-compact-layout';
 import { useIsRecomputing } from '@/queries/profile';
 import { useIsOffline, useSessionMode } from '@/session/hooks';
 
@@ -32,6 +33,7 @@ export function ListHeader({ children }: PropsWithChildren): ReactNode {
     const isAccount = useSessionMode() === 'account';
     const isOffline = useIsOffline();
     const isRecomputing = useIsRecomputing();
+    const isCompact = useIsCompactLayout();
     return (
         <View style={styles.header}>
             <LargeTitle title={t('common:tabs.index')}>
@@ -45,7 +47,7 @@ export function ListHeader({ children }: PropsWithChildren): ReactNode {
                         />
                         <Button
                             label={t('newScan')}
-                            icon={Plus}
+                            icon={isCompact ? undefined : Plus}
                             size="small"
                             isDisabled={isOffline}
                             onPress={() => router.push('/scan/new')}

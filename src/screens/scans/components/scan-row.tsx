@@ -41,6 +41,13 @@ const styles = StyleSheet.create((theme) => ({
         borderRadius: theme.radius.smallCard,
         backgroundColor: theme.colors.control,
     },
+    // The image has a margin above the head and none below the feet.
+    image: {
+        flex: 1,
+        alignSelf: 'stretch',
+        marginTop: -theme.space(2),
+        marginBottom: theme.space(1.5),
+    },
     content: {
         flex: 1,
         flexDirection: 'row',
@@ -91,7 +98,11 @@ function ReadyRow({ scan, isBaseline }: { scan: ReadyScan; isBaseline: boolean }
         <RowLayout
             scan={scan}
             href={`/scan/${scan.id}`}
-            thumbnail={<ScanImage scan={scan} name="thumbnail.webp" />}
+            thumbnail={
+                <View style={styles.image}>
+                    <ScanImage scan={scan} name="thumbnail.webp" />
+                </View>
+            }
             trailing={
                 <View style={styles.bodyFat}>
                     <ValueText
