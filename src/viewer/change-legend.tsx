@@ -17,16 +17,16 @@ const styles = StyleSheet.create((theme) => ({
     anchor: {
         position: 'absolute',
         top: 0,
-        right: theme.space(2),
+        right: 0,
         bottom: 0,
         justifyContent: 'center',
         pointerEvents: 'none',
     },
-    legend: {
-        alignItems: 'center',
-        gap: theme.space(1.5),
-        padding: theme.space(2),
-        borderRadius: theme.radius.field,
+    legend: { alignItems: 'center', gap: theme.space(1.5) },
+    // The background keeps a limit legible in front of a zoomed body.
+    limit: {
+        paddingHorizontal: theme.space(1.5),
+        borderRadius: theme.radius.control,
         backgroundColor: theme.colors.screen,
     },
 }));
@@ -54,6 +54,7 @@ export function ChangeLegend({ range }: { range: number }): ReactNode {
                     variant="footnote"
                     color="secondaryText"
                     maxFontSizeMultiplier={MAXIMUM_FONT_SCALE}
+                    style={styles.limit}
                 >
                     {maximum}
                 </Text>
@@ -61,7 +62,7 @@ export function ChangeLegend({ range }: { range: number }): ReactNode {
                     <Defs>
                         <LinearGradient id={gradientId} x1={0} y1={0} x2={0} y2={1}>
                             <Stop offset={0} stopColor={colors.changeIncrease} />
-                            <Stop offset={0.5} stopColor={colors.changeNone} />
+                            <Stop offset={0.5} stopColor={colors.clay} />
                             <Stop offset={1} stopColor={colors.changeDecrease} />
                         </LinearGradient>
                     </Defs>
@@ -76,6 +77,7 @@ export function ChangeLegend({ range }: { range: number }): ReactNode {
                     variant="footnote"
                     color="secondaryText"
                     maxFontSizeMultiplier={MAXIMUM_FONT_SCALE}
+                    style={styles.limit}
                 >
                     {minimum}
                 </Text>

@@ -4,7 +4,7 @@ import Minimize2 from 'lucide-react-native/icons/minimize-2';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { StyleSheet, useUnistyles } from 'react-native-unistyles';
+import { StyleSheet } from 'react-native-unistyles';
 
 import type { Scan } from '@/api/types';
 import { Spinner } from '@/components/feedback/spinner';
@@ -13,7 +13,7 @@ import { Text } from '@/components/primitives/text';
 import { Touchable } from '@/components/primitives/touchable';
 import { useScanFileUri } from '@/queries/scan-files';
 
-import { ViewImage } from './view-image';
+import { ViewImage, ViewOverlay } from './view-image';
 import { FileError, getFailedQueries } from './viewer-error';
 
 type ViewName = 'front' | 'back' | 'left' | 'right';
@@ -28,12 +28,11 @@ const styles = StyleSheet.create((theme) => ({
     row: { flex: 1, flexDirection: 'row', gap: theme.space(2) },
     tile: {
         flex: 1,
-        paddingVertical: theme.space(1),
+        overflow: 'hidden',
         borderRadius: theme.radius.smallCard,
         backgroundColor: theme.colors.card,
     },
     images: { flex: 1, justifyContent: 'center' },
-    overlay: { ...StyleSheet.absoluteFillObject, opacity: 0.55 },
     button: {
         ...StyleSheet.absoluteFillObject,
         flexDirection: 'row',
@@ -54,24 +53,38 @@ function useViewQueries(scan: Scan | undefined): Record<ViewName, UseQueryResult
 
 interface FourViewsProps {
     scan: Scan;
-    /** Drawn over scan as a translucent accent silhouette, at the same scale. */
-    overlayScan?: Scan;
+    /** Overlaid with scan. The grid then shows the torso, where a difference is large enough to see. */
+    referenceScan?: Scan;
 }
 
 /** The stored views in a grid that fills its parent. Pressing a view enlarges it. */
-export function FourViews({ scan, overlayScan }: FourViewsProps): ReactNode {
+export function FourViews({ scan, referenceScan }: FourViewsProps): ReactNode {
     const { t } = useTranslation('viewer');
-    const { colors } = useUnistyles().theme;
     const [enlargedView, setEnlargedView] = useState<ViewName | null>(null);
     const queries = useViewQueries(scan);
-    const overlayQueries = useViewQueries(overlayScan);
+    const referenceQueries = useViewQueries(referenceScan);
 
     const failedQueries = getFailedQueries([
         ...Object.values(queries),
-        ...Object.values(overlayQueries),
+        ...Object.values(referenceQueries),
     ]);
     if (failedQueries.length > 0) {
         return <FileError failedQueries={failedQueries} />;
+    }
+
+    function renderImage(view: ViewName): ReactNode {
+        const uri = queries[view].data;
+        const referenceUri = referenceQueries[view].data;
+        if (uri && referenceUri) {
+            return (
+                <ViewOverlay
+                    uri={uri}
+                    referenceUri={referenceUri}
+                    isCroppedToTorso={!enlargedView}
+                />
+            );
+        }
+        return uri && !referenceScan ? <ViewImage uri={uri} /> : <Spinner color="secondaryText" />;
     }
 
     function renderTile(view: ViewName): ReactNode {
@@ -81,16 +94,10 @@ export function FourViews({ scan, overlayScan }: FourViewsProps): ReactNode {
                 <View
                     accessible
                     role="img"
-                    aria-label={t(overlayScan ? 'views.overlayLabel' : 'views.label', { name })}
+                    aria-label={t(referenceScan ? 'views.overlayLabel' : 'views.label', { name })}
                     style={styles.images}
                 >
-                    {queries[view].isPending && <Spinner color="secondaryText" />}
-                    <ViewImage uri={queries[view].data} />
-                    {overlayScan && (
-                        <View style={styles.overlay}>
-                            <ViewImage uri={overlayQueries[view].data} tintColor={colors.accent} />
-                        </View>
-                    )}
+                    {renderImage(view)}
                 </View>
                 <Touchable
                     aria-label={enlargedView ? t('views.showAll') : t('views.enlarge', { name })}

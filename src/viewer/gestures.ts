@@ -1,4 +1,8 @@
-import { type ComposedGesture, Gesture } from 'react-native-gesture-handler';
+import {
+    type ComposedGesture,
+    Gesture,
+    type GestureTouchEvent,
+} from 'react-native-gesture-handler';
 
 import type { ViewportPoint } from './camera';
 import type { CameraController } from './camera-controller';
@@ -37,22 +41,30 @@ export function createViewerGesture({
         .onChange(({ changeX }) => controller.applyRotation(changeX * RADIANS_PER_POINT))
         .onEnd(({ velocityX }) => controller.startInertia(velocityX * RADIANS_PER_POINT));
 
-    let viewportLeft = 0;
-    let previousFocus: ViewportPoint = { x: 0, y: 0 };
+    // One object, because the worklets plugin gives each callback a copy of a captured variable.
+    const focus = { current: { x: 0, y: 0 }, previous: { x: 0, y: 0 }, viewportLeft: 0 };
+    // The pinch event's own focal point jumps to the remaining finger when the other one lifts.
+    const updateFocus = ({ allTouches: [first, second] }: GestureTouchEvent): void => {
+        if (first && second) {
+            focus.current = { x: (first.x + second.x) / 2, y: (first.y + second.y) / 2 };
+        }
+    };
     const pinch = Gesture.Pinch()
         .withTestId('viewer-pinch')
         .runOnJS(true)
-        .onStart(({ focalX, focalY }) => {
-            viewportLeft = focalX - (focalX % viewportSize.width);
-            previousFocus = getViewportPoint(focalX - viewportLeft, focalY);
+        .onTouchesDown(updateFocus)
+        .onTouchesMove(updateFocus)
+        .onStart(() => {
+            focus.previous = focus.current;
+            focus.viewportLeft = focus.current.x - (focus.current.x % viewportSize.width);
         })
-        .onChange(({ focalX, focalY, scaleChange, numberOfPointers }) => {
-            const focus = getViewportPoint(focalX - viewportLeft, focalY);
-            // When a finger lifts, the focal point jumps to the other one at an unchanged scale.
-            if (numberOfPointers === 2 && scaleChange !== 1) {
-                controller.applyZoom(scaleChange, previousFocus, focus);
-            }
-            previousFocus = focus;
+        .onChange(({ scaleChange }) => {
+            controller.applyZoom(
+                scaleChange,
+                getViewportPoint(focus.previous.x - focus.viewportLeft, focus.previous.y),
+                getViewportPoint(focus.current.x - focus.viewportLeft, focus.current.y),
+            );
+            focus.previous = focus.current;
         });
 
     const doubleTap = Gesture.Tap()

@@ -35,16 +35,12 @@ const styles = StyleSheet.create((theme) => ({
         backgroundColor: theme.colors.screen,
         pointerEvents: 'none',
     },
-    corner: { position: 'absolute', right: theme.space(4), bottom: theme.space(1) },
+    corner: { position: 'absolute', right: theme.space(2), bottom: theme.space(1) },
 }));
 
 function FrontImage({ scan }: { scan: Scan }): ReactNode {
     const { data: uri } = useScanFileUri(scan, 'front.webp');
-    return (
-        <View style={styles.fill}>
-            <ViewImage uri={uri} />
-        </View>
-    );
+    return <View style={styles.fill}>{uri !== undefined && <ViewImage uri={uri} />}</View>;
 }
 
 interface ModelViewerProps {
@@ -128,9 +124,8 @@ export function ModelViewer({
                     {!isDrawn && (
                         <View style={styles.placeholder}>
                             <Glow />
-                            {scans.map((scan, index) => (
-                                <FrontImage key={index} scan={scan} />
-                            ))}
+                            {isLoading &&
+                                scans.map((scan, index) => <FrontImage key={index} scan={scan} />)}
                         </View>
                     )}
                 </View>

@@ -14,14 +14,15 @@ import type { SitePositions } from './messages';
 
 type Side = 'left' | 'right';
 
-const PERMANENT_LABELS: { site: Site; side: Side }[] = [
-    { site: 'chest', side: 'left' },
-    { site: 'waist', side: 'right' },
-    { site: 'hips', side: 'left' },
+/** offset moves a label off the arm or hand beside its contour, as a fraction of the stage. */
+const PERMANENT_LABELS: { site: Site; side: Side; offset: number }[] = [
+    { site: 'chest', side: 'left', offset: -0.04 },
+    { site: 'waist', side: 'right', offset: -0.05 },
+    { site: 'hips', side: 'left', offset: 0.12 },
 ];
 // Fractions of the stage's height. A label that follows its contour stays below the corner label.
 const CORNER_POSITION = 0.07;
-const MINIMUM_POSITION = 0.2;
+const MINIMUM_POSITION = 0.19;
 const MAXIMUM_POSITION = 0.8;
 const MAXIMUM_FONT_SCALE = 1.3;
 
@@ -114,9 +115,10 @@ export function SiteLabels({
     const originY = useStore(controller.store, (camera) => camera.origin.y);
     const { selectedSite } = selection;
 
-    const labels = PERMANENT_LABELS.map((label) => ({
-        ...label,
-        position: ((sitePositions[label.site] ?? 0) - originY) * zoom,
+    const labels = PERMANENT_LABELS.map(({ site, side, offset }) => ({
+        site,
+        side,
+        position: ((sitePositions[site] ?? 0) - originY) * zoom + offset / zoom,
     })).filter(({ position }) => position > MINIMUM_POSITION && position < MAXIMUM_POSITION);
     if (selectedSite && !labels.some(({ site }) => site === selectedSite)) {
         labels.push({ site: selectedSite, side: 'right', position: CORNER_POSITION });

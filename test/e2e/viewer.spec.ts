@@ -39,6 +39,15 @@ test('acceptance check 4: a drag rotates, a pinch zooms and a double tap resets'
     await expect.poll(countClay, 'the first view is back').toBe(frontCount);
 });
 
+test('a pinch keeps the body under the fingers', async ({ page }) => {
+    await pinchTorso(page);
+
+    await expect(page.getByRole('button', { name: 'Reset view' })).toBeVisible();
+    const { leftClay, rightClay } = await countPixels(page);
+    expect(leftClay / (leftClay + rightClay)).toBeGreaterThan(0.4);
+    expect(rightClay / (leftClay + rightClay)).toBeGreaterThan(0.4);
+});
+
 test('a vertical drag on the model scrolls the page', async ({ page }) => {
     const model = await waitForModel(page);
     const { y: initialY } = await model.boundingBox();
@@ -59,9 +68,7 @@ test('tapping a contour shows its measurement', async ({ page }) => {
 
     await model.tap({ position: { x: width / 2 + 28, y: 0.76 * height } });
 
-    await expect(
-        model.locator('..').getByRole('button', { name: /^Left calf, [\d.]+ cm$/ }),
-    ).toBeVisible();
+    await expect(page.getByRole('button', { name: /^Left calf, [\d.]+ cm$/ })).toBeVisible();
 });
 
 test('an idle viewer draws no frames', async ({ page }) => {

@@ -9,9 +9,9 @@ import {
     setOffline,
     test,
 } from '../e2e/support/fixtures';
-import { API_URL } from '../e2e/support/stack';
 import { pinchTorso, waitForModel } from '../e2e/support/viewer';
 import { captureState } from './capture-state';
+import { SCAN_LIST_URL } from './replace-scans';
 
 async function chooseOption(page: Page, name: string) {
     await page.getByRole('radio', { name }).click();
@@ -62,7 +62,7 @@ test('compare offline', async ({ page }) => {
 });
 
 test('compare loading and errors', async ({ page }) => {
-    await page.route(`${API_URL}/scans*`, () => {});
+    await page.route(SCAN_LIST_URL, () => {});
     await openCompare(page);
     await captureState(page, 'compare-loading');
 

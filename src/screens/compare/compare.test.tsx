@@ -1,7 +1,8 @@
 import { buildScan, buildUnfinishedScan } from '@test/factories';
+import { pressButton, pressControl } from '@test/interactions';
 import { renderApp } from '@test/render-app';
 import { createViewerDriver } from '@test/viewer-page';
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 const SCANS = [
     buildScan({
@@ -25,11 +26,6 @@ function getButton(name) {
     return screen.getByRole('button', { name });
 }
 
-async function chooseOption(app, name) {
-    await userEvent.press(screen.getByRole('radio', { name }));
-    await app.advanceTime(0);
-}
-
 describe('states', () => {
     test('shows a skeleton while the scans load', async () => {
         await renderCompare({ prepare: ({ api }) => api.holdResponses('GET /scans') });
@@ -44,8 +40,7 @@ describe('states', () => {
         });
 
         app.api.clearFailures();
-        await userEvent.press(getButton('Try again'));
-        await app.advanceTime(0);
+        await pressButton('Try again');
 
         expect(getButton(/^Scan A/)).toBeOnTheScreen();
     });
@@ -86,7 +81,7 @@ describe('table', () => {
     test('the waist-to-hip row opens its panel', async () => {
         await renderCompare();
 
-        await userEvent.press(getButton('Waist-to-hip: A 0.90, B 0.80, change −0.10'));
+        await pressButton('Waist-to-hip: A 0.90, B 0.80, change −0.10');
 
         expect(screen.getByRole('heading', { name: 'Waist-to-hip ratio' })).toBeOnTheScreen();
     });
@@ -98,10 +93,10 @@ describe('pickers', () => {
         ['replaces B', /^Scan B/, /79.6 kg/, 'A 81.3, B 79.6, change −1.7'],
         ['from the other slot swaps the two', /^Scan A/, /69.7 kg/, 'A 69.7, B 81.3, change +11.6'],
     ])('a picked scan %s', async (_, slotName, optionName, expectedValues) => {
-        const app = await renderCompare();
+        await renderCompare();
 
-        await userEvent.press(getButton(slotName));
-        await chooseOption(app, optionName);
+        await pressButton(slotName);
+        await pressControl('radio', optionName);
 
         expect(getButton(`Weight, kg: ${expectedValues}`)).toBeOnTheScreen();
     });
@@ -109,7 +104,7 @@ describe('pickers', () => {
     test('renders only the visible options of 1,000 scans', async () => {
         await renderCompare({ scans: Array.from({ length: 1000 }, () => buildScan()) });
 
-        await userEvent.press(getButton(/^Scan B/));
+        await pressButton(/^Scan B/);
 
         expect(screen.getAllByRole('radio', { name: / kg/ }).length).toBeLessThan(50);
     });
@@ -118,8 +113,8 @@ describe('pickers', () => {
         const app = await renderCompare();
         createViewerDriver(app).loadPage();
 
-        await userEvent.press(getButton(/^Scan A/));
-        await chooseOption(app, /79.6 kg/);
+        await pressButton(/^Scan A/);
+        await pressControl('radio', /79.6 kg/);
 
         expect(screen.getByRole('img', { name: /^3D models/ })).toBeBusy();
     });
@@ -137,18 +132,18 @@ describe('modes', () => {
     });
 
     test('the overlay has four views', async () => {
-        const app = await renderCompare();
+        await renderCompare();
 
-        await chooseOption(app, 'Overlay');
+        await pressControl('radio', 'Overlay');
 
         expect(screen.getAllByRole('img', { name: /view, scan B over scan A$/ })).toHaveLength(4);
     });
 
     test('an enlarged view replaces the other three', async () => {
-        const app = await renderCompare();
-        await chooseOption(app, 'Overlay');
+        await renderCompare();
+        await pressControl('radio', 'Overlay');
 
-        await userEvent.press(getButton('Left, enlarge'));
+        await pressButton('Left, enlarge');
 
         expect(screen.getByRole('img', { name: / view/ })).toHaveAccessibleName(/^Left view/);
     });
@@ -161,7 +156,7 @@ describe('modes', () => {
         const viewer = createViewerDriver(app);
         viewer.loadPage();
 
-        await chooseOption(app, 'Change');
+        await pressControl('radio', 'Change');
         viewer.drawScene();
 
         expect(screen.getByRole('img', { name: expectedLabel })).toBeOnTheScreen();
@@ -175,10 +170,10 @@ describe('modes', () => {
         async (mode) => {
             const app = await renderCompare();
             await app.setOffline(true);
-            await userEvent.press(getButton(/^Scan A/));
-            await chooseOption(app, /79.6 kg/);
+            await pressButton(/^Scan A/);
+            await pressControl('radio', /79.6 kg/);
 
-            await chooseOption(app, mode);
+            await pressControl('radio', mode);
 
             expect(screen.getByText('Not on this phone yet')).toBeOnTheScreen();
         },

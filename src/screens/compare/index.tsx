@@ -15,7 +15,7 @@ function CompareSkeleton(): ReactNode {
             <SkeletonBlock height={44} />
             <SkeletonBlock height={360} />
             <SkeletonBlock height={48} />
-            <SkeletonBlock height={240} />
+            <SkeletonBlock height={160} />
         </Skeleton>
     );
 }

@@ -16,9 +16,12 @@ export function watchAppMessages(listener: (message: AppMessage) => void): void 
     addEventListener('message', (event) => listener(JSON.parse(event.data)), { capture: true });
 }
 
+/** Sends uncaught errors to the app, which logs them, instead of to the page's own console. */
 export function reportUncaughtErrors(): void {
-    addEventListener('error', ({ message }) => postPageMessage({ type: 'failed', message }));
-    addEventListener('unhandledrejection', ({ reason }) =>
-        postPageMessage({ type: 'failed', message: String(reason) }),
-    );
+    const reportFailure = (event: Event, message: string): void => {
+        event.preventDefault();
+        postPageMessage({ type: 'failed', message });
+    };
+    addEventListener('error', (event) => reportFailure(event, event.message));
+    addEventListener('unhandledrejection', (event) => reportFailure(event, String(event.reason)));
 }

@@ -1,8 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 
-type Point = { x: number; y: number };
-
-const GESTURE_STEP_COUNT = 10;
+import { dragOnElement, type FingerPath } from './touch';
 
 /** Resolves with the viewer once it has drawn its scene. */
 export async function waitForModel(page: Page, name = /^3D model/) {
@@ -14,24 +12,8 @@ export async function waitForModel(page: Page, name = /^3D model/) {
     return model;
 }
 
-/** Moves one finger along each [start, end] path, given as offsets from the viewer's center. */
-export async function dragFingers(page: Page, paths: [Point, Point][]) {
-    const box = await (await waitForModel(page)).boundingBox();
-    const session = await page.context().newCDPSession(page);
-    for (let step = 0; step <= GESTURE_STEP_COUNT; step++) {
-        const progress = step / GESTURE_STEP_COUNT;
-        const touchPoints = paths.map(([start, end], id) => ({
-            id,
-            x: box.x + box.width / 2 + start.x + (end.x - start.x) * progress,
-            y: box.y + box.height / 2 + start.y + (end.y - start.y) * progress,
-        }));
-        await session.send('Input.dispatchTouchEvent', {
-            type: step === 0 ? 'touchStart' : 'touchMove',
-            touchPoints,
-        });
-    }
-    await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
-    await session.detach();
+export async function dragFingers(page: Page, paths: FingerPath[]) {
+    await dragOnElement(await waitForModel(page), paths);
 }
 
 export function pinchTorso(page: Page) {

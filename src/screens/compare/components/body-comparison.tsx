@@ -16,8 +16,8 @@ const MODES = ['sideBySide', 'overlay', 'changeMap'] as const;
 type Mode = (typeof MODES)[number];
 
 const styles = StyleSheet.create((theme) => ({
-    // Two bodies need the screen's margins too.
-    viewer: { flex: 1, marginHorizontal: -theme.space(4) },
+    // Two bodies need half of the screen's margins too.
+    viewer: { flex: 1, marginHorizontal: -theme.space(2) },
     caption: { paddingHorizontal: theme.space(4) },
 }));
 
@@ -32,7 +32,7 @@ export const BodyComparison = memo(function BodyComparison({
         <>
             <Stage size="medium">
                 {mode === 'overlay' ? (
-                    <FourViews scan={pair.A} overlayScan={pair.B} />
+                    <FourViews scan={pair.B} referenceScan={pair.A} />
                 ) : (
                     <View style={styles.viewer}>
                         <ComparisonViewer scanA={pair.A} scanB={pair.B} mode={mode} />

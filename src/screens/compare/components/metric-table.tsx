@@ -15,7 +15,7 @@ import { useFormatter } from '@/hooks/use-formatter';
 import type { ScanPair } from '../selection';
 
 /** Three columns that grow beyond this scale do not fit the narrowest screen. */
-const MAXIMUM_COLUMN_SCALE = 1.45;
+const MAXIMUM_COLUMN_SCALE = 1.6;
 
 const styles = StyleSheet.create((theme, runtime) => ({
     card: { paddingVertical: theme.space(1.5) },
@@ -25,23 +25,22 @@ const styles = StyleSheet.create((theme, runtime) => ({
         flexWrap: 'wrap',
         alignItems: 'center',
         alignContent: 'center',
-        justifyContent: 'flex-end',
         minHeight: theme.size.touchTarget,
         paddingVertical: theme.space(1),
     },
     divider: { borderTopWidth: 1, borderColor: theme.colors.control },
     name: {
         flexGrow: 1,
-        flexBasis: theme.space(18),
+        flexBasis: theme.space(24) * runtime.fontScale,
         flexDirection: 'row',
         alignItems: 'center',
         gap: theme.space(1.5),
     },
     nameText: { flexShrink: 1 },
-    values: { flexDirection: 'row' },
+    values: { flexGrow: 1, flexDirection: 'row', justifyContent: 'space-between' },
     cell: {
-        minWidth: theme.space(14) * Math.min(runtime.fontScale, MAXIMUM_COLUMN_SCALE),
-        paddingLeft: theme.space(2),
+        minWidth: theme.space(12.5) * Math.min(runtime.fontScale, MAXIMUM_COLUMN_SCALE),
+        paddingLeft: theme.space(1.5),
         textAlign: 'right',
     },
 }));
@@ -75,13 +74,29 @@ function MetricRow({ metric, pair, onPress }: MetricRowProps): ReactNode {
                 {isRatio && <Icon icon={Info} color="secondaryText" size={16} />}
             </View>
             <View style={styles.values}>
-                <Text variant="caption" color="secondaryText" isTabular style={styles.cell}>
+                <Text
+                    variant="caption"
+                    color="secondaryText"
+                    isTabular
+                    maxFontSizeMultiplier={MAXIMUM_COLUMN_SCALE}
+                    style={styles.cell}
+                >
                     {valueA}
                 </Text>
-                <Text variant="caption" isTabular style={styles.cell}>
+                <Text
+                    variant="caption"
+                    isTabular
+                    maxFontSizeMultiplier={MAXIMUM_COLUMN_SCALE}
+                    style={styles.cell}
+                >
                     {valueB}
                 </Text>
-                <Text variant="captionStrong" isTabular style={styles.cell}>
+                <Text
+                    variant="captionStrong"
+                    isTabular
+                    maxFontSizeMultiplier={MAXIMUM_COLUMN_SCALE}
+                    style={styles.cell}
+                >
                     {delta}
                 </Text>
             </View>
@@ -96,17 +111,20 @@ export const MetricTable = memo(function MetricTable({ pair }: { pair: ScanPair 
     return (
         <Card style={styles.card}>
             <View aria-hidden style={styles.row}>
-                {[t('slots.A'), t('slots.B'), t('table.change')].map((heading) => (
-                    <Text
-                        key={heading}
-                        variant="footnote"
-                        color="secondaryText"
-                        maxFontSizeMultiplier={MAXIMUM_COLUMN_SCALE}
-                        style={styles.cell}
-                    >
-                        {heading}
-                    </Text>
-                ))}
+                <View style={styles.name} />
+                <View style={styles.values}>
+                    {[t('slots.A'), t('slots.B'), t('table.change')].map((heading) => (
+                        <Text
+                            key={heading}
+                            variant="footnote"
+                            color="secondaryText"
+                            maxFontSizeMultiplier={MAXIMUM_COLUMN_SCALE}
+                            style={styles.cell}
+                        >
+                            {heading}
+                        </Text>
+                    ))}
+                </View>
             </View>
             {METRIC_KEYS.map((metric) => (
                 <MetricRow key={metric} metric={metric} pair={pair} onPress={setInfoMetric} />

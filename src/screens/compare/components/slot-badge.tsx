@@ -23,7 +23,6 @@ const styles = StyleSheet.create((theme) => ({
     },
 }));
 
-/** The letter of a slot, in the color that its body has in the overlay. */
 export function SlotBadge({ slot }: { slot: Slot }): ReactNode {
     const { t } = useTranslation('compare');
     styles.useVariants({ slot });
