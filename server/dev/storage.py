@@ -19,6 +19,10 @@ class FilesystemStorage:
     def read_object(self, key: str) -> bytes:
         return (self._directory / key).read_bytes()
 
+    def list_keys(self, prefix: str) -> list[str]:
+        paths = (self._directory / prefix).rglob("*")
+        return [path.relative_to(self._directory).as_posix() for path in paths if path.is_file()]
+
     def delete_prefix(self, prefix: str) -> None:
         # A prefix with no objects has no directory.
         with suppress(FileNotFoundError):

@@ -14,6 +14,7 @@ from statura.rate_limits import init_rate_limits
 from statura.samples.commands import commands as sample_commands
 from statura.scanners.commands import commands as scanner_commands
 from statura.settings import Settings
+from statura.storage.commands import commands as storage_commands
 from statura.storage.interface import Storage
 from statura.task_queue import create_celery
 from statura.web.blueprints import authenticate_request
@@ -43,7 +44,7 @@ def create_app(
     app.before_request(read_upload_body)
     app.after_request(_add_security_headers)
 
-    for commands in (database_commands, sample_commands, scanner_commands):
+    for commands in (database_commands, sample_commands, scanner_commands, storage_commands):
         app.cli.add_command(commands)
     return app
 
@@ -64,11 +65,6 @@ def _create_config(settings: Settings) -> dict[str, object]:
         "JWT_DECODE_LEEWAY": 10,
         "CELERY_BROKER_URL": settings.redis_url,
         "RATELIMIT_STORAGE_URI": settings.redis_url,
-        "MAIL_SERVER": settings.mail_server,
-        "MAIL_PORT": settings.mail_port,
-        "MAIL_USE_TLS": settings.mail_use_tls,
-        "MAIL_USERNAME": settings.mail_username,
-        "MAIL_PASSWORD": settings.mail_password.get_secret_value(),
         "MAIL_DEFAULT_SENDER": settings.mail_sender,
     }
 

@@ -10,5 +10,8 @@ class Storage(Protocol):
     def read_object(self, key: str) -> bytes:
         """Return the object's content, or raise FileNotFoundError."""
 
+    def list_keys(self, prefix: str) -> list[str]:
+        """Return every key that starts with `prefix`, which ends with a slash."""
+
     def delete_prefix(self, prefix: str) -> None:
         """Delete every object whose key starts with `prefix`, which ends with a slash."""

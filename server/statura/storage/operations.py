@@ -17,11 +17,12 @@ from statura.errors import ServiceUnavailableError
 from statura.extensions import db, get_storage
 from statura.storage.models import PendingPurge
 
+USERS_PREFIX = "users/"
 STAGING_TIMEOUT = timedelta(minutes=2)
 
 
 def get_user_prefix(user_id: UUID) -> str:
-    return f"users/{user_id}/"
+    return f"{USERS_PREFIX}{user_id}/"
 
 
 def stage_objects(user_id: UUID, contents: Mapping[str, IO[bytes]]) -> str:
@@ -67,10 +68,17 @@ def purge_due_objects(now: datetime) -> None:
     next_purge = (
         select(PendingPurge)
         .where(PendingPurge.due_at <= now)
+        .order_by(PendingPurge.due_at)
         .limit(1)
         .with_for_update(skip_locked=True)
     )
     while purge := db.session.scalar(next_purge):
-        get_storage().delete_prefix(purge.prefix)
+        try:
+            get_storage().delete_prefix(purge.prefix)
+        except ServiceUnavailableError:
+            # Move it to the end of the order, so that a prefix that always fails blocks no other.
+            purge.due_at = now
+            db.session.commit()
+            raise
         db.session.delete(purge)
         db.session.commit()

@@ -8,6 +8,8 @@ from botocore.exceptions import BotoCoreError, ClientError
 
 from statura.errors import ServiceUnavailableError
 
+MAXIMUM_KEYS_PER_DELETION = 1000
+
 
 class S3Storage:
     """Storage in an S3 bucket. boto3 reads the credentials and the region from its own sources."""
@@ -32,12 +34,17 @@ class S3Storage:
         with self._translate_errors(key):
             return self._client.get_object(Bucket=self._bucket, Key=key)["Body"].read()
 
-    def delete_prefix(self, prefix: str) -> None:
+    def list_keys(self, prefix: str) -> list[str]:
         paginator = self._client.get_paginator("list_objects_v2")
         with self._translate_errors(prefix):
-            for page in paginator.paginate(Bucket=self._bucket, Prefix=prefix):
-                if keys := [item["Key"] for item in page.get("Contents", [])]:
-                    self._delete_objects(keys)
+            pages = paginator.paginate(Bucket=self._bucket, Prefix=prefix)
+            return [item["Key"] for page in pages for item in page.get("Contents", [])]
+
+    def delete_prefix(self, prefix: str) -> None:
+        keys = self.list_keys(prefix)
+        with self._translate_errors(prefix):
+            for start in range(0, len(keys), MAXIMUM_KEYS_PER_DELETION):
+                self._delete_objects(keys[start : start + MAXIMUM_KEYS_PER_DELETION])
 
     def _delete_objects(self, keys: list[str]) -> None:
         result = self._client.delete_objects(

@@ -15,6 +15,7 @@ class FakeStorage:
     def __init__(self):
         self.objects = {}
         self.is_available = True
+        self.undeletable_keys = set()
         # Called once during the next write, to interleave another request with it.
         self.on_next_write = None
 
@@ -31,9 +32,15 @@ class FakeStorage:
             raise FileNotFoundError(key)
         return self.objects[key]
 
+    def list_keys(self, prefix):
+        self._require_availability()
+        return [key for key in self.objects if key.startswith(prefix)]
+
     def delete_prefix(self, prefix):
         self._require_availability()
-        for key in [key for key in self.objects if key.startswith(prefix)]:
+        if any(key.startswith(prefix) for key in self.undeletable_keys):
+            raise ServiceUnavailableError("access is denied")
+        for key in self.list_keys(prefix):
             del self.objects[key]
 
     def _require_availability(self):
@@ -61,7 +68,8 @@ class FakePipeline:
         return ProcessedMesh(
             circumferences_cm=dict.fromkeys(Site, 50.0) | self.circumferences_cm,
             iliac_crest_cm=85.0,
-            files={name: f"{name} at {height_cm} cm".encode() for name in OutputFile},
+            # A quoted string, because some of the files are served as JSON.
+            files={name: f'"{name} at {height_cm} cm"'.encode() for name in OutputFile},
         )
 
 

@@ -43,6 +43,13 @@ def test_written_object_is_read_back(storage):
     assert storage.read_object("users/a/1/mesh") == b"\x00\xffmesh"
 
 
+def test_listing_returns_the_nested_keys_of_one_prefix(storage):
+    storage.write_object("users/a/1/mesh", BytesIO(b"mesh"))
+    storage.write_object("users/ab/1/mesh", BytesIO(b"mesh"))
+
+    assert storage.list_keys("users/a/") == ["users/a/1/mesh"]
+
+
 def test_deleting_a_prefix_removes_its_nested_objects(storage):
     storage.write_object("users/a/1/mesh", BytesIO(b"mesh"))
 
