@@ -1,4 +1,4 @@
-import type { ComponentType, ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
@@ -7,37 +7,10 @@ import { Text } from '@/components/primitives/text';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { useUnits } from '@/queries/profile';
 
-import { ClothingScene, PoseScene } from './illustrations/body-scenes';
-import { Canvas } from './illustrations/canvas';
-import { PairScene, WifiScene } from './illustrations/connection-scenes';
-import { PlaceScene } from './illustrations/place-scene';
-import { PowerScene } from './illustrations/power-scene';
-import { LightingScene, ProcessScene } from './illustrations/room-scenes';
-import { UnboxScene } from './illustrations/unbox-scene';
+import { StepIllustration, type StepIllustrationProps } from './step-illustration';
 import type { GuideStep } from './steps';
 
-const MINIMUM_CROPPED_HEIGHT = 96;
-/** The band of a scene, in canvas units, that a cropped illustration always shows. */
-const CROPPED_SCENE_HEIGHT = 200;
-
 const styles = StyleSheet.create((theme, runtime) => ({
-    illustration: {
-        overflow: 'hidden',
-        borderRadius: theme.radius.card,
-        borderCurve: 'continuous',
-        backgroundColor: theme.colors.card,
-    },
-    fullHeight: {
-        flexGrow: 1,
-        minHeight: Math.round(0.36 * runtime.screen.height),
-        maxHeight: Math.round(1.1 * runtime.screen.width),
-    },
-    croppedHeight: (reservedHeight: number) => ({
-        height: Math.max(
-            MINIMUM_CROPPED_HEIGHT,
-            runtime.screen.height - runtime.insets.top - runtime.insets.bottom - reservedHeight,
-        ),
-    }),
     heading: { gap: theme.space(1), paddingTop: theme.space(2) },
     tips: { gap: theme.space(2) },
     tip: { flexDirection: 'row', alignItems: 'center', gap: theme.space(3) },
@@ -50,46 +23,21 @@ const styles = StyleSheet.create((theme, runtime) => ({
     tipText: { flex: 1 },
 }));
 
-const SCENES: Record<GuideStep, ComponentType> = {
-    unbox: UnboxScene,
-    place: PlaceScene,
-    power: PowerScene,
-    pair: PairScene,
-    wifi: WifiScene,
-    pose: PoseScene,
-    clothing: ClothingScene,
-    lighting: LightingScene,
-    process: ProcessScene,
-};
-
-interface StepContentProps {
+interface StepContentProps extends StepIllustrationProps {
     steps: readonly GuideStep[];
-    step: GuideStep;
-    /** Crops the illustration so that this much of the screen's height remains. */
-    reservedHeight?: number;
 }
 
 /** A step's illustration, text and numbered tips, as children of a ScreenBody. */
-export function StepContent({ steps, step, reservedHeight }: StepContentProps): ReactNode {
+export function StepContent({ steps, step, layout }: StepContentProps): ReactNode {
     const { t } = useTranslation('setup');
     const wallDistance = t(`wallDistance.${useUnits()}`);
     const tips: string[] = t(`steps.${step}.tips`, { returnObjects: true, wallDistance });
     const title = t(`steps.${step}.title`);
     useAnnouncement(title);
-    const Scene = SCENES[step];
 
     return (
         <>
-            <View
-                style={[
-                    styles.illustration,
-                    reservedHeight ? styles.croppedHeight(reservedHeight) : styles.fullHeight,
-                ]}
-            >
-                <Canvas visibleHeight={reservedHeight ? CROPPED_SCENE_HEIGHT : undefined}>
-                    <Scene />
-                </Canvas>
-            </View>
+            <StepIllustration step={step} layout={layout} />
             <View style={styles.heading}>
                 <Text variant="caption" color="secondaryText">
                     {t('stepCount', {

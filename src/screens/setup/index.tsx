@@ -17,8 +17,7 @@ import { WifiForm } from './components/wifi-form';
 import { useSetupStep } from './use-setup-step';
 import { wifiSchema } from './wifi-schema';
 
-/** The height of a step's header, text and list or form. */
-const RESERVED_HEIGHTS = { pair: 460, wifi: 640 };
+const INTERACTIVE_LAYOUTS = { pair: 'list', wifi: 'form' } as const;
 
 /** The guided setup. With `?step=pair` it only pairs and sends Wi-Fi credentials. */
 export function SetupScreen(): ReactNode {
@@ -69,7 +68,7 @@ export function SetupScreen(): ReactNode {
                 <StepContent
                     steps={steps}
                     step={step}
-                    reservedHeight={isInteractive ? RESERVED_HEIGHTS[step] : undefined}
+                    layout={isInteractive ? INTERACTIVE_LAYOUTS[step] : 'text'}
                 />
                 {step === 'pair' && <ScannerPicker onConnected={handleConnected} />}
                 {step === 'wifi' && deviceId !== null && (
