@@ -1,5 +1,6 @@
 """Socket.IO events. An event carries no data of a scan; it tells the app to refetch."""
 
+from urllib.parse import urlencode
 from uuid import UUID
 
 from flask import Flask, current_app
@@ -9,15 +10,17 @@ from sqlalchemy import select
 from statura.accounts.authentication import authenticate_token, get_current_session
 from statura.accounts.models import UserSession
 from statura.errors import UnauthorizedError
-from statura.extensions import db
+from statura.extensions import REDIS_OPTIONS, db
 
 MAXIMUM_PACKET_BYTES = 4096
 
 
 def init_events(app: Flask, redis_url: str) -> None:
+    # Flask-SocketIO accepts Redis options only in the URL.
+    separator = "&" if "?" in redis_url else "?"
     socketio = SocketIO(
         app,
-        message_queue=redis_url,
+        message_queue=f"{redis_url}{separator}{urlencode(REDIS_OPTIONS)}",
         async_mode="threading",
         # Sockets authenticate with a token and no cookie, so the origin grants nothing.
         cors_allowed_origins="*",
@@ -50,5 +53,7 @@ def _emit_to_user(user_id: UUID, event: str, payload: dict[str, str]) -> None:
     # Rooms are sessions, so a socket that outlives its session receives nothing more.
     session_ids = db.session.scalars(select(UserSession.id).where(UserSession.user_id == user_id))
     rooms = [str(session_id) for session_id in session_ids]
+    # Return the connection to the pool, so that a slow Redis cannot exhaust it.
+    db.session.commit()
     if rooms:
         current_app.extensions["socketio"].emit(event, payload, to=rooms)

@@ -8,8 +8,8 @@ from statura.extensions import REDIS_OPTIONS
 
 PROCESSING_TASK = "statura.scans.tasks.process_next_scan"
 # The soft limit raises an exception in the task. The hard limit kills a process stuck in C code.
-TASK_SOFT_TIME_LIMIT_SECONDS = 60
-TASK_TIME_LIMIT_SECONDS = 75
+TASK_SOFT_TIME_LIMIT_SECONDS = 120
+TASK_TIME_LIMIT_SECONDS = 135
 PERIODIC_TASK_INTERVALS_SECONDS = {
     "statura.scans.tasks.fail_expired_scans": 5,
     "statura.scans.tasks.requeue_due_jobs": 5,

@@ -3,11 +3,11 @@ from uuid import UUID
 from sqlalchemy import delete, select
 from sqlalchemy.dialects.postgresql import insert
 
-from statura.accounts.locking import lock_user
+from statura.accounts.locking import lock_user, lock_user_if_exists
 from statura.accounts.models import PasswordReset, User, UserSession
 from statura.accounts.passwords import hash_password, is_password_correct
 from statura.accounts.schemas import SignUpRequest, UserPatch
-from statura.accounts.sessions import VerifiedSession
+from statura.accounts.sessions import TokenPair, VerifiedSession, start_session
 from statura.errors import ConflictError, ErrorCode, ForbiddenError, UnauthorizedError
 from statura.extensions import db
 from statura.scanners.operations import unpair_user_scanner
@@ -33,14 +33,14 @@ def create_user(request: SignUpRequest) -> User:
     return user
 
 
-def verify_credentials(email: str, password: str) -> User:
+def log_in(email: str, password: str) -> TokenPair:
     user = find_user(email)
     if user is None:
         # Hash anyway, so that the response time does not reveal whether the email exists.
         hash_password(password)
-    if user is None or not is_password_correct(user.password_hash, password):
+    if user is None or not _verify_password_and_lock(user, password):
         raise UnauthorizedError(ErrorCode.INVALID_CREDENTIALS, "email or password is incorrect")
-    return user
+    return start_session(user)
 
 
 def update_user(user_id: UUID, patch: UserPatch) -> User:
@@ -66,10 +66,9 @@ def update_user(user_id: UUID, patch: UserPatch) -> User:
 
 
 def change_password(session: VerifiedSession, current_password: str, new_password: str) -> None:
-    _require_password(session.user, current_password, field="currentPassword")
-    password_hash = hash_password(new_password)
-    user = lock_user(session.user.id)
-    user.password_hash = password_hash
+    user = session.user
+    _require_password(user, current_password, field="currentPassword")
+    user.password_hash = hash_password(new_password)
     db.session.execute(
         delete(UserSession).where(UserSession.user_id == user.id, UserSession.id != session.id)
     )
@@ -79,7 +78,6 @@ def change_password(session: VerifiedSession, current_password: str, new_passwor
 
 def delete_user(user: User, password: str) -> None:
     _require_password(user, password, field="password")
-    lock_user(user.id)
     unpair_user_scanner(user.id)
     schedule_purge(get_user_prefix(user.id))
     db.session.execute(delete(User).where(User.id == user.id))
@@ -88,5 +86,15 @@ def delete_user(user: User, password: str) -> None:
 
 def _require_password(user: User, password: str, *, field: str) -> None:
     # Not a 401, which a client answers by refreshing its token.
-    if not is_password_correct(user.password_hash, password):
+    if not _verify_password_and_lock(user, password):
         raise ForbiddenError(ErrorCode.WRONG_PASSWORD, f"{field} is incorrect", field=field)
+
+
+def _verify_password_and_lock(user: User, password: str) -> bool:
+    """Return whether `password` is correct. If so, the user is locked and it cannot change."""
+    verified_hash = user.password_hash
+    if not is_password_correct(verified_hash, password):
+        return False
+    # Hashing is slow, so a reset or a deletion may have committed meanwhile.
+    locked_user = lock_user_if_exists(user.id)
+    return locked_user is not None and locked_user.password_hash == verified_hash

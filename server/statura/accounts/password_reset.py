@@ -11,6 +11,7 @@ from statura.accounts.models import PasswordReset, User, UserSession
 from statura.accounts.operations import find_user
 from statura.accounts.passwords import hash_password
 from statura.accounts.schemas import RESET_CODE_LENGTH
+from statura.accounts.sessions import TokenPair, start_session
 from statura.dates import get_current_time
 from statura.errors import ErrorCode, InvalidInputError
 from statura.extensions import db, get_settings
@@ -46,8 +47,8 @@ def send_reset_code(email: str) -> None:
     send_mail(user.email, MAIL_SUBJECT, MAIL_BODY.format(code=code, minutes=CODE_LIFETIME_MINUTES))
 
 
-def reset_password(email: str, code: str, new_password: str) -> User:
-    """Redeem `code`, set the password and end every session."""
+def reset_password(email: str, code: str, new_password: str) -> TokenPair:
+    """Redeem `code`, set the password and replace every session with a new one."""
     user_id = db.session.scalar(
         select(User.id).where(User.email == email).with_for_update(key_share=True)
     )
@@ -71,8 +72,7 @@ def reset_password(email: str, code: str, new_password: str) -> User:
     user.password_hash = hash_password(new_password)
     db.session.delete(reset)
     db.session.execute(delete(UserSession).where(UserSession.user_id == user.id))
-    db.session.commit()
-    return user
+    return start_session(user)
 
 
 def _hash_code(code: str) -> str:

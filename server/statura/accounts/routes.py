@@ -24,8 +24,8 @@ def sign_up(body: schemas.SignUpRequest) -> Response:
 @auth_blueprint.post("/auth/login", responses={200: schemas.Session})
 def log_in(body: schemas.LogInRequest) -> Response:
     """Start a session."""
-    user = operations.verify_credentials(body.email, body.password)
-    return schemas.Session.model_validate(sessions.start_session(user)).to_response()
+    tokens = operations.log_in(body.email, body.password)
+    return schemas.Session.model_validate(tokens).to_response()
 
 
 @auth_blueprint.post("/auth/password-reset", responses={204: None})
@@ -38,8 +38,8 @@ def request_password_reset(body: schemas.PasswordResetRequest) -> Response:
 @auth_blueprint.post("/auth/password-reset/confirm", responses={200: schemas.Session})
 def confirm_password_reset(body: schemas.PasswordResetConfirmation) -> Response:
     """Set a new password, end every session and start a new one."""
-    user = password_reset.reset_password(body.email, body.code, body.new_password)
-    return schemas.Session.model_validate(sessions.start_session(user)).to_response()
+    tokens = password_reset.reset_password(body.email, body.code, body.new_password)
+    return schemas.Session.model_validate(tokens).to_response()
 
 
 @session_blueprint.post("/auth/refresh", responses={200: schemas.Session})

@@ -1,5 +1,7 @@
 import pytest
 
+from statura.accounts import operations
+from statura.accounts.passwords import is_password_correct
 from statura.extensions import Model
 from tests.api.clients import PASSWORD, AppClient
 
@@ -122,6 +124,17 @@ def test_password_change_ends_only_the_other_sessions(app, client):
 
     assert client.get("/me").status_code == 200
     assert second_client.get("/me").status_code == 401
+
+
+def test_log_in_that_overlaps_a_password_change_is_refused(client, monkeypatch):
+    def verify_after_change(password_hash, password):
+        monkeypatch.setattr(operations, "is_password_correct", is_password_correct)
+        change_password(client)
+        return is_password_correct(password_hash, password)
+
+    monkeypatch.setattr(operations, "is_password_correct", verify_after_change)
+
+    assert client.log_in().status_code == 401
 
 
 def test_password_change_needs_the_current_password(client):

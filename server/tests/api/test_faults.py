@@ -6,6 +6,7 @@ import pytest
 from celery.exceptions import SoftTimeLimitExceeded
 
 from statura.app import create_app
+from statura.errors import ServiceUnavailableError
 from statura.processing.outputs.files import OutputFile
 from tests.api.clients import PASSWORD, AppClient
 from tests.api.fakes import WorkerKilled
@@ -164,6 +165,20 @@ def test_upload_slower_than_the_staging_timeout_leaves_nothing(client, clock, wo
 
     assert response.status_code == 503
     assert (client.get("/scans").json["items"], storage.objects) == ([], {})
+
+
+def test_failing_purge_does_not_block_later_purges(client, clock, worker, storage):
+    client.delete(f"/scans/{client.import_scan().json['id']}")
+    storage.undeletable_keys = set(storage.objects)
+    clock.shift(1)
+    client.delete(f"/scans/{client.import_scan().json['id']}")
+
+    for _ in range(2):
+        clock.shift(5)
+        with pytest.raises(ServiceUnavailableError):
+            worker.run_periodic_tasks()
+
+    assert set(storage.objects) == storage.undeletable_keys
 
 
 def test_result_does_not_revive_a_scan_deleted_during_processing(client, worker, pipeline, storage):

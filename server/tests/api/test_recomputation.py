@@ -38,8 +38,8 @@ def test_height_correction_replaces_the_files(client, create_scan, worker, stora
     client.patch("/me", json={"heightCm": 180})
     worker.run_periodic_tasks()
 
-    assert client.get(f"/scans/{scan['id']}/files/model.glb").data == b"model.glb at 180.0 cm"
-    assert b"model.glb at 172.5 cm" not in storage.objects.values()
+    assert client.get(f"/scans/{scan['id']}/files/model.glb").data == b'"model.glb at 180.0 cm"'
+    assert b'"model.glb at 172.5 cm"' not in storage.objects.values()
 
 
 def test_saving_an_unchanged_profile_recomputes_nothing(client, create_scan, worker):
@@ -56,7 +56,7 @@ def test_height_corrected_during_processing_is_the_one_used(client, create_scan,
 
     scan = create_scan()
 
-    assert client.get(f"/scans/{scan['id']}/files/model.glb").data == b"model.glb at 180.0 cm"
+    assert client.get(f"/scans/{scan['id']}/files/model.glb").data == b'"model.glb at 180.0 cm"'
 
 
 def test_rejected_recomputation_keeps_the_scan_ready(client, create_scan, worker, pipeline):

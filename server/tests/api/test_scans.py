@@ -78,7 +78,7 @@ def test_body_fat_uses_the_age_at_capture(create_scan, monkeypatch):
 def test_file_is_served_with_its_media_type_and_is_not_cacheable(client, create_scan):
     response = client.get(f"/scans/{create_scan()['id']}/files/model.glb")
 
-    assert (response.data, response.mimetype) == (b"model.glb at 172.5 cm", "model/gltf-binary")
+    assert (response.data, response.mimetype) == (b'"model.glb at 172.5 cm"', "model/gltf-binary")
     assert response.headers["Cache-Control"] == "no-store"
 
 
