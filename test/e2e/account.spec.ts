@@ -2,7 +2,6 @@ import { readFile } from 'node:fs/promises';
 
 import type { Page } from '@playwright/test';
 
-import { createAccount } from './support/account';
 import { expect, logIn, openTab, pressButton, test } from './support/fixtures';
 import { openAccount } from './support/settings';
 
@@ -100,8 +99,7 @@ test('acceptance check 10: Apple Health receives four samples dated at each scan
     await expect(page.getByText('Connected', { exact: true })).toBeVisible();
 });
 
-test('a height correction recomputes a past scan', async ({ page }) => {
-    const account = await createAccount({ heightCm: 168 });
+test('a height correction recomputes a past scan', async ({ page, account }) => {
     const scan = await account.importScan('2026-06-12', 70);
     await logIn(page, account);
     await openAccount(page);

@@ -70,7 +70,7 @@ test('profile correction', async ({ page }) => {
     await captureState(page, 'profile-saving');
 });
 
-test('health store', async ({ page, account }) => {
+test('health store connection', async ({ page, account }) => {
     const scanUrl = `${API_URL}/scans/${(await account.importScan('2026-06-12', 70)).id}`;
     await logIn(page, account);
     await openAccount(page);
@@ -85,7 +85,7 @@ test('health store', async ({ page, account }) => {
 
     await page.route(scanUrl, (route) => route.fulfill({ status: 429 }));
     await page.reload();
-    await captureHealthState(page, 'Sharing stopped', 'health-failed');
+    await captureHealthState(page, 'Sharing failed', 'health-failed');
 
     await page.unroute(scanUrl);
     await pressButton(page, 'Try sharing again');
@@ -93,6 +93,11 @@ test('health store', async ({ page, account }) => {
 
     await pressButton(page, 'Disconnect');
     await captureState(page, 'health-disconnect');
+});
+
+test('health store permissions of a connected account', async ({ page, account }) => {
+    await account.api.patch('/me', { data: { healthConnected: true } });
+    await logIn(page, account);
 
     for (const [valueName, value, statusText, name] of [
         ['grantedMetrics', ['weight', 'waist'], 'Partly connected', 'health-partial'],
@@ -100,7 +105,7 @@ test('health store', async ({ page, account }) => {
         ['isAvailable', false, 'Not available', 'health-unavailable'],
     ] as const) {
         await setHealthValue(page, valueName, value);
-        await page.reload();
+        await page.goto('/settings/account');
         await captureHealthState(page, statusText, name);
     }
 });

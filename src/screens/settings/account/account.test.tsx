@@ -35,11 +35,11 @@ test.each([
     ['Change password', '/settings/password'],
     ['Delete account', '/settings/delete-account'],
 ])('%s opens %s', async (buttonName, expectedPath) => {
-    await renderApp({ url });
+    const app = await renderApp({ url });
 
     await pressButton(buttonName);
 
-    expect(screen).toHavePathname(expectedPath);
+    expect(app.getPathname()).toBe(expectedPath);
 });
 
 describe('export', () => {

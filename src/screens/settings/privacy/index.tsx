@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import Server from 'lucide-react-native/icons/server';
 import Share from 'lucide-react-native/icons/share';
 import Smartphone from 'lucide-react-native/icons/smartphone';
@@ -7,6 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
+import { Button } from '@/components/buttons/button';
 import { TitledScreen } from '@/components/layout/titled-screen';
 import { Card } from '@/components/primitives/card';
 import { IconTile } from '@/components/primitives/icon-tile';
@@ -47,6 +49,11 @@ export function PrivacyScreen(): ReactNode {
                     ))}
                 </Card>
             ))}
+            <Button
+                label={t('contact')}
+                variant="secondary"
+                onPress={() => router.push('/settings/contact')}
+            />
         </TitledScreen>
     );
 }

@@ -19,3 +19,11 @@ test('names the phone’s own health store', async () => {
         Platform.OS === 'ios' ? /Connecting Apple Health/ : /Connecting Health Connect/;
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });
+
+test('leads to the contact form while signed out', async () => {
+    await renderApp({ url: '/settings/privacy', mode: 'signedOut' });
+
+    await pressButton('Ask us about your data');
+
+    expect(screen.getByLabelText('Message')).toBeOnTheScreen();
+});

@@ -1,4 +1,3 @@
-import Check from 'lucide-react-native/icons/check';
 import Heart from 'lucide-react-native/icons/heart';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -69,14 +68,15 @@ export function HealthCard(): ReactNode {
                     {t(`health.description.${provider}`)}
                 </Text>
                 <View style={styles.metrics}>
-                    {supportedMetrics.map((metric) => {
-                        const label = t(`metrics:labels.${metric}`);
-                        return isSharing && !missingMetrics.includes(metric) ? (
-                            <Badge key={metric} label={label} fill="accent" icon={Check} />
-                        ) : (
-                            <Badge key={metric} label={label} />
-                        );
-                    })}
+                    {supportedMetrics.map((metric) => (
+                        <Badge
+                            key={metric}
+                            label={t(`metrics:labels.${metric}`)}
+                            fill={
+                                isSharing && !missingMetrics.includes(metric) ? 'accent' : 'control'
+                            }
+                        />
+                    ))}
                 </View>
                 <HealthNotice status={status} missingMetrics={missingMetrics} />
                 {displayedStatus === 'failed' && (
