@@ -50,6 +50,7 @@ class ErrorCode(StrEnum):
     SCAN_NOT_READY = auto()
     SCAN_NOT_IMPORTED = auto()
     SCAN_NOT_RETRYABLE = auto()
+    STALE_EDIT = auto()
 
 
 class RequestError(Exception):

@@ -1,7 +1,7 @@
 from datetime import date, datetime
 from uuid import UUID, uuid4
 
-from sqlalchemy import ForeignKey
+from sqlalchemy import BigInteger, ForeignKey
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from statura.accounts.enums import Sex, Units
@@ -36,6 +36,8 @@ class UserSession(Model):
     user_id: Mapped[UUID] = mapped_column(ForeignKey(User.id, ondelete="CASCADE"), index=True)
     generation: Mapped[int] = mapped_column(default=0)
     refreshed_at: Mapped[datetime] = mapped_column(default=get_current_time)
+    # The highest sequenceNumber of this session's applied scan edits.
+    edit_sequence_number: Mapped[int] = mapped_column(BigInteger, server_default="0")
 
     user: Mapped[User] = relationship(lazy="joined", innerjoin=True)
 

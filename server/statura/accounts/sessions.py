@@ -12,11 +12,11 @@ from uuid import UUID
 
 from flask_jwt_extended import create_access_token, create_refresh_token
 from pydantic import BaseModel
-from sqlalchemy import delete, update
+from sqlalchemy import delete, func, update
 
 from statura.accounts.models import User, UserSession
 from statura.dates import get_current_time
-from statura.errors import ErrorCode, UnauthorizedError
+from statura.errors import ConflictError, ErrorCode, UnauthorizedError
 from statura.extensions import db
 
 ACCESS_TOKEN_LIFETIME = timedelta(minutes=15)
@@ -76,6 +76,25 @@ def verify_session(claims: TokenClaims) -> VerifiedSession:
 
 def refresh_session(session: VerifiedSession) -> TokenPair:
     return _create_token_pair(session.user, session.id, session.generation + 1)
+
+
+def record_edit_sequence_number(session: VerifiedSession, sequence_number: int) -> None:
+    """Raise ConflictError if `session` has applied an edit with a higher `sequence_number`."""
+    highest_number = db.session.scalar(
+        update(UserSession)
+        .where(UserSession.id == session.id)
+        .values(
+            edit_sequence_number=func.greatest(UserSession.edit_sequence_number, sequence_number)
+        )
+        .returning(UserSession.edit_sequence_number)
+    )
+    if highest_number is None:
+        raise UnauthorizedError(ErrorCode.UNAUTHORIZED, "the session has ended")
+    if sequence_number < highest_number:
+        raise ConflictError(
+            ErrorCode.STALE_EDIT,
+            f"sequenceNumber is {sequence_number}; this session has applied {highest_number}",
+        )
 
 
 def end_session(session: VerifiedSession) -> None:

@@ -6,6 +6,7 @@ from sqlalchemy import select
 
 from statura.accounts.locking import lock_user
 from statura.accounts.models import User
+from statura.accounts.sessions import VerifiedSession, record_edit_sequence_number
 from statura.dates import get_current_time
 from statura.errors import ConflictError, ErrorCode
 from statura.extensions import db
@@ -22,9 +23,11 @@ IMPORT_FIELDS = {"weight_kg", "captured_at", "time_zone"}
 SERVER_FAULTS = {FailureReason.TIMED_OUT, FailureReason.PROCESSING_ERROR}
 
 
-def update_scan(user_id: UUID, scan_id: UUID, patch: ScanPatch) -> Scan:
-    user = lock_user(user_id)
-    scan = get_scan(user_id, scan_id)
+def update_scan(session: VerifiedSession, scan_id: UUID, patch: ScanPatch) -> Scan:
+    user = lock_user(session.user.id)
+    scan = get_scan(user.id, scan_id)
+    if patch.sequence_number is not None:
+        record_edit_sequence_number(session, patch.sequence_number)
     if patch.model_fields_set & IMPORT_FIELDS:
         _correct_import(scan, user, patch)
     if patch.note is not None:

@@ -1,6 +1,6 @@
 from flask import Response, jsonify
 
-from statura.accounts.authentication import ACCESS_TOKEN, get_current_user
+from statura.accounts.authentication import ACCESS_TOKEN, get_current_session, get_current_user
 from statura.accounts.schemas import User
 from statura.scans import captures, csv_export, imports, operations, queries, schemas
 from statura.scans.files import FILE_RESPONSE, send_scan_file
@@ -47,7 +47,7 @@ def get_scan(path: schemas.ScanPath) -> Response:
 @blueprint.patch("/scans/<uuid:id>", responses={200: schemas.Scan})
 def update_scan(path: schemas.ScanPath, body: schemas.ScanPatch) -> Response:
     """Edit a scan."""
-    scan = operations.update_scan(get_current_user().id, path.id, body)
+    scan = operations.update_scan(get_current_session(), path.id, body)
     return schemas.Scan.model_validate(scan).to_response()
 
 

@@ -52,6 +52,16 @@ CapturedAt = Annotated[
     Instant, AfterValidator(_reject_future), Field(examples=["2026-06-12T07:30:00Z"])
 ]
 SequenceNumber = Annotated[int, Field(strict=True, ge=0, le=2**31 - 1)]
+EditSequenceNumber = Annotated[
+    int,
+    Field(
+        strict=True,
+        ge=0,
+        le=2**53 - 1,
+        description="Orders one session's edits. A request with a lower number than an applied "
+        "one is refused with stale_edit.",
+    ),
+]
 Note = Annotated[str, Field(max_length=2000), WithoutNul]
 TagLabel = Annotated[
     str, StringConstraints(strip_whitespace=True, min_length=1, max_length=30), WithoutNul
@@ -91,6 +101,7 @@ class ScanPatch(PatchSchema):
 
     note: Note | Omitted = OMITTED
     tags: TagLabels | Omitted = OMITTED
+    sequence_number: EditSequenceNumber | Omitted = OMITTED
     health_synced_at: Instant | Omitted = OMITTED
     metrics_version: SequenceNumber | Omitted = OMITTED
     weight_kg: WeightKg | Omitted = OMITTED

@@ -50,6 +50,32 @@ def test_invalid_tags_are_refused(patch_scan, tags, expected_code):
     assert patch_scan(tags=tags)["code"] == expected_code
 
 
+def test_edit_that_arrives_after_a_newer_one_is_refused(patch_scan):
+    patch_scan(note="Newer", sequenceNumber=1_800_000_000_002)
+
+    assert patch_scan(note="Older", sequenceNumber=1_800_000_000_001)["code"] == "stale_edit"
+    assert patch_scan()["note"] == "Newer"
+
+
+def test_retransmitted_edit_succeeds(patch_scan):
+    patch_scan(note="Fasted", sequenceNumber=2)
+
+    assert patch_scan(note="Fasted", sequenceNumber=2)["note"] == "Fasted"
+
+
+def test_edit_without_a_sequence_number_always_applies(patch_scan):
+    patch_scan(note="Numbered", sequenceNumber=2)
+
+    assert patch_scan(note="Unnumbered")["note"] == "Unnumbered"
+
+
+def test_each_session_has_its_own_sequence_numbers(client, patch_scan):
+    patch_scan(note="First phone", sequenceNumber=2)
+    client.use_session(client.log_in().json)
+
+    assert patch_scan(note="Second phone", sequenceNumber=1)["note"] == "Second phone"
+
+
 def test_note_written_during_processing_survives_the_result(client, worker, pipeline):
     scan_id = client.import_scan().json["id"]
     pipeline.on_next_call = lambda: client.patch(f"/scans/{scan_id}", json={"note": "Fasted"})
