@@ -3,23 +3,34 @@ import type { Page } from '@playwright/test';
 import { DEV_ACCOUNT, expect, logIn, openTab, test } from '../e2e/support/fixtures';
 
 import { captureState } from './capture-state';
-import { replaceScans, SCAN_LIST_URL } from './replace-scans';
+import { holdScanList, replaceScans, SCAN_LIST_URL } from './replace-scans';
 
-const SCAN_LIST_STATES: Record<string, (page: Page) => Promise<unknown>> = {
-    loading: (page) => page.route(SCAN_LIST_URL, () => {}),
-    error: (page) => page.route(SCAN_LIST_URL, (route) => route.abort()),
-    empty: (page) => replaceScans(page, () => []),
-    'one-scan': (page) => replaceScans(page, (scans) => scans.slice(-1)),
-};
-
-for (const [stateName, prepareState] of Object.entries(SCAN_LIST_STATES)) {
-    test(`measure and graphs: ${stateName}`, async ({ page }) => {
-        await prepareState(page);
-        await logIn(page, DEV_ACCOUNT);
-        for (const tabName of ['Measure', 'Graphs']) {
-            await openTab(page, tabName);
-            await expect(page.getByRole('heading', { name: tabName, exact: true })).toBeVisible();
-            await captureState(page, `${tabName.toLowerCase()}-${stateName}`);
-        }
-    });
+async function captureTabs(page: Page, stateName: string) {
+    for (const tabName of ['Measure', 'Graphs']) {
+        await openTab(page, tabName);
+        await expect(page.getByRole('heading', { name: tabName, exact: true })).toBeVisible();
+        await captureState(page, `${tabName.toLowerCase()}-${stateName}`);
+    }
 }
+
+test('measure and graphs with no scans', async ({ page }) => {
+    await replaceScans(page, () => []);
+    await logIn(page, DEV_ACCOUNT);
+    await captureTabs(page, 'empty');
+});
+
+test('measure and graphs with one scan', async ({ page }) => {
+    await replaceScans(page, (scans) => scans.slice(-1));
+    await logIn(page, DEV_ACCOUNT);
+    await captureTabs(page, 'one-scan');
+});
+
+test('measure and graphs after an error and while loading', async ({ page }) => {
+    await page.route(SCAN_LIST_URL, (route) => route.abort());
+    await logIn(page, DEV_ACCOUNT);
+    await captureTabs(page, 'error');
+
+    await holdScanList(page);
+    await page.reload();
+    await captureTabs(page, 'loading');
+});

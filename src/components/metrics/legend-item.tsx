@@ -26,9 +26,11 @@ export function LegendItem({ kind, label }: LegendItemProps): ReactNode {
     };
     return (
         <View style={styles.item}>
-            <Svg width={18} height={2}>
-                <Path d="M0 1H18" strokeWidth={2} {...strokes[kind]} />
-            </Svg>
+            <View aria-hidden>
+                <Svg width={18} height={2}>
+                    <Path d="M0 1H18" strokeWidth={2} {...strokes[kind]} />
+                </Svg>
+            </View>
             <Text variant="footnote" color="secondaryText" style={styles.label}>
                 {label}
             </Text>

@@ -7,7 +7,7 @@ const MILLISECONDS_PER_DAY = 86_400_000;
 
 /** The first interval whose minimumDayCount the axis spans is used. labelWidth includes a gap. */
 const TICK_INTERVALS = [
-    { minimumDayCount: 1096, unit: 'year', dateStyle: 'year', labelWidth: 48 },
+    { minimumDayCount: 731, unit: 'year', dateStyle: 'year', labelWidth: 48 },
     { minimumDayCount: 367, unit: 'month', dateStyle: 'shortMonthAndYear', labelWidth: 72 },
     { minimumDayCount: 93, unit: 'month', dateStyle: 'month', labelWidth: 44 },
     { minimumDayCount: 4, unit: 'day', dateStyle: 'short', labelWidth: 60 },
@@ -41,7 +41,8 @@ export function getTimeTicks(
     const end = dayjs(lastPoint.timeMs);
     const step = Math.ceil((end.diff(start, unit, true) * labelWidth) / axisWidth);
     const ticks: TimeTick[] = [];
-    let boundary = start.startOf(unit).add(1, unit);
+    // Starting half a step in keeps the first label away from the card's edge.
+    let boundary = start.startOf(unit).add(Math.ceil(step / 2), unit);
     while (!boundary.isAfter(end)) {
         ticks.push({ timeMs: boundary.valueOf(), date: boundary.format('YYYY-MM-DD'), dateStyle });
         boundary = boundary.add(step, unit);

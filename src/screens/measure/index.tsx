@@ -19,6 +19,7 @@ import { type History, selectHistory } from './history';
 function MeasureSkeleton(): ReactNode {
     return (
         <Skeleton>
+            <SkeletonBlock height={40} width="60%" />
             <SkeletonBlock height={114} />
             <SkeletonBlock height={86} />
             <SkeletonBlock height={32} width="25%" />

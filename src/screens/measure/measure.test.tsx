@@ -3,7 +3,7 @@ import { Polygon } from 'react-native-svg';
 
 import { buildDailyScans } from '@test/daily-scans';
 import { buildScan, buildUnfinishedScan } from '@test/factories';
-import { pressButton, pressControl } from '@test/interactions';
+import { pressButton, pressTab } from '@test/interactions';
 import { renderApp } from '@test/render-app';
 
 const FILE_ROUTE = 'GET /scans/:id/files/:name';
@@ -143,7 +143,7 @@ describe('cross-section', () => {
         const app = await renderMeasure({ url: '/graphs' });
         app.services.fileCache.files.clear();
         await app.setOffline(true);
-        await pressControl('tab', 'Measure');
+        await pressTab('Measure');
         await app.advanceTime(0);
         expect(screen.getByText(/when you’re back online/)).toBeOnTheScreen();
 

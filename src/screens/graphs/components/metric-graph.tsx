@@ -46,6 +46,7 @@ export function MetricGraph({ metric, scans, latestScan }: MetricGraphProps): Re
         () => baselineScan && createSeries([baselineScan], metric, formatter)[0],
         [baselineScan, metric, formatter],
     );
+    const hasSeveralScans = scans.length > 1;
     const hasLine = series.length > 1;
 
     return (
@@ -56,17 +57,19 @@ export function MetricGraph({ metric, scans, latestScan }: MetricGraphProps): Re
                     <LineChart series={series} baselinePoint={baselinePoint} metric={metric} />
                 ) : (
                     <ChartPlaceholder
-                        hasOlderScans={scans.length > 1}
+                        hasOlderScans={hasSeveralScans}
                         onShowAll={() => setRange('all')}
                     />
                 )}
             </Card>
-            <SegmentedControl<Range>
-                label={t('range')}
-                options={RANGES.map((value) => ({ value, label: t(`ranges.${value}`) }))}
-                value={range}
-                onChange={setRange}
-            />
+            {hasSeveralScans && (
+                <SegmentedControl<Range>
+                    label={t('range')}
+                    options={RANGES.map((value) => ({ value, label: t(`ranges.${value}`) }))}
+                    value={range}
+                    onChange={setRange}
+                />
+            )}
             {hasLine && <RangeStatistics series={series} metric={metric} />}
         </>
     );
