@@ -17,15 +17,15 @@ interface Failure {
 
 type Reply = Pick<AxiosResponse<unknown>, 'status' | 'data'>;
 
-function createRoutePattern(route: string): RegExp {
-    return new RegExp(`^${route.replace(/:\w+/g, '([^/]+)')}$`);
+interface RouteMatch {
+    route: string;
+    handleRoute: Handlers[Route];
+    path: string;
+    pathValues: string[];
 }
 
-function serializeBody(data: unknown): string {
-    if (data instanceof FormData) {
-        return JSON.stringify(Object.fromEntries(data));
-    }
-    return typeof data === 'string' ? data : 'null';
+function createRoutePattern(route: string): RegExp {
+    return new RegExp(`^${route.replace(/:\w+/g, '([^/]+)')}$`);
 }
 
 function encodeResult(result: unknown): Reply {
@@ -54,6 +54,8 @@ export class FakeApi extends FakeState {
     private readonly failures = new Map<string, Failure & { count: number }>();
     private readonly holds = new Map<string, Promise<void>>();
     private readonly routesLosingResponse = new Set<string>();
+    private readonly routesDelayingRequest = new Set<string>();
+    private readonly delayedRequests: InternalAxiosRequestConfig[] = [];
     private readonly handlers: Handlers = {
         ...createAccountHandlers(this),
         ...createScanHandlers(this),
@@ -66,6 +68,7 @@ export class FakeApi extends FakeState {
     clearFailures(): void {
         this.failures.clear();
         this.routesLosingResponse.clear();
+        this.routesDelayingRequest.clear();
     }
 
     /** Requests to route are handled, but their responses wait for the returned function. */
@@ -83,6 +86,15 @@ export class FakeApi extends FakeState {
         this.routesLosingResponse.add(route);
     }
 
+    /** The next request to route times out, and reaches the server at deliverDelayedRequests. */
+    delayNextRequest(route: Route): void {
+        this.routesDelayingRequest.add(route);
+    }
+
+    deliverDelayedRequests(): void {
+        this.delayedRequests.splice(0).forEach((config) => this.handleRequest(config));
+    }
+
     countRequests(route: Route): number {
         return this.requests.filter((request) => request.route === route).length;
     }
@@ -91,7 +103,12 @@ export class FakeApi extends FakeState {
         if (!this.isReachable) {
             throw new AxiosError('isReachable is false', AxiosError.ERR_NETWORK, config);
         }
-        const { route, reply } = this.handleRequest(config);
+        const { route } = this.matchRoute(config);
+        if (this.routesDelayingRequest.delete(route)) {
+            this.delayedRequests.push(config);
+            throw new AxiosError(`${route} timed out`, AxiosError.ETIMEDOUT, config);
+        }
+        const reply = this.handleRequest(config);
         const isResponseLost = this.routesLosingResponse.delete(route);
         const progress = { loaded: 1, total: 2, progress: 0.5, bytes: 1, lengthComputable: true };
         config.onUploadProgress?.(progress);
@@ -109,28 +126,31 @@ export class FakeApi extends FakeState {
         return response;
     };
 
-    private handleRequest(config: InternalAxiosRequestConfig): { route: string; reply: Reply } {
-        const { method = 'get', url: path = '', params: query = {} } = config;
-        const token = String(config.headers.Authorization).replace('Bearer ', '');
-        const body = JSON.parse(serializeBody(config.data));
+    private matchRoute({ method = 'get', url = '' }: InternalAxiosRequestConfig): RouteMatch {
         for (const [route, handleRoute] of Object.entries(this.handlers)) {
-            const match = createRoutePattern(route).exec(`${method.toUpperCase()} ${path}`);
-            if (!match) {
-                continue;
-            }
-            this.requests.push({ route, path, body });
-            try {
-                this.throwScriptedFailure(route);
-                const result = handleRoute({ pathValues: match.slice(1), query, token, body });
-                return { route, reply: encodeResult(result) };
-            } catch (error) {
-                if (!(error instanceof ResponseError)) {
-                    throw error;
-                }
-                return { route, reply: encodeError(error) };
+            const match = createRoutePattern(route).exec(`${method.toUpperCase()} ${url}`);
+            if (match) {
+                return { route, handleRoute, path: url, pathValues: match.slice(1) };
             }
         }
-        throw new Error(`no route matches method ${method} and path ${path}`);
+        throw new Error(`no route matches method ${method} and url ${url}`);
+    }
+
+    private handleRequest(config: InternalAxiosRequestConfig): Reply {
+        const { route, handleRoute, path, pathValues } = this.matchRoute(config);
+        const query = config.params ?? {};
+        const token = String(config.headers.Authorization).replace('Bearer ', '');
+        const body = JSON.parse(config.data ?? 'null');
+        this.requests.push({ route, path, body });
+        try {
+            this.throwScriptedFailure(route);
+            return encodeResult(handleRoute({ pathValues, query, token, body }));
+        } catch (error) {
+            if (!(error instanceof ResponseError)) {
+                throw error;
+            }
+            return encodeError(error);
+        }
     }
 
     private throwScriptedFailure(route: string): void {

@@ -1,3 +1,5 @@
+import { toFormData } from 'axios';
+
 import type { FileExchange } from '@/services/files';
 
 const pickedFiles = new Map<string, File>();
@@ -22,12 +24,12 @@ export const fileExchange: FileExchange = {
         pickedFiles.set(uri, file);
         return { uri, name: file.name, sizeBytes: file.size };
     },
-    appendFile(formData, fieldName, { uri }) {
+    createUploadConfig({ fields, fileFieldName, file: { uri } }) {
         const file = pickedFiles.get(uri);
         if (!file) {
             throw new Error(`uri ${uri} was not returned by pickFile`);
         }
-        formData.append(fieldName, file);
+        return { data: toFormData({ ...fields, [fileFieldName]: file }) };
     },
     async shareCsvFile(uri, name) {
         const link = document.createElement('a');

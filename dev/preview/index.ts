@@ -16,7 +16,7 @@ import { ViewerHost } from './viewer-host';
 /** Services for the browser preview, which behaves like a phone with no mail app. */
 export function createPreviewServices(): Services {
     return {
-        httpDefaults: { baseURL: API_URL, adapter: 'xhr' },
+        httpDefaults: { baseURL: API_URL },
         openStorage,
         serverEvents: createServerEvents(API_URL),
         networkMonitor,

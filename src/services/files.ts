@@ -1,3 +1,5 @@
+import type { AxiosRequestConfig } from 'axios';
+
 /** Files in the cache directory, which the system may evict. A name has no path separator. */
 export interface FileCache {
     /** Resolves with a URI that an image can load, or null when name is not cached. */
@@ -24,10 +26,16 @@ export interface PickedFile {
     sizeBytes: number;
 }
 
+export interface UploadForm {
+    fields: Record<string, string>;
+    fileFieldName: string;
+    file: PickedFile;
+}
+
 export interface FileExchange {
     /** Resolves with null when the user cancels. */
     pickFile(): Promise<PickedFile | null>;
-    /** Adds file to formData by reference, so that the request streams it from disk. */
-    appendFile(formData: FormData, fieldName: string, file: PickedFile): void;
+    /** Returns the options of a multipart POST request that streams form.file from disk. */
+    createUploadConfig(form: UploadForm): AxiosRequestConfig;
     shareCsvFile(uri: string, name: string): Promise<void>;
 }

@@ -2,7 +2,7 @@ import dayjs from 'dayjs';
 import { createStore } from 'zustand';
 
 import type { Scan } from '@/api/types';
-import type { PickedFile } from '@/services/files';
+import type { PickedFile, UploadForm } from '@/services/files';
 
 import type { AccountContext } from './account-context';
 
@@ -96,8 +96,11 @@ export class ImportUploader {
         try {
             // Refreshes an expired access token with a small request, so the file is sent once.
             await this.context.http.get('/me');
-            const formData = this.createFormData(scanId, input);
-            const { data: scan } = await this.context.http.post<Scan>('/scans/import', formData, {
+            const form = this.createForm(scanId, input);
+            const { data: scan } = await this.context.http.request<Scan>({
+                ...this.context.services.fileExchange.createUploadConfig(form),
+                method: 'POST',
+                url: '/scans/import',
                 signal,
                 timeout: UPLOAD_TIMEOUT_MS,
                 onUploadProgress: ({ progress = 0 }) => updateUpload({ progress }),
@@ -109,14 +112,13 @@ export class ImportUploader {
         }
     }
 
-    private createFormData(scanId: string, { file, weightKg, localDate }: ImportInput): FormData {
-        const { device, fileExchange } = this.context.services;
-        const formData = new FormData();
-        formData.append('id', scanId);
-        formData.append('weightKg', String(weightKg));
-        formData.append('capturedAt', getCaptureInstant(localDate));
-        formData.append('timeZone', device.getRegion().timeZone);
-        fileExchange.appendFile(formData, 'file', file);
-        return formData;
+    private createForm(scanId: string, { file, weightKg, localDate }: ImportInput): UploadForm {
+        const fields = {
+            id: scanId,
+            weightKg: String(weightKg),
+            capturedAt: getCaptureInstant(localDate),
+            timeZone: this.context.services.device.getRegion().timeZone,
+        };
+        return { fields, fileFieldName: 'file', file };
     }
 }

@@ -1,6 +1,8 @@
 import { Buffer } from 'node:buffer';
 
-import type { CachedFile, FileCache, FileExchange, PickedFile } from '@/services/files';
+import type { AxiosRequestConfig } from 'axios';
+
+import type { CachedFile, FileCache, FileExchange, PickedFile, UploadForm } from '@/services/files';
 
 const CACHE_URI = 'file:///cache/';
 
@@ -65,9 +67,9 @@ export class FakeFileExchange implements FileExchange {
         return this.pickedFile;
     }
 
-    /** The field's value is the file's name. */
-    appendFile(formData: FormData, fieldName: string, file: PickedFile): void {
-        formData.append(fieldName, file.name);
+    /** The body is JSON, in which the file's field holds its name. */
+    createUploadConfig({ fields, fileFieldName, file }: UploadForm): AxiosRequestConfig {
+        return { data: { ...fields, [fileFieldName]: file.name } };
     }
 
     async shareCsvFile(uri: string, name: string): Promise<void> {

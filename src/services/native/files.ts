@@ -4,16 +4,10 @@ import { Image } from 'expo-image';
 import { shareAsync } from 'expo-sharing';
 
 import type { FileCache, FileExchange } from '../files';
+import { createUploadAdapter } from './upload-adapter';
 
-declare global {
-    interface FormData {
-        /** React Native's overload: native code reads the file at uri into the request. */
-        append(name: string, value: { uri: string; name: string; type: string }): void;
-    }
-}
-
-/** Subdirectories of the cache directory. expo-document-picker chooses the last name. */
-const DIRECTORY_NAMES = ['files', 'temporary', 'exports', 'DocumentPicker'] as const;
+/** Subdirectories of the cache directory. The picker and the upload task name the last two. */
+const DIRECTORY_NAMES = ['files', 'temporary', 'exports', 'DocumentPicker', 'uploads'] as const;
 
 /** The system can delete a cache directory at any time, so each use creates it if absent. */
 function ensureDirectory(name: (typeof DIRECTORY_NAMES)[number]): Directory {
@@ -73,10 +67,7 @@ export const fileExchange: FileExchange = {
             ? { uri: asset.uri, name: asset.name, sizeBytes: new File(asset.uri).size }
             : null;
     },
-    appendFile(formData, fieldName, { uri, name }) {
-        // Android refuses a file part with no type.
-        formData.append(fieldName, { uri, name, type: 'application/octet-stream' });
-    },
+    createUploadConfig: (form) => ({ adapter: createUploadAdapter(form) }),
     async shareCsvFile(uri, name) {
         // The share sheet shows the file's name on disk.
         const exportFile = new File(ensureDirectory('exports'), name);

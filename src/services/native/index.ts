@@ -18,8 +18,7 @@ import { ViewerHost } from './viewer-host';
 export function createNativeServices(settings: AppSettings = readReleaseSettings()): Services {
     const isIos = Platform.OS === 'ios';
     return {
-        // Expo's fetch builds a multipart body in JavaScript memory and reports no upload progress.
-        httpDefaults: { baseURL: settings.apiUrl, adapter: 'xhr' },
+        httpDefaults: { baseURL: settings.apiUrl },
         openStorage,
         serverEvents: createServerEvents(settings.apiUrl),
         networkMonitor,
