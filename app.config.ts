@@ -87,16 +87,16 @@ const config: ExpoConfig = {
                 backgroundColor: BACKGROUND_COLOR,
             },
         ],
-        // Health Connect needs API level 26.
-        ['expo-build-properties', { android: { minSdkVersion: 26, usesCleartextTraffic: false } }],
         [
-            'expo-audio',
+            'expo-build-properties',
             {
-                microphonePermission: false,
-                recordAudioAndroid: false,
-                enableBackgroundPlayback: false,
+                // An app built with the iOS 27 SDK stops at launch without the scene life cycle.
+                ios: { enableSceneSupport: true },
+                // Health Connect needs API level 26.
+                android: { minSdkVersion: 26, usesCleartextTraffic: false },
             },
         ],
+        ['expo-navigation-bar', { enforceContrast: false, style: 'light' }],
         [
             'react-native-ble-plx',
             {

@@ -1,4 +1,3 @@
-import { setAudioModeAsync } from 'expo-audio';
 import { speak, stop } from 'expo-speech';
 
 import type { Speech } from '../services';
@@ -6,11 +5,8 @@ import type { Speech } from '../services';
 /** The cues are English; the phone's default voice may be for another language. */
 const VOICE_LANGUAGE = 'en-US';
 
+/** modules/audio-session makes speech audible on a silenced iPhone. */
 export const speech: Speech = {
-    async speakText(text) {
-        // The default audio session follows an iPhone's silent switch.
-        await setAudioModeAsync({ playsInSilentMode: true, interruptionMode: 'mixWithOthers' });
-        speak(text, { language: VOICE_LANGUAGE });
-    },
+    speakText: async (text) => speak(text, { language: VOICE_LANGUAGE }),
     stopSpeech: stop,
 };
