@@ -15,6 +15,7 @@ export const device: Device = {
     createUuid: () => crypto.randomUUID(),
     openSettings: async () => console.info('device.openSettings has no browser equivalent'),
     playHaptic: async () => console.info('device.playHaptic has no browser equivalent'),
+    setColorScheme: () => console.info('device.setColorScheme has no browser equivalent'),
     keepScreenAwake() {
         console.info('device.keepScreenAwake acquired the wake lock');
         return () => console.info('device.keepScreenAwake released the wake lock');

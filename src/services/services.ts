@@ -1,5 +1,6 @@
 import type { CreateAxiosDefaults } from 'axios';
 import type { ComponentType, Ref } from 'react';
+import type { ColorSchemeName } from 'react-native';
 
 import type { FileCache, FileExchange } from './files';
 import type { HealthStore } from './health-store';
@@ -36,6 +37,8 @@ export interface Device {
     createUuid(): string;
     openSettings(): Promise<void>;
     playHaptic(): Promise<void>;
+    /** Sets the scheme of the system's dialogs and controls. unspecified follows the phone. */
+    setColorScheme(colorScheme: ColorSchemeName): void;
     /** Keeps the screen on until the returned function is called. */
     keepScreenAwake(): () => void;
 }

@@ -58,23 +58,25 @@ const darkColors = {
     notCompared: '#8a8a8a',
 };
 
+// Uppercase, so that no value equals a dark one. Unistyles applies a theme to native views
+// without a render, and React later skips a color that equals the one it last rendered.
 const lightColors: typeof darkColors = {
     ...darkColors,
-    screen: '#f5f5f5',
-    card: '#ffffff',
-    control: '#e5e5e5',
-    border: '#d4d4d4',
-    tabBar: '#ffffff',
-    glow: '#dcdcdc',
-    text: '#0a0a0a',
+    screen: '#F5F5F5',
+    card: '#FFFFFF',
+    control: '#E5E5E5',
+    border: '#D4D4D4',
+    tabBar: '#FFFFFF',
+    glow: '#DCDCDC',
+    text: '#0A0A0A',
     secondaryText: '#525252',
-    primary: '#0a0a0a',
-    onPrimary: '#ffffff',
-    accentText: '#4d7c0f',
-    warningSurface: '#fef3c7',
-    warningText: '#78350f',
-    dangerSurface: '#fee2e2',
-    dangerText: '#b91c1c',
+    primary: '#0A0A0A',
+    onPrimary: '#FFFFFF',
+    accentText: '#4D7C0F',
+    warningSurface: '#FEF3C7',
+    warningText: '#78350F',
+    dangerSurface: '#FEE2E2',
+    dangerText: '#B91C1C',
 };
 
 export const themes = {

@@ -1,10 +1,13 @@
 import { randomUUID } from 'node:crypto';
 
+import type { ColorSchemeName } from 'react-native';
+
 import type { Device, MailComposer, Region, Speech } from '@/services/services';
 
 export class FakeDevice implements Device {
     readonly appVersion = '1.2.3';
     region: Region = { languageTag: 'en-US', timeZone: 'UTC', units: 'metric' };
+    colorScheme: ColorSchemeName = 'unspecified';
     openSettingsCount = 0;
     hapticCount = 0;
     wakeLockCount = 0;
@@ -23,6 +26,10 @@ export class FakeDevice implements Device {
 
     async playHaptic(): Promise<void> {
         this.hapticCount += 1;
+    }
+
+    setColorScheme(colorScheme: ColorSchemeName): void {
+        this.colorScheme = colorScheme;
     }
 
     keepScreenAwake(): () => void {

@@ -2,7 +2,7 @@ import { randomUUID } from 'expo-crypto';
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { getCalendars, getLocales } from 'expo-localization';
-import { Linking } from 'react-native';
+import { Appearance, Linking } from 'react-native';
 
 import { version } from '../../../package.json';
 import type { Device } from '../services';
@@ -22,6 +22,7 @@ export const device: Device = {
     createUuid: randomUUID,
     openSettings: () => Linking.openSettings(),
     playHaptic: () => impactAsync(ImpactFeedbackStyle.Light),
+    setColorScheme: (colorScheme) => Appearance.setColorScheme(colorScheme),
     keepScreenAwake() {
         const tag = randomUUID();
         const activation = activateKeepAwakeAsync(tag);

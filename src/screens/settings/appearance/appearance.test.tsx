@@ -29,3 +29,14 @@ test('the choice persists across a relaunch', async () => {
 
     expect(screen.getByRole('radio', { name: 'System' })).toBeChecked();
 });
+
+test.each([
+    ['Light', 'light'],
+    ['System', 'unspecified'],
+])('choosing %s sets the color scheme of system dialogs to %s', async (name, expectedScheme) => {
+    const { services } = await renderApp({ url });
+
+    await pressControl('radio', name);
+
+    expect(services.device.colorScheme).toBe(expectedScheme);
+});
