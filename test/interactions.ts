@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 /** Presses a control, then lets the validation and requests that it starts settle. */
 export async function pressControl(role: 'button' | 'radio' | 'tab', name: string | RegExp) {
@@ -8,6 +9,10 @@ export async function pressControl(role: 'button' | 'radio' | 'tab', name: strin
 
 export function pressButton(name: string | RegExp) {
     return pressControl('button', name);
+}
+
+export function pressTab(name: string) {
+    return pressControl(Platform.OS === 'ios' ? 'button' : 'tab', name);
 }
 
 export async function fillField(label: string, text: string) {

@@ -6,7 +6,7 @@ import PersonStanding from 'lucide-react-native/icons/person-standing';
 import Ruler from 'lucide-react-native/icons/ruler';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { Icon } from '@/components/primitives/icon';
@@ -33,11 +33,17 @@ const TABS = [
     { routeName: 'more', icon: Ellipsis },
 ] as const;
 
+/** iOS has no tab role. VoiceOver reads the buttons of a tabbar as tabs. */
+const ROLES =
+    Platform.OS === 'ios'
+        ? ({ bar: 'tabbar', tab: 'button' } as const)
+        : ({ bar: 'tablist', tab: 'tab' } as const);
+
 export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
     const { t } = useTranslation();
     const selectedRouteName = state.routes[state.index]?.name;
     return (
-        <View role="tablist" style={styles.bar}>
+        <View accessibilityRole={ROLES.bar} collapsable={false} style={styles.bar}>
             {TABS.map(({ routeName, icon }) => {
                 const isSelected = routeName === selectedRouteName;
                 const color = isSelected ? 'text' : 'secondaryText';
@@ -45,7 +51,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
                 return (
                     <Touchable
                         key={routeName}
-                        role="tab"
+                        role={ROLES.tab}
                         aria-selected={isSelected}
                         accessibilityShowsLargeContentViewer
                         accessibilityLargeContentTitle={label}

@@ -15,6 +15,8 @@ import { IconButton } from '@/components/buttons/icon-button';
 import { Text } from '@/components/primitives/text';
 import { useAndroidBackButton } from '@/hooks/use-android-back-button';
 
+import { useHiddenUnderlay } from './sheet-underlay';
+
 const LIST_SNAP_POINTS = ['80%'];
 
 const styles = StyleSheet.create((theme, runtime) => ({
@@ -101,6 +103,7 @@ export function Sheet({
     }, [isOpen]);
 
     useAndroidBackButton(isOpen, onClose);
+    useHiddenUnderlay(isOpen);
 
     function handleDismiss(): void {
         if (isPresentedRef.current) {

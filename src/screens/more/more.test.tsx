@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildScan, buildScanner } from '@test/factories';
-import { fillField, pressButton, pressControl } from '@test/interactions';
+import { fillField, pressButton, pressTab } from '@test/interactions';
 import { renderApp } from '@test/render-app';
 
 const url = '/more';
@@ -52,10 +52,10 @@ describe('the scanner row', () => {
 
     test('refetches the status on a return to the tab', async () => {
         const app = await renderApp({ url, scanner: buildScanner({ status: 'online' }) });
-        await pressControl('tab', 'Graphs');
+        await pressTab('Graphs');
         app.account.scanner = buildScanner({ status: 'offline' });
 
-        await pressControl('tab', 'More');
+        await pressTab('More');
         await app.advanceTime(0);
 
         expect(getScannerRow()).toHaveTextContent(/Offline/);

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 
+import { SheetUnderlay } from '@/components/overlays/sheet-underlay';
 import { FormatterProvider } from '@/hooks/use-formatter';
 import { SessionProvider } from '@/session/provider';
 import { FONT_ASSETS } from '@/theme/font-assets';
@@ -27,7 +28,7 @@ export function RootLayout(): ReactNode {
                 >
                     <FormatterProvider>
                         <BottomSheetModalProvider>
-                            {areFontsLoaded && <RootStack />}
+                            <SheetUnderlay>{areFontsLoaded && <RootStack />}</SheetUnderlay>
                             <DroppedEditSheet />
                         </BottomSheetModalProvider>
                     </FormatterProvider>

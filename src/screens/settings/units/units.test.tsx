@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildScan } from '@test/factories';
-import { pressButton, pressControl } from '@test/interactions';
+import { pressButton, pressControl, pressTab } from '@test/interactions';
 import { renderApp } from '@test/render-app';
 
 const url = '/settings/units';
@@ -20,7 +20,7 @@ test('the choice applies to other screens', async () => {
 
     await pressControl('radio', 'Imperial');
     await pressButton('Back');
-    await pressControl('tab', 'Measure');
+    await pressTab('Measure');
 
     expect(screen.getByText('31.5 in')).toBeOnTheScreen();
 });

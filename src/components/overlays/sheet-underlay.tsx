@@ -1,0 +1,37 @@
+import { type PropsWithChildren, type ReactNode, useEffect } from 'react';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+import { createStore, useStore } from 'zustand';
+
+const styles = StyleSheet.create({
+    underlay: { flex: 1 },
+});
+
+const openSheetCountStore = createStore(() => 0);
+
+/** Hides the SheetUnderlay from screen readers while isSheetOpen. */
+export function useHiddenUnderlay(isSheetOpen: boolean): void {
+    useEffect(() => {
+        if (!isSheetOpen) {
+            return;
+        }
+        openSheetCountStore.setState((count) => count + 1);
+        return () => openSheetCountStore.setState((count) => count - 1);
+    }, [isSheetOpen]);
+}
+
+/** Contains the screens. A sheet is not a native window, so the system does not make it modal. */
+export function SheetUnderlay({ children }: PropsWithChildren): ReactNode {
+    const isHidden = useStore(openSheetCountStore, (count) => count > 0);
+    return (
+        <View
+            // A flattened view would reparent the native stack each time isHidden changes.
+            collapsable={false}
+            accessibilityElementsHidden={isHidden}
+            importantForAccessibility={isHidden ? 'no-hide-descendants' : 'auto'}
+            style={styles.underlay}
+        >
+            {children}
+        </View>
+    );
+}
