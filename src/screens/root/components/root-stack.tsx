@@ -7,6 +7,9 @@ import { useSessionMode } from '@/session/hooks';
 
 import { AppearanceProvider } from './appearance-provider';
 
+/** From iOS 26, a rightward drag anywhere goes back by default, also one that rotates the model. */
+const VIEWER_SCREEN_OPTIONS = { fullScreenGestureEnabled: false };
+
 /** Routes that are not listed here, such as the samples and the tutorial, open in every mode. */
 export function RootStack(): ReactNode {
     const sessionMode = useSessionMode();
@@ -17,7 +20,7 @@ export function RootStack(): ReactNode {
             <Stack screenOptions={{ headerShown: false, animation }}>
                 <Stack.Protected guard={sessionMode !== 'signedOut'}>
                     <Stack.Screen name="(tabs)" />
-                    <Stack.Screen name="scan/[scanId]/index" />
+                    <Stack.Screen name="scan/[scanId]/index" options={VIEWER_SCREEN_OPTIONS} />
                     <Stack.Screen name="settings/units" />
                 </Stack.Protected>
                 <Stack.Protected guard={sessionMode === 'account'}>
