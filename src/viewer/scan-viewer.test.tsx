@@ -1,3 +1,4 @@
+import { buildDailyScans } from '@test/daily-scans';
 import { buildScan } from '@test/factories';
 import { pressButton } from '@test/interactions';
 import { renderWithSession } from '@test/render-session';
@@ -14,12 +15,8 @@ const SCAN = buildScan({
     localDate: '2026-02-05',
     circumferencesCm: { waist: 80.2, leftCalf: 36 },
 });
-// The app prefetches the baseline and the latest scan, so SCAN is neither.
-const SCANS = [
-    buildScan({ localDate: '2026-01-05' }),
-    SCAN,
-    buildScan({ localDate: '2026-03-05' }),
-];
+// The app prefetches the baseline and the latest scans, so SCAN is between them.
+const SCANS = [buildScan({ localDate: '2026-01-05' }), SCAN, ...buildDailyScans(5, '2026-06-30')];
 
 function SelectableViewer() {
     const [selectedSite, setSelectedSite] = useState(null);

@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 
+import { buildDailyScans } from '../daily-scans';
 import {
     DEV_ACCOUNT,
     expect,
@@ -11,7 +12,7 @@ import {
 } from '../e2e/support/fixtures';
 import { pinchTorso, waitForModel } from '../e2e/support/viewer';
 import { captureState } from './capture-state';
-import { SCAN_LIST_URL } from './replace-scans';
+import { replaceScans, SCAN_LIST_URL } from './replace-scans';
 
 async function chooseOption(page: Page, name: string) {
     await page.getByRole('radio', { name }).click();
@@ -42,8 +43,14 @@ test('compare modes', async ({ page }) => {
 });
 
 test('compare picker and table', async ({ page }) => {
+    await replaceScans(page, (scans) => [
+        scans[0],
+        ...buildDailyScans(1000, '2026-12-31'),
+        ...scans.slice(1),
+    ]);
     await openCompare(page);
     await pressButton(page, /^Scan A/);
+    await expect(page.getByRole('radio', { name: /Baseline/, checked: true })).toBeInViewport();
     await captureState(page, 'compare-picker');
 
     await pressButton(page, 'Close');

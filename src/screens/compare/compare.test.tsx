@@ -1,3 +1,4 @@
+import { buildDailyScans } from '@test/daily-scans';
 import { buildScan, buildUnfinishedScan } from '@test/factories';
 import { pressButton, pressControl } from '@test/interactions';
 import { renderApp } from '@test/render-app';
@@ -102,7 +103,7 @@ describe('pickers', () => {
     });
 
     test('renders only the visible options of 1,000 scans', async () => {
-        await renderCompare({ scans: Array.from({ length: 1000 }, () => buildScan()) });
+        await renderCompare({ scans: buildDailyScans(1000, '2026-06-30') });
 
         await pressButton(/^Scan B/);
 
@@ -168,7 +169,10 @@ describe('modes', () => {
     test.each(['Side by side', 'Overlay', 'Change'])(
         'offline, %s says that an uncached scan is missing',
         async (mode) => {
-            const app = await renderCompare();
+            // The app prefetches the latest scans.
+            const app = await renderCompare({
+                scans: [...SCANS, ...buildDailyScans(3, '2026-06-30')],
+            });
             await app.setOffline(true);
             await pressButton(/^Scan A/);
             await pressControl('radio', /79.6 kg/);
