@@ -1,3 +1,5 @@
+import './covered-screens.css';
+
 import { networkMonitor } from '@/services/native/network-monitor';
 import { createServerEvents } from '@/services/native/server-events';
 import { speech } from '@/services/native/speech';
