@@ -54,7 +54,7 @@ export function ScannerSettingsScreen(): ReactNode {
                             title={t('notPairedTitle')}
                             message={t('notPairedMessage')}
                         >
-                            <Button label={t('setUp')} onPress={() => router.push('/setup')} />
+                            <Button label={t('setUp')} onPress={() => router.navigate('/setup')} />
                         </EmptyState>
                     )
                 }

@@ -11,7 +11,7 @@ import { useIsOffline } from '@/session/hooks';
 
 /** Sending Wi-Fi credentials and pairing are one Bluetooth exchange. */
 function openPairing(): void {
-    router.push('/setup?step=pair');
+    router.navigate('/setup?step=pair');
 }
 
 export function ScannerActions({ onForget }: { onForget(): void }): ReactNode {
