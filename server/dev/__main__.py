@@ -52,7 +52,7 @@ def run_worker() -> None:
 @commands.command("beat")
 def run_beat() -> None:
     """Schedule the periodic tasks."""
-    _replace_process(*CELERY_ARGUMENTS, "beat", "--scheduler=celery.beat:Scheduler")
+    _replace_process(*CELERY_ARGUMENTS, "beat")
 
 
 @commands.command("simulator")

@@ -36,17 +36,23 @@ def create_celery(app: Flask) -> Celery:
         task_ignore_result=True,
         task_soft_time_limit=TASK_SOFT_TIME_LIMIT_SECONDS,
         task_time_limit=TASK_TIME_LIMIT_SECONDS,
-        # With both settings, a busy process reserves no message that an idle one could run.
-        task_acks_late=True,
-        worker_prefetch_multiplier=1,
-        worker_cancel_long_running_tasks_on_connection_loss=False,
+        # A busy worker reserves no message that an idle one could run.
+        worker_disable_prefetch=True,
         worker_hijack_root_logger=False,
         worker_redirect_stdouts=False,
         broker_connection_max_retries=None,
         broker_connection_retry_on_startup=True,
-        # A request that publishes must not wait for an unreachable broker.
-        broker_transport_options={**REDIS_OPTIONS, "max_retries": 0},
+        broker_transport_options={
+            **REDIS_OPTIONS,
+            # A request that publishes must not wait for an unreachable broker.
+            "max_retries": 0,
+            # PostgreSQL records pending jobs, so Redis need not track unacknowledged messages.
+            # When it does, an outage crashes a busy worker or leaves its slots occupied for good.
+            "ack_emulation": False,
+        },
         task_publish_retry_policy={"max_retries": 1, "interval_start": 0, "interval_step": 0},
+        # The default scheduler needs a writable directory for its state.
+        beat_scheduler="celery.beat:Scheduler",
         beat_schedule={
             task: {"task": task, "schedule": interval_seconds}
             for task, interval_seconds in PERIODIC_TASK_INTERVALS_SECONDS.items()
