@@ -10,6 +10,7 @@ from flask_mail import Message, email_dispatched
 from dev.settings import DevSettings
 from dev.storage import FilesystemStorage
 from statura.app import create_app
+from statura.uptime import init_uptime_recording
 from statura.web.request_logging import configure_logging
 
 configure_logging()
@@ -18,6 +19,7 @@ settings = DevSettings()
 app = create_app(
     settings, FilesystemStorage(settings.objects_directory), {"MAIL_SUPPRESS_SEND": True}
 )
+init_uptime_recording(app)
 CORS(app, origins=[settings.preview_origin], max_age=3600)
 celery = app.extensions["celery"]
 

@@ -3,7 +3,7 @@ from sqlalchemy import NullPool, create_engine
 
 from statura.extensions import Model
 
-# The application's routes import every model, which fills Model.metadata for autogeneration.
+# The application imports every model, which fills Model.metadata for autogeneration.
 engine = create_engine(context.config.attributes["database_url"], poolclass=NullPool)
 with engine.begin() as connection:
     context.configure(connection=connection, target_metadata=Model.metadata)

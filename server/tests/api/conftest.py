@@ -71,7 +71,7 @@ def app(shared_app, storage, pipeline, clock, worker, monkeypatch):
     for limiter in shared_app.extensions["limiter"]:
         limiter.reset()
     with shared_app.app_context():
-        for table in ("scans", "scanners", "users", "pending_purges"):
+        for table in ("scans", "scanners", "users", "pending_purges", "api_uptime"):
             db.session.execute(text(f"DELETE FROM {table}"))
         db.session.commit()
 
