@@ -36,11 +36,20 @@ test('account online and offline', async ({ page }) => {
 
 test('account during a recomputation and an export', async ({ page }) => {
     await replaceScans(page, (scans) => scans.map((scan) => ({ ...scan, isRecomputing: true })));
+    await page.route(`${API_URL}/scans/*`, async (route) => {
+        const response = await route.fetch();
+        await route.fulfill({
+            response,
+            json: { ...(await response.json()), isRecomputing: true },
+        });
+    });
     await page.route(`${API_URL}/export.csv`, () => {});
     await logIn(page, DEV_ACCOUNT);
     await openAccount(page);
     await pressButton(page, /Export all scan data/);
+    await expect(page.getByText('Recalculating your past scans with')).toBeVisible();
     await captureState(page, 'account-recomputing-exporting');
+    await page.unrouteAll({ behavior: 'ignoreErrors' });
 });
 
 test('long name, imperial units and no scans', async ({ page }) => {

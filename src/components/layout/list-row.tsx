@@ -18,7 +18,16 @@ const styles = StyleSheet.create((theme) => ({
         paddingVertical: theme.space(2.5),
     },
     labels: { flex: 1 },
-    value: { maxWidth: '45%', textAlign: 'right' },
+    // With large text, the value moves below the title instead of breaking its words.
+    titleLine: {
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        alignItems: 'center',
+        justifyContent: 'space-between',
+        columnGap: theme.space(2),
+    },
+    value: { flexDirection: 'row', alignItems: 'center', gap: theme.space(3), flexShrink: 1 },
+    text: { flexShrink: 1 },
 }));
 
 interface ListRowProps {
@@ -53,21 +62,25 @@ export function ListRow({
         <>
             {icon && <IconTile icon={icon} color={color} />}
             <View style={styles.labels}>
-                <Text variant="label" color={color}>
-                    {title}
-                </Text>
+                <View style={styles.titleLine}>
+                    <Text variant="label" color={color} style={styles.text}>
+                        {title}
+                    </Text>
+                    {value !== undefined && (
+                        <View style={styles.value}>
+                            {valueIndicator}
+                            <Text variant="caption" color="secondaryText" style={styles.text}>
+                                {value}
+                            </Text>
+                        </View>
+                    )}
+                </View>
                 {subtitle !== undefined && (
                     <Text variant="caption" color="secondaryText">
                         {subtitle}
                     </Text>
                 )}
             </View>
-            {valueIndicator}
-            {value !== undefined && (
-                <Text variant="caption" color="secondaryText" style={styles.value}>
-                    {value}
-                </Text>
-            )}
             {trailing}
         </>
     );

@@ -37,14 +37,14 @@ export function MoreScreen(): ReactNode {
                         icon={Ruler}
                         title={t('units.title')}
                         value={t(`units.names.${units}`)}
-                        onPress={() => router.push('/settings/units')}
+                        onPress={() => router.navigate('/settings/units')}
                     />
                     {!sample && (
                         <ListRow
                             icon={SunMoon}
                             title={t('appearance.title')}
                             value={t(`appearance.names.${appearance}`)}
-                            onPress={() => router.push('/settings/appearance')}
+                            onPress={() => router.navigate('/settings/appearance')}
                         />
                     )}
                 </ListGroup>

@@ -13,7 +13,7 @@ export function AccountCard(): ReactNode {
     const { t } = useTranslation('settings');
     const name = useUser().data?.name ?? t('account.title');
     return (
-        <Touchable onPress={() => router.push('/settings/account')}>
+        <Touchable onPress={() => router.navigate('/settings/account')}>
             <Card>
                 <ProfileHeader name={name} subtitle={t('more.accountSummary')}>
                     <Icon icon={ChevronRight} color="secondaryText" />

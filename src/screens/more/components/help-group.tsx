@@ -25,7 +25,7 @@ export function HelpGroup(): ReactNode {
                     key={path}
                     icon={icon}
                     title={t(titleKey)}
-                    onPress={() => router.push(path)}
+                    onPress={() => router.navigate(path)}
                 />
             ))}
         </ListGroup>

@@ -35,7 +35,7 @@ export function ScannerRow(): ReactNode {
             title={t('setup:scanner.title')}
             value={statusText === null ? t('more.scannerNotPaired') : statusText}
             valueIndicator={scanner?.status === 'online' && <View style={styles.onlineIndicator} />}
-            onPress={() => router.push('/settings/scanner')}
+            onPress={() => router.navigate('/settings/scanner')}
         />
     );
 }

@@ -25,13 +25,13 @@ export function AccountScreen(): ReactNode {
                 <ListRow
                     icon={KeyRound}
                     title={t('password.title')}
-                    onPress={() => router.push('/settings/password')}
+                    onPress={() => router.navigate('/settings/password')}
                 />
                 <ListRow
                     icon={Trash}
                     title={t('deleteAccount.title')}
                     isDestructive
-                    onPress={() => router.push('/settings/delete-account')}
+                    onPress={() => router.navigate('/settings/delete-account')}
                 />
             </ListGroup>
         </TitledScreen>

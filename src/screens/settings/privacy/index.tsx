@@ -52,7 +52,7 @@ export function PrivacyScreen(): ReactNode {
             <Button
                 label={t('contact')}
                 variant="secondary"
-                onPress={() => router.push('/settings/contact')}
+                onPress={() => router.navigate('/settings/contact')}
             />
         </TitledScreen>
     );

@@ -51,7 +51,7 @@ export function ProfileSummary({ user }: { user: User }): ReactNode {
                 label={t('profile.title')}
                 variant="secondary"
                 size="small"
-                onPress={() => router.push('/settings/profile')}
+                onPress={() => router.navigate('/settings/profile')}
             />
         </Card>
     );
