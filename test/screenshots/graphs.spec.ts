@@ -1,30 +1,18 @@
 import type { Page } from '@playwright/test';
 
 import { buildDailyScans } from '../daily-scans';
-import {
-    DEV_ACCOUNT,
-    expect,
-    logIn,
-    openTab,
-    pressButton,
-    setOffline,
-    test,
-} from '../e2e/support/fixtures';
+import { expect, openTab, pressButton, setOffline, test } from '../e2e/support/fixtures';
 
 import { captureState } from './capture-state';
+import { openAccountTab } from './open-account-tab';
 import { replaceScans } from './replace-scans';
-
-async function openGraphs(page: Page) {
-    await logIn(page, DEV_ACCOUNT);
-    await openTab(page, 'Graphs');
-}
 
 async function selectOption(page: Page, name: string) {
     await page.getByRole('radio', { name, exact: true }).click();
 }
 
 test('graphs with a history', async ({ page }) => {
-    await openGraphs(page);
+    await openAccountTab(page, 'Graphs');
     await selectOption(page, 'Waist');
     await page.getByRole('slider').tap();
     await expect(page.getByRole('button', { name: 'Open scan' })).toBeVisible();
@@ -47,7 +35,7 @@ test('graphs with 1,000 scans', async ({ page }) => {
         scans.at(-1).id = storedScans.at(-1).id;
         return scans;
     });
-    await openGraphs(page);
+    await openAccountTab(page, 'Graphs');
     await page.getByRole('slider').tap({ position: { x: 30, y: 100 } });
     await captureState(page, 'graphs-1000-scans');
 
@@ -57,7 +45,7 @@ test('graphs with 1,000 scans', async ({ page }) => {
 
 test('graphs with too few scans in the range', async ({ page }) => {
     await replaceScans(page, (scans) => scans.slice(-2));
-    await openGraphs(page);
+    await openAccountTab(page, 'Graphs');
     await selectOption(page, '1M');
     await captureState(page, 'graphs-short-range');
 });

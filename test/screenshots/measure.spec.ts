@@ -1,21 +1,9 @@
 import type { Page } from '@playwright/test';
 
-import {
-    DEV_ACCOUNT,
-    expect,
-    logIn,
-    openTab,
-    pressButton,
-    setOffline,
-    test,
-} from '../e2e/support/fixtures';
+import { expect, openTab, pressButton, setOffline, test } from '../e2e/support/fixtures';
 
 import { captureState } from './capture-state';
-
-async function openMeasure(page: Page) {
-    await logIn(page, DEV_ACCOUNT);
-    await openTab(page, 'Measure');
-}
+import { openAccountTab } from './open-account-tab';
 
 async function waitForCrossSection(page: Page, metricLabel = 'Waist') {
     const crossSection = page.getByRole('img', { name: `${metricLabel} cross-section` });
@@ -24,7 +12,7 @@ async function waitForCrossSection(page: Page, metricLabel = 'Waist') {
 }
 
 test('measure cards', async ({ page }) => {
-    await openMeasure(page);
+    await openAccountTab(page, 'Measure');
     await waitForCrossSection(page);
     await captureState(page, 'measure');
 
@@ -38,7 +26,7 @@ test('measure cards', async ({ page }) => {
 });
 
 test('measure info sheets', async ({ page }) => {
-    await openMeasure(page);
+    await openAccountTab(page, 'Measure');
     for (const [metricLabel, name] of [
         ['Waist-to-hip', 'info-waist-to-hip'],
         ['Waist', 'info-waist'],
@@ -54,7 +42,7 @@ test('measure info sheets', async ({ page }) => {
 
 test('measure offline with no cached contours', async ({ page }) => {
     await page.route('**/contours.json*', (route) => route.abort());
-    await openMeasure(page);
+    await openAccountTab(page, 'Measure');
     await expect(page.getByText('Torso')).toBeVisible();
     await setOffline(page, true);
     await pressButton(page, 'Try again');
