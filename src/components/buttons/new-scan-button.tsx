@@ -12,5 +12,7 @@ export function NewScanButton({ label }: { label: string }): ReactNode {
     if (sessionMode !== 'account') {
         return null;
     }
-    return <Button label={label} isDisabled={isOffline} onPress={() => router.push('/scan/new')} />;
+    return (
+        <Button label={label} isDisabled={isOffline} onPress={() => router.navigate('/scan/new')} />
+    );
 }

@@ -23,7 +23,7 @@ const styles = StyleSheet.create({
 
 function openScan(point: SeriesPoint | undefined): void {
     if (point) {
-        router.push({ pathname: '/scan/[scanId]', params: { scanId: point.scan.id } });
+        router.navigate({ pathname: '/scan/[scanId]', params: { scanId: point.scan.id } });
     }
 }
 
