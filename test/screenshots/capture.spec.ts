@@ -15,10 +15,10 @@ const SCANNER_STATES: Record<string, Partial<Scanner>> = {
 };
 
 const SCAN_STATES: Record<string, Partial<Scan>> = {
-    countdown: { capturePhase: 'countdown' },
-    weighing: { capturePhase: 'weighing' },
+    countdown: { capturePhase: 'countdown', phaseElapsedMs: 3000 },
+    weighing: { capturePhase: 'weighing', phaseElapsedMs: 1000 },
     rotating: { capturePhase: 'rotating', phaseElapsedMs: 11_000 },
-    uploading: { state: 'uploading' },
+    uploading: { state: 'uploading', phaseElapsedMs: 1000 },
     processing: { state: 'processing', weightKg: 69.7, phaseElapsedMs: 4000 },
     slow: { state: 'processing', weightKg: 69.7, phaseElapsedMs: 320_000 },
     failed: { state: 'failed', failureReason: 'unstable_weight' },
@@ -29,6 +29,7 @@ const SCAN_STATES: Record<string, Partial<Scan>> = {
 async function openProgress(page: Page, overrides: Partial<Scan>) {
     const scan = buildUnfinishedScan(overrides);
     await page.route(`${API_URL}/scans/${scan.id}`, (route) => route.fulfill({ json: scan }));
+    await page.clock.setFixedTime(Date.now());
     await page.goto(`/scan/${scan.id}/progress`);
     await expect(page.getByRole('button', { name: /(Cancel|Delete) scan/ })).toBeVisible();
 }

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { ReadyScan } from '@/api/types';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useUser } from '@/queries/profile';
-import { useReadyScans } from '@/queries/scans';
+import { useBaselineScan, useReadyScans } from '@/queries/scans';
 import { useServices } from '@/services/context';
 
 /** Returns every consequence of deleting scan, one paragraph each. */
@@ -12,10 +12,11 @@ export function useDeletionMessage(scan: ReadyScan): string {
     const { formatDate } = useFormatter();
     const { healthStore } = useServices();
     const { data: user } = useUser();
+    const baseline = useBaselineScan();
     const { data: readyScans = [] } = useReadyScans();
 
     const paragraphs: string[] = [t('deletion.message')];
-    if (user?.baselineScanId === scan.id) {
+    if (baseline?.id === scan.id) {
         const oldestScan = readyScans.findLast(({ id }) => id !== scan.id);
         paragraphs.push(
             oldestScan

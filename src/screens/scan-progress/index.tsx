@@ -80,7 +80,9 @@ export function ScanProgressScreen(): ReactNode {
                     weightKg={scan.weightKg}
                     deletion={deletion}
                 />
-                {scan.state === 'ready' && <Redirect href={`/scan/${scanId}`} />}
+                {scan.state === 'ready' && !deletion.isDeleting && (
+                    <Redirect href={`/scan/${scanId}`} />
+                )}
             </>
         );
     }

@@ -117,6 +117,21 @@ describe('cancel', () => {
         expect(app.getPathname()).toBe('/');
     });
 
+    test('does not open a scan that becomes ready meanwhile', async () => {
+        const app = await renderScanProgress({ state: 'processing' });
+        const releaseDeletion = app.api.holdResponses('DELETE /scans/:id');
+        const releasePoll = app.api.holdResponses('GET /scans/:id');
+        app.api.completeScan(SCAN_ID);
+        await app.advanceTime(3000);
+        await pressButton('Cancel scan');
+        await pressButton('Stop and discard');
+
+        await app.runAction(releasePoll);
+        await app.runAction(releaseDeletion);
+
+        expect(app.getPathname()).toBe('/');
+    });
+
     test('keeps the scan when declined', async () => {
         const app = await renderScanProgress();
 

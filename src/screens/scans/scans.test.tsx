@@ -1,10 +1,14 @@
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { screen, userEvent } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 
 import { buildDailyScans } from '@test/daily-scans';
 import { buildScan, buildUnfinishedScan } from '@test/factories';
 import { pressButton } from '@test/interactions';
 import { renderApp } from '@test/render-app';
+
+function pullToRefresh() {
+    screen.UNSAFE_getByType(RefreshControl).props.onRefresh();
+}
 
 function getRows() {
     return screen.getAllByRole('button', { name: /body fat/ });
@@ -91,10 +95,19 @@ test('pull to refresh loads a scan taken on another phone', async () => {
     const app = await renderApp({ scans: [buildScan()] });
     app.account.scans.set('scan-2', buildScan({ id: 'scan-2' }));
 
-    act(() => void screen.UNSAFE_getByType(RefreshControl).props.onRefresh());
-    await app.advanceTime(0);
+    await app.runAction(pullToRefresh);
 
     expect(getRows()).toHaveLength(2);
+});
+
+test('pull to refresh loads a baseline set on another phone', async () => {
+    const scans = [buildScan({ localDate: '2026-01-05' }), buildScan({ id: 'scan-2' })];
+    const app = await renderApp({ scans });
+    app.account.user.baselineScanId = 'scan-2';
+
+    await app.runAction(pullToRefresh);
+
+    expect(screen.getByRole('button', { name: /Baseline/ })).toHaveTextContent(/Fri, Jun 12/);
 });
 
 test('the tag filter ignores case', async () => {
@@ -128,8 +141,10 @@ test('shows a notice while past scans are recomputed', async () => {
     expect(screen.getByText(/updating your past scans/)).toBeOnTheScreen();
 });
 
-test('renders only the visible rows of 1,000 scans', async () => {
-    await renderApp({ scans: buildDailyScans(1000, '2026-06-12') });
+test('renders only the visible rows and tags of 1,000 scans', async () => {
+    const scans = buildDailyScans(1000, '2026-06-12');
+    await renderApp({ scans: scans.map((scan, index) => ({ ...scan, tags: [`day ${index}`] })) });
 
     expect(getRows().length).toBeLessThan(40);
+    expect(screen.getAllByRole('radio').length).toBeLessThan(40);
 });

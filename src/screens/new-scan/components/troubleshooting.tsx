@@ -31,7 +31,7 @@ export function Troubleshooting(): ReactNode {
                 icon={Bluetooth}
                 title={t('troubleshooting.wifi.title')}
                 subtitle={t('troubleshooting.wifi.hint')}
-                onPress={() => router.push('/setup?step=pair')}
+                onPress={() => router.navigate('/setup?step=pair')}
             />
         </ListGroup>
     );

@@ -12,8 +12,8 @@ import { Spinner } from '@/components/feedback/spinner';
 import { StatusMark } from '@/components/feedback/status-mark';
 import { ListGroup } from '@/components/layout/list-group';
 import { ListRow } from '@/components/layout/list-row';
-import { useProfile } from '@/queries/profile';
 import { useSetBaseline } from '@/queries/scan-actions';
+import { useBaselineScan } from '@/queries/scans';
 import { useIsOffline } from '@/session/hooks';
 
 interface ScanActionsProps {
@@ -26,13 +26,13 @@ interface ScanActionsProps {
 export function ScanActions({ scan, onDelete, onDone }: ScanActionsProps): ReactNode {
     const { t } = useTranslation(['detail', 'common']);
     const isOffline = useIsOffline();
-    const isBaseline = useProfile()?.baselineScanId === scan.id;
+    const isBaseline = useBaselineScan()?.id === scan.id;
     const setBaseline = useSetBaseline();
     const offlineHint = isOffline ? t('common:needsConnection') : undefined;
 
     function openCorrection(): void {
         onDone();
-        router.push(`/scan/${scan.id}/correction`);
+        router.navigate(`/scan/${scan.id}/correction`);
     }
 
     return (

@@ -1,6 +1,6 @@
 import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
-import { type ReactNode, useState } from 'react';
+import { memo, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
@@ -34,7 +34,7 @@ interface TagFieldProps {
 }
 
 /** Tags and suggestions are above the input, where the keyboard cannot cover them. */
-export function TagField({
+export const TagField = memo(function TagField({
     tags,
     draft,
     isPending,
@@ -129,4 +129,4 @@ export function TagField({
             )}
         </>
     );
-}
+});

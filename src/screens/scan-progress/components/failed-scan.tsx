@@ -2,7 +2,6 @@ import { router } from 'expo-router';
 import type { LucideIcon } from 'lucide-react-native';
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import FileX from 'lucide-react-native/icons/file-x';
-import PersonStanding from 'lucide-react-native/icons/person-standing';
 import Ruler from 'lucide-react-native/icons/ruler';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import TimerOff from 'lucide-react-native/icons/timer-off';
@@ -14,6 +13,7 @@ import { useTranslation } from 'react-i18next';
 
 import { isImportedScan } from '@/api/scan-state';
 import type { FailureReason, Scan } from '@/api/types';
+import { ScanIllustration } from '@/components/body/scan-illustration';
 import { Button } from '@/components/buttons/button';
 import { EmptyState } from '@/components/feedback/empty-state';
 import { ErrorNotice } from '@/components/feedback/error-notice';
@@ -27,7 +27,8 @@ import type { ScanDeletion } from '@/hooks/use-scan-deletion';
 import { useRetryScan } from '@/queries/scan-actions';
 import { useIsOffline } from '@/session/hooks';
 
-const FAILURE_ICONS: Record<FailureReason, LucideIcon> = {
+/** A failure with no icon shows a body in the correct pose. */
+const FAILURE_ICONS: Record<FailureReason, LucideIcon | null> = {
     scanner_offline: WifiOff,
     scanner_unpaired: Unlink,
     unstable_weight: Weight,
@@ -40,9 +41,9 @@ const FAILURE_ICONS: Record<FailureReason, LucideIcon> = {
     non_finite_coordinates: FileX,
     file_too_large: FileX,
     too_many_triangles: FileX,
-    not_a_body: ScanLine,
-    incomplete_body: PersonStanding,
-    unsupported_pose: PersonStanding,
+    not_a_body: null,
+    incomplete_body: null,
+    unsupported_pose: null,
     height_mismatch: Ruler,
 };
 
@@ -63,6 +64,7 @@ export function FailedScan({ scan, reason, deletion }: FailedScanProps): ReactNo
     const source = isImportedScan(scan) ? 'import' : 'capture';
     const isRetryable = source === 'capture' || SERVER_FAULTS.includes(reason);
     const { title, message } = describeFailure(reason, source === 'import');
+    const icon = FAILURE_ICONS[reason];
     useAnnouncement(title);
 
     return (
@@ -71,7 +73,11 @@ export function FailedScan({ scan, reason, deletion }: FailedScanProps): ReactNo
             <ScreenBody>
                 <EmptyState
                     illustration={
-                        <IconTile icon={FAILURE_ICONS[reason]} color="dangerText" size="large" />
+                        icon ? (
+                            <IconTile icon={icon} color="dangerText" size="large" />
+                        ) : (
+                            <ScanIllustration />
+                        )
                     }
                     title={title}
                     message={message}
@@ -80,14 +86,14 @@ export function FailedScan({ scan, reason, deletion }: FailedScanProps): ReactNo
                         <Button
                             label={t('setUpScanner')}
                             variant="secondary"
-                            onPress={() => router.push('/setup?step=pair')}
+                            onPress={() => router.navigate('/setup?step=pair')}
                         />
                     )}
                     {reason === 'height_mismatch' && (
                         <Button
                             label={t('checkHeight')}
                             variant="secondary"
-                            onPress={() => router.push('/settings/profile')}
+                            onPress={() => router.navigate('/settings/profile')}
                         />
                     )}
                 </EmptyState>

@@ -59,7 +59,10 @@ export function ProgressPanel({ source, progress }: ProgressPanelProps): ReactNo
                 aria-valuenow={percent}
                 style={styles.indicator}
             >
+                {/* The key starts each stage's arc anew, so that it never runs backward. */}
                 <AnimatedCircularProgress
+                    key={stage}
+                    prefill={100 * fraction}
                     size={Math.round(DIAMETER_PER_WINDOW_HEIGHT * windowHeight)}
                     width={theme.space(4)}
                     fill={100 * fraction}

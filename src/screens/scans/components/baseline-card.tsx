@@ -35,7 +35,8 @@ function formatTitle(t: TFunction<'scans'>, baseline: ReadyScan, latest: ReadySc
         return t('summary.baseline');
     }
     const latestDate = dayjs(latest.localDate);
-    const dayCount = latestDate.diff(baseline.localDate, 'day');
+    // A later scan in another time zone can have an earlier local date.
+    const dayCount = Math.max(0, latestDate.diff(baseline.localDate, 'day'));
     if (dayCount < 14) {
         return t('summary.days', { count: dayCount });
     }

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ScanIllustration } from '@/components/body/scan-illustration';
 import { Button } from '@/components/buttons/button';
+import { NewScanButton } from '@/components/buttons/new-scan-button';
 import { EmptyState } from '@/components/feedback/empty-state';
 import { useIsOffline } from '@/session/hooks';
 
@@ -22,22 +23,18 @@ export function EmptyScans(): ReactNode {
                 title={t('empty.title')}
                 message={t('empty.message')}
             >
-                <Button
-                    label={t('empty.start')}
-                    isDisabled={isOffline}
-                    onPress={() => router.push('/scan/new')}
-                />
+                <NewScanButton label={t('empty.start')} />
                 <Button
                     label={t('import')}
                     variant="secondary"
                     isDisabled={isOffline}
-                    onPress={() => router.push('/scan/import')}
+                    onPress={() => router.navigate('/scan/import')}
                 />
                 <Button
                     label={t('empty.samples')}
                     variant="text"
                     size="small"
-                    onPress={() => router.push('/samples')}
+                    onPress={() => router.navigate('/samples')}
                 />
             </EmptyState>
         </>

@@ -24,7 +24,7 @@ export function ImportStatus(): ReactNode {
             icon={hasFailed ? FileX : FileUp}
             title={t(`upload.${upload.status}`, { percent: Math.floor(100 * upload.progress) })}
             subtitle={upload.input.file.name}
-            onPress={() => router.push(`/scan/${upload.scanId}/progress`)}
+            onPress={() => router.navigate(`/scan/${upload.scanId}/progress`)}
             dismissButton={
                 hasFailed ? { label: t('upload.dismiss'), onPress: clearImport } : undefined
             }

@@ -43,14 +43,14 @@ export function ListHeader({ children }: PropsWithChildren): ReactNode {
                             icon={FileUp}
                             label={t('import')}
                             isDisabled={isOffline}
-                            onPress={() => router.push('/scan/import')}
+                            onPress={() => router.navigate('/scan/import')}
                         />
                         <Button
                             label={t('newScan')}
                             icon={isCompact ? undefined : Plus}
                             size="small"
                             isDisabled={isOffline}
-                            onPress={() => router.push('/scan/new')}
+                            onPress={() => router.navigate('/scan/new')}
                         />
                     </View>
                 )}

@@ -6,7 +6,9 @@ import { StyleSheet, useUnistyles } from 'react-native-unistyles';
 import type { Scan } from '@/api/types';
 import { Text } from '@/components/primitives/text';
 import { useFormatter } from '@/hooks/use-formatter';
-import { useProfile } from '@/queries/profile';
+import { useUser } from '@/queries/profile';
+import { useBaselineScan } from '@/queries/scans';
+import { useSessionMode } from '@/session/hooks';
 
 import { buildListItems, type ListItem, listTagOptions } from '../list-items';
 import { ListHeader } from './list-header';
@@ -40,7 +42,9 @@ interface ScanListProps {
 export function ScanList({ scans, refetchScans }: ScanListProps): ReactNode {
     const { theme } = useUnistyles();
     const { formatDate } = useFormatter();
-    const baselineScanId = useProfile()?.baselineScanId;
+    const baselineScanId = useBaselineScan()?.id;
+    const isAccount = useSessionMode() === 'account';
+    const { refetch: refetchUser } = useUser();
     const [requestedTag, setRequestedTag] = useState<string | null>(null);
     const [isRefreshing, setIsRefreshing] = useState(false);
 
@@ -65,7 +69,7 @@ export function ScanList({ scans, refetchScans }: ScanListProps): ReactNode {
 
     async function refreshScans(): Promise<void> {
         setIsRefreshing(true);
-        await refetchScans();
+        await Promise.all([refetchScans(), isAccount && refetchUser()]);
         setIsRefreshing(false);
     }
 

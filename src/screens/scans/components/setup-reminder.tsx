@@ -22,7 +22,7 @@ export function SetupReminder(): ReactNode {
             icon={Bluetooth}
             title={t('setup.title')}
             subtitle={t('setup.subtitle')}
-            onPress={() => router.push('/setup')}
+            onPress={() => router.navigate('/setup')}
             dismissButton={{ label: t('setup.dismiss'), onPress: () => setSetupStep(null) }}
         />
     );
