@@ -146,8 +146,13 @@ export function createScanHandlers(state: FakeState): ScanHandlers {
                 return { ...captureTime, state: 'processing', scannerId: null, weightKg };
             }),
         'GET /scans/:id': (request) => getRequestedScan(state, request),
-        'PATCH /scans/:id': (request) =>
-            patchScan(state, getRequestedScan(state, request), request.body),
+        'PATCH /scans/:id': (request) => {
+            const scan = getRequestedScan(state, request);
+            if (request.body.sequenceNumber !== undefined) {
+                state.recordEditSequenceNumber(request.token, request.body.sequenceNumber);
+            }
+            return patchScan(state, scan, request.body);
+        },
         'DELETE /scans/:id': (request) => {
             const account = state.getAccount(request.token);
             account.scans.delete(getRequestedScan(state, request).id);

@@ -12,10 +12,15 @@ import { sortScans } from '@/queries/scan-list';
 import { addMetrics, type ScanOverrides } from './factories';
 import { ResponseError, type FakeAccount } from './types';
 
+const LATE_REFRESH_WINDOW_MS = 120_000;
+
 interface FakeSession {
     account: FakeAccount;
     /** The highest generation of which a token has been used. Older tokens are retired. */
     usedGeneration: number;
+    /** The time at which usedGeneration last rose. */
+    refreshedAtMs: number;
+    editSequenceNumber: number;
 }
 
 interface Token {
@@ -87,7 +92,7 @@ export class FakeState {
     }
 
     createSession(account: FakeAccount): AuthSession {
-        const session = { account, usedGeneration: 0 };
+        const session = { account, usedGeneration: 0, refreshedAtMs: 0, editSequenceNumber: 0 };
         this.sessions.add(session);
         return this.issueTokens(session, 0);
     }
@@ -101,17 +106,31 @@ export class FakeState {
         return { accessToken, refreshToken, user: session.account.user };
     }
 
-    /** As on the server, the use of a retired refresh token ends its session. */
+    /** As on the server, a retired refresh token ends its session after LATE_REFRESH_WINDOW_MS. */
     verifyToken(value: string, kind: Token['kind']): Token {
         const token = this.tokens.get(value);
-        if (token?.kind === 'refresh' && token.generation < token.session.usedGeneration) {
-            this.sessions.delete(token.session);
-        }
         if (token?.kind !== kind || !this.sessions.has(token.session)) {
             throw new ResponseError(401, 'unauthorized');
         }
-        token.session.usedGeneration = Math.max(token.session.usedGeneration, token.generation);
+        const { session, generation } = token;
+        if (generation > session.usedGeneration) {
+            session.usedGeneration = generation;
+            session.refreshedAtMs = Date.now();
+        } else if (generation < session.usedGeneration && kind === 'refresh') {
+            if (Date.now() > session.refreshedAtMs + LATE_REFRESH_WINDOW_MS) {
+                this.sessions.delete(session);
+            }
+            throw new ResponseError(401, 'unauthorized');
+        }
         return token;
+    }
+
+    recordEditSequenceNumber(accessToken: string, sequenceNumber: number): void {
+        const { session } = this.verifyToken(accessToken, 'access');
+        if (sequenceNumber < session.editSequenceNumber) {
+            throw new ResponseError(409, 'stale_edit');
+        }
+        session.editSequenceNumber = sequenceNumber;
     }
 
     getAccount(accessToken: string): FakeAccount {

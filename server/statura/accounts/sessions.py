@@ -1,8 +1,8 @@
 """Sessions and token rotation.
 
 A refresh token of generation n returns a pair of generation n + 1, and works until that pair is
-first used, so a lost response logs nobody out. Any later use of it indicates a stolen token and
-ends the session.
+first used, so a lost response logs nobody out. Any later use of it is refused. After
+LATE_REFRESH_WINDOW, such a use indicates a stolen token and also ends the session.
 """
 
 from dataclasses import dataclass
@@ -21,6 +21,8 @@ from statura.extensions import db
 
 ACCESS_TOKEN_LIFETIME = timedelta(minutes=15)
 REFRESH_TOKEN_LIFETIME = timedelta(days=365)
+# A refresh that timed out on the phone can arrive this long after its retry succeeded.
+LATE_REFRESH_WINDOW = timedelta(minutes=2)
 
 TokenType = Literal["access", "refresh"]
 
@@ -69,7 +71,8 @@ def verify_session(claims: TokenClaims) -> VerifiedSession:
         )
         db.session.commit()
     elif claims.generation < row.generation and claims.type == "refresh":
-        end_session(session)
+        if get_current_time() > row.refreshed_at + LATE_REFRESH_WINDOW:
+            end_session(session)
         raise UnauthorizedError(ErrorCode.UNAUTHORIZED, "the refresh token has been superseded")
     return session
 

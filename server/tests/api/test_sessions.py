@@ -29,18 +29,30 @@ def test_refresh_token_works_again_after_a_lost_response(client):
     assert client.get("/me").status_code == 200
 
 
-def test_reuse_after_the_successor_refresh_token_was_used_ends_the_session(client):
+def test_timed_out_refresh_that_arrives_after_its_retry_keeps_the_session(client, clock):
+    delayed_token = client.refresh_token
+    client.use_session(client.refresh_session(delayed_token).json)
+    client.get("/me")
+    clock.shift(timedelta(minutes=2))
+
+    assert client.refresh_session(delayed_token).status_code == 401
+    assert client.get("/me").status_code == 200
+
+
+def test_reuse_after_the_successor_refresh_token_was_used_ends_the_session(client, clock):
     successor = client.refresh_session(client.refresh_token).json
     latest = client.refresh_session(successor["refreshToken"]).json
+    clock.shift(timedelta(minutes=3))
 
     assert client.refresh_session(client.refresh_token).status_code == 401
     assert client.refresh_session(latest["refreshToken"]).status_code == 401
 
 
-def test_reuse_after_the_successor_access_token_was_used_ends_the_session(client):
+def test_reuse_after_the_successor_access_token_was_used_ends_the_session(client, clock):
     stolen_token = client.refresh_token
     client.use_session(client.refresh_session(stolen_token).json)
     client.get("/me")
+    clock.shift(timedelta(minutes=3))
 
     assert client.refresh_session(stolen_token).status_code == 401
     assert client.get("/me").status_code == 401
