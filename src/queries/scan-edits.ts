@@ -7,11 +7,11 @@ import { useShallow } from 'zustand/shallow';
 import { getErrorMessage, hasErrorCode } from '@/api/errors';
 import type { Tag } from '@/api/types';
 import { useAccount } from '@/session/context';
-import type { DroppedEditState, EditQueueState, ScanEdit } from '@/sync/edit-queue';
+import { EMPTY_QUEUE_STATE, type DroppedEditState, type ScanEdit } from '@/sync/edit-queue';
 
 import { queryKeys } from './keys';
 
-const EMPTY_QUEUE_STORE = createStore<EditQueueState>(() => ({ edits: [] }));
+const EMPTY_QUEUE_STORE = createStore(() => EMPTY_QUEUE_STATE);
 const EMPTY_DROPPED_EDIT_STORE = createStore<DroppedEditState>(() => ({ droppedEdit: null }));
 const NO_LABELS: string[] = [];
 

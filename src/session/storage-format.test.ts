@@ -10,7 +10,10 @@ import { usePreferences } from './preferences';
 const VERSION_1_RECORDS = {
     'v1/session': { userId: 'user-1', sample: null, hasAccountData: true },
     'v1/preferences': { appearance: 'light', isSpeechMuted: true, setupStep: null, units: null },
-    'v1/account/user-1/edits': { edits: [{ scanId: 'scan-1', field: 'note', value: 'Unsent' }] },
+    'v1/account/user-1/edits': {
+        edits: [{ scanId: 'scan-1', field: 'note', value: 'Unsent' }],
+        sequenceNumber: 1,
+    },
     'v1/cache/query/user/user-1': { queryKey: ['user', 'user-1'], data: buildUser() },
     'v1/cache/scanList/user-1': { queryKey: ['scans', 'user-1'], revision: 'a1' },
     'v1/cache/scans/user-1/scan-1': buildScan({ id: 'scan-1', weightKg: 79.5 }),

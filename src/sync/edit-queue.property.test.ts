@@ -19,6 +19,8 @@ const STEP_ARGUMENTS = {
     setOffline: [fc.boolean()],
     setDelay: [fc.constantFrom(0, 300, 2000)],
     loseResponse: [route],
+    delayRequest: [route],
+    deliverDelayedRequests: [],
     failRequest: [route, fc.constantFrom(408, 429, 503)],
     expireAccessTokens: [],
     refetchScans: [],
@@ -58,6 +60,8 @@ function createStepRunners({ result, api, ...app }, expectedScans) {
         setOffline: app.setOffline,
         setDelay: (delayMs) => (api.delayMs = delayMs),
         loseResponse: (route) => api.loseNextResponse(route),
+        delayRequest: (route) => api.delayNextRequest(route),
+        deliverDelayedRequests: () => api.deliverDelayedRequests(),
         failRequest: (route, status) => api.failRequests(route, { status, count: 1 }),
         expireAccessTokens: () => api.expireAccessTokens(),
         refetchScans: () => app.runAction(() => result.current.refetch()),
@@ -82,6 +86,8 @@ test('the last edit always shows and reaches the server, and nobody is logged ou
         app.api.delayMs = 0;
         await app.setOffline(false);
         await app.advanceTime(20_000);
+        app.api.deliverDelayedRequests();
+        await app.runAction(() => app.result.current.refetch());
 
         expect(SCAN_IDS.map((id) => app.api.getScan(id))).toMatchObject(expectedScans);
         expect(app.result.current).toMatchObject({

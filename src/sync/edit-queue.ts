@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from 'zustand';
 
 import { isPermanentError } from '@/api/errors';
-import type { Scan } from '@/api/types';
+import type { Scan, ScanPatch } from '@/api/types';
 
 import type { AccountContext } from './account-context';
 
@@ -13,10 +13,14 @@ export type ScanEdit =
     | { scanId: string; field: 'note'; value: string }
     | { scanId: string; field: 'tags'; value: string[] };
 
-export interface EditQueueState {
+interface EditQueueState {
     /** Oldest first, with at most one edit for each field of a scan. */
     edits: ScanEdit[];
+    /** That of the last request. The server refuses a lower one, which timed out and came late. */
+    sequenceNumber: number;
 }
+
+export const EMPTY_QUEUE_STATE: EditQueueState = { edits: [], sequenceNumber: 0 };
 
 export interface DroppedEditState {
     droppedEdit: { field: ScanEdit['field']; error: unknown } | null;
@@ -40,9 +44,7 @@ export class EditQueue {
 
     constructor(private readonly context: AccountContext) {
         const { records, recordPrefix, connectivity } = context;
-        this.store = records.createPersistedStore<EditQueueState>(`${recordPrefix}edits`, {
-            edits: [],
-        });
+        this.store = records.createPersistedStore(`${recordPrefix}edits`, EMPTY_QUEUE_STATE);
         this.stopWatching = connectivity.watchReconnection(() => this.scheduleSend(0));
         this.scheduleSend(0);
     }
@@ -91,8 +93,12 @@ export class EditQueue {
             return;
         }
         this.isSending = true;
+        const patch: ScanPatch = {
+            [edit.field]: edit.value,
+            sequenceNumber: this.advanceSequenceNumber(),
+        };
         const [result] = await Promise.allSettled([
-            this.context.http.patch<Scan>(`/scans/${edit.scanId}`, { [edit.field]: edit.value }),
+            this.context.http.patch<Scan>(`/scans/${edit.scanId}`, patch),
         ]);
         this.isSending = false;
         if (this.isClosed) {
@@ -106,6 +112,13 @@ export class EditQueue {
             this.scheduleSend(RETRY_DELAY_MS);
         }
         await this.sendNextEdit();
+    }
+
+    /** Rises even if the clock is set back, or if a power failure loses the last stored number. */
+    private advanceSequenceNumber(): number {
+        const sequenceNumber = Math.max(this.store.getState().sequenceNumber + 1, Date.now());
+        this.store.setState({ sequenceNumber });
+        return sequenceNumber;
     }
 
     /** Copies only the edited field: the rest of savedScan can be older than the cached scan. */
