@@ -100,10 +100,11 @@ export class AccountCache {
         });
     }
 
+    /** Clears the revision: the server's returns to it when a scan is added and then deleted. */
     private setScans(getItems: (scans: Scan[]) => Scan[]): void {
         this.queryClient.setQueryData<ScanList>(
             queryKeys.scans(this.userId),
-            (list) => list && { ...list, items: getItems(list.items) },
+            (list) => list && { items: getItems(list.items), revision: null },
         );
     }
 

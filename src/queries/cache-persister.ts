@@ -37,6 +37,8 @@ export class CachePersister {
     constructor(
         private readonly queryClient: QueryClient,
         private readonly records: RecordStore,
+        /** Called for scans that leave a list, whichever phone deleted them. */
+        private readonly onScansRemoved: (scanIds: string[]) => void,
     ) {}
 
     /** Fills the query cache from storage, marked as stale, and then follows its changes. */
@@ -98,6 +100,9 @@ export class CachePersister {
             remainingScans.delete(scan.id);
         }
         remainingScans.forEach((scan) => this.records.deleteRecord(scanPrefix + scan.id));
+        if (remainingScans.size > 0) {
+            this.onScansRemoved([...remainingScans.keys()]);
+        }
         // Written last: after an interrupted save, the old revision causes a new download.
         const record: ScanListRecord = { queryKey, revision: list.revision };
         this.records.writeRecord(`${SCAN_LIST_PREFIX}${queryKey[1]}`, record);

@@ -78,6 +78,52 @@ test('deleting the baseline moves it to the oldest remaining scan', async () => 
     expect(result.current.baselineId).toBe('february');
 });
 
+test('the baseline moves even if the connection drops right after the deletion', async () => {
+    const { result, api, runAction } = await renderSubject();
+    api.loseNextResponse('GET /me');
+
+    await runAction(() => result.current.deleteScan('january'));
+
+    expect(result.current.baselineId).toBe('february');
+});
+
+test('a new scan disappears on reconnect when the response to its deletion was lost', async () => {
+    const { result, api, runAction, advanceTime } = await renderSubject();
+    await runAction(() => result.current.startScan());
+    const [scanId] = result.current.scanIds;
+    api.completeScan(scanId);
+    await advanceTime(3000);
+    api.loseNextResponse('DELETE /scans/:id');
+    await runAction(() => result.current.deleteScan(scanId));
+
+    await advanceTime(5000);
+
+    expect(result.current.scanIds).toEqual(['march', 'february', 'january']);
+});
+
+describe('the cached files of a scan are removed', () => {
+    function listCachedModels({ services }) {
+        return [...services.fileCache.files.keys()].filter((name) => name.endsWith('.glb')).sort();
+    }
+
+    test('when it is deleted on this phone', async () => {
+        const app = await renderSubject();
+
+        await app.runAction(() => app.result.current.deleteScan('march'));
+
+        expect(listCachedModels(app)).toEqual(['february_1_model.glb', 'january_1_model.glb']);
+    });
+
+    test('when it was deleted on another phone', async () => {
+        const app = await renderSubject();
+        app.account.scans.delete('march');
+
+        await app.relaunch();
+
+        expect(listCachedModels(app)).toEqual(['february_1_model.glb', 'january_1_model.glb']);
+    });
+});
+
 test('a deleted scan is absent after an offline relaunch', async () => {
     const { result, runAction, setOffline, relaunch } = await renderSubject();
     await runAction(() => result.current.deleteScan('march'));

@@ -56,7 +56,6 @@ export function useDeleteScan(): UseMutationResult<void, Error, string> {
             if (cache.getUser()?.baselineScanId === scanId) {
                 await cache.invalidateQuery('user');
             }
-            await session.fileStore.deleteScanFiles(scanId);
             // Last, so that the scan's screen keeps its content until the mutation resolves.
             cache.removeScan(scanId);
             void cache.invalidateQuery('tags');

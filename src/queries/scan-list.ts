@@ -10,7 +10,7 @@ const PAGE_SIZE = 500;
 export interface ScanList {
     /** Every scan of one owner, newest first. */
     items: Scan[];
-    /** The server's revision at the last download, or null if it is unknown. */
+    /** The server's revision of items, or null if items has changed since its download. */
     revision: string | null;
 }
 

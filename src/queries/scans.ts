@@ -51,10 +51,14 @@ export function useScan(scanId: string): UseQueryResult<Scan | null> {
     return useScanSelection(selectScan);
 }
 
+/** Until the user is refetched after a deletion, this applies the server's rule: the oldest scan. */
 export function useBaselineScan(): ReadyScan | undefined {
     const baselineScanId = useProfile()?.baselineScanId;
     const selectBaseline = useCallback(
-        (list: ScanList) => selectReadyScans(list).find(({ id }) => id === baselineScanId),
+        (list: ScanList) => {
+            const readyScans = selectReadyScans(list);
+            return readyScans.find(({ id }) => id === baselineScanId) ?? readyScans.at(-1);
+        },
         [baselineScanId],
     );
     return useScanSelection(selectBaseline).data;

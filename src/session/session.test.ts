@@ -74,6 +74,41 @@ test('a refused refresh signs out and reports the expiry', async () => {
     expect(result.current).toMatchObject({ mode: 'signedOut', isSessionExpired: true });
 });
 
+test('a timed-out refresh that arrives after its retry logs nobody out', async () => {
+    const { result, api, relaunch, advanceTime } = await renderSessionHook(useSubject);
+    api.delayNextRequest('POST /auth/refresh');
+    await relaunch();
+    await advanceTime(5000);
+
+    api.deliverDelayedRequests();
+    await relaunch();
+
+    expect(result.current.mode).toBe('account');
+});
+
+test.each([
+    ['POST /auth/login', 'Sam'],
+    ['GET /scanner', 'Alex Rivera'],
+])(
+    'a sign-up while a log-in waits for %s opens only the account of %s',
+    async (route, expectedName) => {
+        const { result, api, runAction } = await renderSessionHook(useSubject, {
+            mode: 'signedOut',
+        });
+        const releaseResponses = api.holdResponses(route);
+        await runAction(() => result.current.logIn(CREDENTIALS));
+        await runAction(() =>
+            result.current.signUp({ ...CREDENTIALS, email: 'sam@example.com', name: 'Sam' }),
+        );
+
+        await runAction(releaseResponses);
+
+        const shownNames = result.values.map(({ name }) => name).filter(Boolean);
+        expect([...new Set(shownNames)]).toEqual([expectedName]);
+        expect(api.sessions.size).toBe(1);
+    },
+);
+
 test('no token is written to the key-value store', async () => {
     const { services } = await renderSessionHook(useSubject);
 

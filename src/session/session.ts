@@ -57,6 +57,7 @@ export class Session {
     private readonly tokenStore: TokenStore;
     private readonly cachePersister: CachePersister;
     private pendingErasure: Promise<void> | null = null;
+    private isSigningIn = false;
 
     constructor(
         readonly services: Services,
@@ -66,7 +67,11 @@ export class Session {
         this.records = new RecordStore(storage.keyValueStore);
         this.preferences = createPreferencesStore(this.records);
         this.fileStore = new FileStore(services.fileCache);
-        this.cachePersister = new CachePersister(this.queryClient, this.records);
+        this.cachePersister = new CachePersister(
+            this.queryClient,
+            this.records,
+            (scanIds) => void this.fileStore.deleteScanFiles(scanIds),
+        );
         this.cachePersister.start();
 
         this.httpOptions = {
@@ -95,22 +100,22 @@ export class Session {
     }
 
     async openNewAccount(authSession: AuthSession): Promise<void> {
-        const account = await this.saveAccount(authSession);
-        this.store.setState({ ...INITIAL_STATE, account, isSetupPending: true });
+        await this.signIn(authSession, async () => true);
     }
 
     /** Switches to an existing account once it is known whether setup comes first. */
     async openAccount(authSession: AuthSession): Promise<void> {
-        const account = await this.saveAccount(authSession);
-        const scannerOptions = getScannerOptions(account);
-        await Promise.all([
-            this.queryClient.prefetchQuery(scannerOptions),
-            this.queryClient.prefetchQuery(getAccountScansOptions(account)),
-        ]);
-        const isSetupPending =
-            this.queryClient.getQueryData(scannerOptions.queryKey) === null &&
-            account.cache.getScans()?.length === 0;
-        this.store.setState({ ...INITIAL_STATE, account, isSetupPending });
+        await this.signIn(authSession, async (account) => {
+            const scannerOptions = getScannerOptions(account);
+            await Promise.all([
+                this.queryClient.prefetchQuery(scannerOptions),
+                this.queryClient.prefetchQuery(getAccountScansOptions(account)),
+            ]);
+            return (
+                this.queryClient.getQueryData(scannerOptions.queryKey) === null &&
+                account.cache.getScans()?.length === 0
+            );
+        });
     }
 
     /** Erases everything of the account from this phone, unsent edits included. */
@@ -141,6 +146,25 @@ export class Session {
             this.records.writeRecord(SESSION_KEY, newRecord);
         });
         return store;
+    }
+
+    private async signIn(
+        authSession: AuthSession,
+        checkSetupPending: (account: Account) => Promise<boolean>,
+    ): Promise<void> {
+        // The user can leave a slow log-in and start another. Accounts share one token store.
+        if (this.isSigningIn || this.store.getState().account) {
+            await this.revokeRefreshToken(authSession.refreshToken);
+            return;
+        }
+        this.isSigningIn = true;
+        try {
+            const account = await this.saveAccount(authSession);
+            const isSetupPending = await checkSetupPending(account);
+            this.store.setState({ ...INITIAL_STATE, account, isSetupPending });
+        } finally {
+            this.isSigningIn = false;
+        }
     }
 
     private async saveAccount({ user, accessToken, refreshToken }: AuthSession): Promise<Account> {

@@ -70,7 +70,15 @@ test('deleting a scan’s files keeps those of other scans', async () => {
     await loadModel();
     await loadModel({ ...SCAN, id: 'scan-2' });
 
-    await fileStore.deleteScanFiles('scan');
+    await fileStore.deleteScanFiles(['scan']);
 
     expect([...fileCache.files.keys()]).toEqual(['scan-2_1_model.glb']);
+});
+
+test('deleting a scan’s files includes one that is being downloaded', async () => {
+    const { fileCache, fileStore, loadModel } = createFileStore();
+
+    await Promise.all([loadModel(), fileStore.deleteScanFiles(['scan'])]);
+
+    expect(fileCache.files.size).toBe(0);
 });

@@ -48,9 +48,14 @@ export class FileStore {
         return uri;
     }
 
-    async deleteScanFiles(scanId: string): Promise<void> {
+    /** Waits for the scans' downloads in progress, which would otherwise leave a file behind. */
+    async deleteScanFiles(scanIds: string[]): Promise<void> {
+        const isScanFile = (name: string): boolean =>
+            scanIds.some((scanId) => name.startsWith(`${scanId}_`));
+        const scanLoads = [...this.pendingLoads].filter(([name]) => isScanFile(name));
+        await Promise.allSettled(scanLoads.map(([, load]) => load));
         const files = await this.fileCache.listFiles();
-        const scanFiles = files.filter(({ name }) => name.startsWith(`${scanId}_`));
+        const scanFiles = files.filter(({ name }) => isScanFile(name));
         await Promise.all(scanFiles.map(({ name }) => this.fileCache.deleteFile(name)));
     }
 
