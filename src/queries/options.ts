@@ -51,11 +51,13 @@ export function getSamplesOptions(publicHttp: AxiosInstance): QueryDefinition<Sa
     };
 }
 
+export function fetchScanner(http: AxiosInstance): Promise<Scanner | null> {
+    return getOptionalData(http.get<Scanner>('/scanner'), 'scanner_not_paired');
+}
+
 export function getScannerOptions(account: Account | null): QueryDefinition<Scanner | null> {
     return {
         queryKey: queryKeys.scanner(account?.userId),
-        queryFn: account
-            ? () => getOptionalData(account.http.get<Scanner>('/scanner'), 'scanner_not_paired')
-            : skipToken,
+        queryFn: account ? () => fetchScanner(account.http) : skipToken,
     };
 }

@@ -4,12 +4,14 @@ import {
     type UseMutationResult,
     type UseQueryResult,
 } from '@tanstack/react-query';
+import type { AxiosInstance } from 'axios';
 
+import { hasErrorCode } from '@/api/errors';
 import { getOptionalData } from '@/api/requests';
 import type { PairingRequest, Scanner } from '@/api/types';
 import { useAccount, useSession } from '@/session/context';
 
-import { getScannerOptions } from './options';
+import { fetchScanner, getScannerOptions } from './options';
 import { useRefetchOnEvent } from './server-events';
 
 /** The scanner's heartbeat interval while someone stands on it. */
@@ -28,12 +30,27 @@ export function useLiveScanner(): UseQueryResult<Scanner | null> {
     return query;
 }
 
+/** A repeat after a lost response finds its claim token used, and the scanner already paired. */
+async function pairScanner(http: AxiosInstance, request: PairingRequest): Promise<Scanner> {
+    try {
+        return (await http.put<Scanner>('/scanner', request)).data;
+    } catch (error) {
+        const scanner = hasErrorCode(error, 'invalid_claim_token')
+            ? await fetchScanner(http)
+            : null;
+        if (scanner?.bleId !== request.bleId) {
+            throw error;
+        }
+        return scanner;
+    }
+}
+
 export function usePairScanner(): UseMutationResult<Scanner, Error, PairingRequest> {
     const session = useSession();
     return useMutation({
         mutationFn: async (request) => {
             const { http, cache } = session.getAccount();
-            const { data: scanner } = await http.put<Scanner>('/scanner', request);
+            const scanner = await pairScanner(http, request);
             await cache.saveScanner(scanner);
             return scanner;
         },

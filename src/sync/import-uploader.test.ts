@@ -9,6 +9,7 @@ const INPUT = {
     file: { uri: 'file:///picked/gym.obj', name: 'gym.obj', sizeBytes: 1000 },
     weightKg: 72.5,
     weightText: '72,5',
+    weightUnits: 'metric',
     localDate: '2026-03-01',
 };
 
@@ -55,6 +56,18 @@ test('a repeat after a lost response makes one scan', async () => {
 
     expect(result.current.upload.status).toBe('uploaded');
     expect(account.scans.size).toBe(1);
+});
+
+test('a repeat gets a new id once the scan of a lost response has failed', async () => {
+    const { result, api, runAction, advanceTime } = await renderSubject();
+    api.loseNextResponse('POST /scans/import');
+    await runAction(() => result.current.startImport(INPUT));
+    api.failScan(result.current.upload.scanId, 'height_mismatch');
+    await advanceTime(5000);
+
+    await runAction(() => result.current.startImport(INPUT));
+
+    expect(api.getScan(result.current.upload.scanId).state).toBe('processing');
 });
 
 test('the file is sent once when the access token has expired', async () => {

@@ -1,7 +1,7 @@
 import dayjs from 'dayjs';
 import { createStore } from 'zustand';
 
-import type { Scan } from '@/api/types';
+import type { Scan, Units } from '@/api/types';
 import type { PickedFile, UploadForm } from '@/services/files';
 
 import type { AccountContext } from './account-context';
@@ -14,6 +14,8 @@ export interface ImportInput {
     weightKg: number;
     /** The weight as typed, which refills the form after a failure. */
     weightText: string;
+    /** The units of weightText. The setting can change before the form is refilled. */
+    weightUnits: Units;
     /** YYYY-MM-DD in the phone's time zone. */
     localDate: string;
 }
@@ -55,12 +57,7 @@ export class ImportUploader {
 
     /** Starts the upload and returns the id of its scan. */
     startImport(input: ImportInput): string {
-        const { upload: lastUpload } = this.store.getState();
-        // The server may have received an unacknowledged upload; the same id makes one scan.
-        const scanId =
-            lastUpload && lastUpload.status !== 'uploaded' && isSameImport(lastUpload.input, input)
-                ? lastUpload.scanId
-                : this.context.services.device.createUuid();
+        const scanId = this.findRepeatedScanId(input) ?? this.context.services.device.createUuid();
         this.abortController.abort();
         this.abortController = new AbortController();
         void this.uploadFile(scanId, input, this.abortController.signal);
@@ -71,6 +68,15 @@ export class ImportUploader {
     clearImport(): void {
         this.abortController.abort();
         this.store.setState({ upload: null });
+    }
+
+    /** The server may have received an unacknowledged upload; the same id makes one scan. */
+    private findRepeatedScanId(input: ImportInput): string | null {
+        const { upload } = this.store.getState();
+        if (!upload || upload.status === 'uploaded' || !isSameImport(upload.input, input)) {
+            return null;
+        }
+        return this.context.cache.getScan(upload.scanId)?.state === 'failed' ? null : upload.scanId;
     }
 
     private async uploadFile(

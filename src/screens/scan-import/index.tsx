@@ -48,7 +48,7 @@ export function ScanImportScreen(): ReactNode {
     const { isDirty } = form.formState;
 
     const submitForm = form.handleSubmit(({ file, weight, localDate }) => {
-        setStartedScanId(startImport({ file, localDate, ...weight }));
+        setStartedScanId(startImport({ file, localDate, ...weight, weightUnits: units }));
         if (failedImport?.storedScanId) {
             // If this fails, the failed scan keeps its row, from which the user can delete it.
             deleteScan.mutate(failedImport.storedScanId);

@@ -173,6 +173,18 @@ describe('refused mesh', () => {
         expect(screen.getByLabelText('Weight')).toHaveDisplayValue('72,5');
     });
 
+    test('converts the typed weight after a change of units', async () => {
+        const app = await submitImport('170', { user: { units: 'imperial' } });
+        app.api.failScan(app.scanId, 'point_cloud');
+        app.account.user.units = 'metric';
+        await app.advanceTime(60_000);
+        await app.enterForeground();
+
+        await pressButton('Import again');
+
+        expect(screen.getByLabelText('Weight')).toHaveDisplayValue('77.1');
+    });
+
     test('is replaced by the next import', async () => {
         const app = await returnToForm();
 

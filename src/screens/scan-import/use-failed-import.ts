@@ -24,15 +24,22 @@ export function useFailedImport(scanId: string | undefined): FailedImport | null
     const { upload: latestUpload } = useScanImport();
     const scan = useScans().data?.find(({ id }) => id === scanId);
 
+    function formatWeightInput(weightKg: number): string {
+        return formatValue(convertToDisplayValue(weightKg, 'mass', units), 'weight');
+    }
+
     const upload = latestUpload?.scanId === scanId ? latestUpload : null;
     const typedValues = upload && {
         file: upload.input.file,
-        weight: upload.input.weightText,
+        weight:
+            upload.input.weightUnits === units
+                ? upload.input.weightText
+                : formatWeightInput(upload.input.weightKg),
         localDate: upload.input.localDate,
     };
 
     if (scan?.failureReason && scan.weightKg !== null) {
-        const weight = formatValue(convertToDisplayValue(scan.weightKg, 'mass', units), 'weight');
+        const weight = formatWeightInput(scan.weightKg);
         return {
             values: typedValues ?? { file: null, weight, localDate: scan.localDate },
             message: t('failure', describeFailure(scan.failureReason, true)),
