@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import FlaskConical from 'lucide-react-native/icons/flask-conical';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
@@ -8,7 +9,8 @@ import { StyleSheet } from 'react-native-unistyles';
 import { Icon } from '@/components/primitives/icon';
 import { Text } from '@/components/primitives/text';
 import { Touchable } from '@/components/primitives/touchable';
-import { useIsOffline, useSampleMode, useSessionMode } from '@/session/hooks';
+import { useAccount } from '@/session/context';
+import { useIsOffline, useSampleMode } from '@/session/hooks';
 
 const styles = StyleSheet.create((theme) => ({
     banner: {
@@ -39,9 +41,17 @@ const styles = StyleSheet.create((theme) => ({
 export function StatusBanner(): ReactNode {
     const { t } = useTranslation();
     const isOffline = useIsOffline();
-    const sessionMode = useSessionMode();
+    const hasAccount = useAccount() !== null;
     const { sample, exitSample } = useSampleMode();
     styles.useVariants({ isOffline });
+
+    function leaveSample(): void {
+        exitSample();
+        // Scan detail is also an account's route, so it would stay open on the sample's scan.
+        if (hasAccount) {
+            router.dismissTo('/');
+        }
+    }
 
     if (!isOffline && !sample) {
         return null;
@@ -49,7 +59,7 @@ export function StatusBanner(): ReactNode {
     const color = isOffline ? 'warningText' : 'text';
     const message = sample
         ? t(isOffline ? 'banner.sampleOffline' : 'banner.sample', { name: sample.displayName })
-        : t(sessionMode === 'account' ? 'banner.offline' : 'banner.offlineSignedOut');
+        : t(hasAccount ? 'banner.offline' : 'banner.offlineSignedOut');
     return (
         <View style={styles.banner}>
             <Icon icon={isOffline ? WifiOff : FlaskConical} color={color} size={16} />
@@ -59,7 +69,7 @@ export function StatusBanner(): ReactNode {
             {sample && (
                 <Touchable
                     aria-label={t('banner.exitLabel')}
-                    onPress={exitSample}
+                    onPress={leaveSample}
                     style={styles.exitLink}
                 >
                     <Text variant="captionStrong" color={isOffline ? color : 'accentText'}>

@@ -26,7 +26,10 @@ export function LogInScreen(): ReactNode {
     const submitForm = useSubmitHandler(form, logIn.mutateAsync, { email: 'email' });
 
     function openPasswordReset(): void {
-        router.push({ pathname: '/reset-password', params: { email: form.getValues('email') } });
+        router.navigate({
+            pathname: '/reset-password',
+            params: { email: form.getValues('email') },
+        });
     }
 
     return (

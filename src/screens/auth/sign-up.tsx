@@ -67,7 +67,7 @@ export function SignUpScreen(): ReactNode {
                 label={t('signUp.privacy')}
                 variant="text"
                 size="small"
-                onPress={() => router.push('/settings/privacy')}
+                onPress={() => router.navigate('/settings/privacy')}
             />
             <UnsavedChangesGuard
                 hasChanges={form.formState.isDirty && !form.formState.isSubmitting}

@@ -12,7 +12,7 @@ export function TabsLayout(): ReactNode {
     useEffect(() => {
         if (isSetupPending) {
             clearSetupPrompt();
-            router.push('/setup');
+            router.navigate('/setup');
         }
     }, [isSetupPending, clearSetupPrompt]);
 

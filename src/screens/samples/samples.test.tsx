@@ -33,6 +33,15 @@ test('exiting a sample with an account returns to its own scans', async () => {
     expect(screen.getByText('No scans yet')).toBeOnTheScreen();
 });
 
+test('exiting from a sample’s scan returns to the account’s own scans', async () => {
+    const app = await openSample('account');
+    await pressButton(/28\.0/);
+
+    await pressButton('Exit sample');
+
+    expect(app.getPathname()).toBe('/');
+});
+
 test('the picker shows a skeleton while loading', async () => {
     await renderApp({
         mode: 'signedOut',

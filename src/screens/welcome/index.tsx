@@ -46,17 +46,20 @@ export function WelcomeScreen(): ReactNode {
                     <Notice severity="warning" message={t('welcome.sessionExpired')} />
                 )}
                 <View style={styles.actions}>
-                    <Button label={t('signUp.action')} onPress={() => router.push('/sign-up')} />
+                    <Button
+                        label={t('signUp.action')}
+                        onPress={() => router.navigate('/sign-up')}
+                    />
                     <Button
                         label={t('logIn.action')}
                         variant="secondary"
-                        onPress={() => router.push('/log-in')}
+                        onPress={() => router.navigate('/log-in')}
                     />
                     <Button
                         label={t('welcome.exploreSamples')}
                         variant="text"
                         size="small"
-                        onPress={() => router.push('/samples')}
+                        onPress={() => router.navigate('/samples')}
                     />
                 </View>
             </ScreenBody>
