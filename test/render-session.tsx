@@ -1,3 +1,4 @@
+import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { render, screen } from '@testing-library/react-native';
 import { useEffect, type ReactNode } from 'react';
 
@@ -15,7 +16,9 @@ export async function renderWithSession(element: ReactNode, options: TestAppOpti
         render(
             <ServicesContext value={app.services}>
                 <SessionProvider fallback={null} renderError={() => null}>
-                    <FormatterProvider>{element}</FormatterProvider>
+                    <FormatterProvider>
+                        <BottomSheetModalProvider>{element}</BottomSheetModalProvider>
+                    </FormatterProvider>
                 </SessionProvider>
             </ServicesContext>,
         );

@@ -1,3 +1,4 @@
+import { Portal, PortalProvider } from '@gorhom/portal';
 import { useImperativeHandle, useState, type PropsWithChildren, type Ref } from 'react';
 import { ScrollView, View, type ScrollViewProps } from 'react-native';
 
@@ -5,6 +6,9 @@ interface ModalProps extends PropsWithChildren {
     ref: Ref<{ present(): void; dismiss(): void }>;
     onDismiss?(): void;
 }
+
+/** As in the library, a sheet renders in the provider, outside the screen that owns it. */
+export const BottomSheetModalProvider = PortalProvider;
 
 /** The library's mock shows a closed sheet's content, and its real modal needs native layout. */
 export function BottomSheetModal({ ref, onDismiss, children }: ModalProps) {
@@ -17,7 +21,11 @@ export function BottomSheetModal({ ref, onDismiss, children }: ModalProps) {
             setTimeout(() => onDismiss?.());
         },
     }));
-    return isPresented ? <View>{children}</View> : null;
+    return isPresented ? (
+        <Portal>
+            <View>{children}</View>
+        </Portal>
+    ) : null;
 }
 
 function renderScrollView(props: ScrollViewProps, ref: Ref<ScrollView>) {
