@@ -6,10 +6,8 @@ from pathlib import Path
 import numpy as np
 
 from statura.processing.errors import MeshRejectedError, RejectionReason
-from statura.processing.formats.glb import read_glb
 from statura.processing.formats.obj import read_obj
 from statura.processing.formats.ply import read_ply
-from statura.processing.formats.stl import read_stl
 from statura.processing.mesh import Mesh
 
 MAXIMUM_FILE_BYTES = 100_000_000
@@ -24,14 +22,6 @@ class MeshFormat(StrEnum):
     GLB = "glb"
 
 
-READERS = {
-    MeshFormat.PLY: read_ply,
-    MeshFormat.OBJ: read_obj,
-    MeshFormat.STL: read_stl,
-    MeshFormat.GLB: read_glb,
-}
-
-
 def load_mesh(mesh_bytes: bytes, mesh_format: MeshFormat) -> Mesh:
     """Return the file's triangles in its own unit and frame, or raise MeshRejectedError."""
     if len(mesh_bytes) > MAXIMUM_FILE_BYTES:
@@ -43,7 +33,7 @@ def load_mesh(mesh_bytes: bytes, mesh_format: MeshFormat) -> Mesh:
     try:
         # Non-finite values raise no warning here, because check_mesh reports them.
         with np.errstate(invalid="ignore", over="ignore"):
-            mesh = READERS[mesh_format](mesh_bytes)
+            mesh = read_mesh(mesh_bytes, mesh_format)
     except (ValueError, OverflowError) as error:
         raise MeshRejectedError(
             RejectionReason.CORRUPT_FILE, f"cannot read file as {mesh_format.name}: {error}"
@@ -62,6 +52,23 @@ def load_mesh_file(path: Path) -> Mesh:
         )
     with path.open("rb") as file:
         return load_mesh(file.read(MAXIMUM_FILE_BYTES + 1), mesh_format)
+
+
+def read_mesh(mesh_bytes: bytes, mesh_format: MeshFormat) -> Mesh:
+    # The readers that need trimesh are imported on use: it doubles the command's start-up time.
+    match mesh_format:
+        case MeshFormat.PLY:
+            return read_ply(mesh_bytes)
+        case MeshFormat.OBJ:
+            return read_obj(mesh_bytes)
+        case MeshFormat.STL:
+            from statura.processing.formats.stl import read_stl
+
+            return read_stl(mesh_bytes)
+        case MeshFormat.GLB:
+            from statura.processing.formats.glb import read_glb
+
+            return read_glb(mesh_bytes)
 
 
 def check_mesh(mesh: Mesh) -> None:

@@ -7,15 +7,18 @@ from typing import Literal
 from pydantic import BaseModel, ConfigDict, NonNegativeInt
 from pydantic.alias_generators import to_camel
 
-from statura.processing.formats.polygons import MAXIMUM_TRIANGLE_COUNT, check_triangle_count
+from statura.processing.formats.polygons import (
+    MAXIMUM_OBJECT_COUNT,
+    MAXIMUM_VERTEX_COUNT,
+    check_count,
+    check_triangle_count,
+)
 from statura.processing.formats.scenes import read_scene
 from statura.processing.mesh import Mesh
 
 # Magic, version, file length, JSON chunk length and JSON chunk type.
 HEADER = struct.Struct("<4sIII4s")
 MAXIMUM_JSON_BYTES = 2_000_000
-MAXIMUM_OBJECT_COUNT = 1_000
-MAXIMUM_VERTEX_COUNT = 4 * MAXIMUM_TRIANGLE_COUNT
 # The buffer views cover the data once, and the accessors once more.
 MAXIMUM_DECLARED_BYTES_RATIO = 4
 TRIANGLES_MODE = 4
@@ -90,8 +93,7 @@ def parse_document(file_bytes: bytes) -> Document:
     if len(file_bytes) < HEADER.size or not file_bytes.startswith(b"glTF"):
         raise ValueError("file has no GLB header")
     _, _, _, json_length, _ = HEADER.unpack_from(file_bytes)
-    if json_length > MAXIMUM_JSON_BYTES:
-        raise ValueError(f"JSON chunk has {json_length} bytes; maximum is {MAXIMUM_JSON_BYTES}")
+    check_count("bytes of JSON", json_length, MAXIMUM_JSON_BYTES)
     return Document.model_validate_json(file_bytes[HEADER.size : HEADER.size + json_length])
 
 
@@ -118,16 +120,12 @@ def check_instances(document: Document) -> None:
             vertex_count += instance_count * count_vertices(document, primitive)
             triangle_count += instance_count * count_triangles(document, primitive)
     check_triangle_count(triangle_count)
-    if primitive_count > MAXIMUM_OBJECT_COUNT or vertex_count > MAXIMUM_VERTEX_COUNT:
-        raise ValueError(
-            f"scene has {primitive_count} primitives and {vertex_count} vertices; "
-            f"maximums are {MAXIMUM_OBJECT_COUNT} and {MAXIMUM_VERTEX_COUNT}"
-        )
+    check_count("primitives", primitive_count, MAXIMUM_OBJECT_COUNT)
+    check_count("vertices", vertex_count, MAXIMUM_VERTEX_COUNT)
 
 
 def check_hierarchy(document: Document) -> None:
-    if len(document.nodes) > MAXIMUM_OBJECT_COUNT:
-        raise ValueError(f"file has {len(document.nodes)} nodes; maximum is {MAXIMUM_OBJECT_COUNT}")
+    check_count("nodes", len(document.nodes), MAXIMUM_OBJECT_COUNT)
     roots = {root for scene in document.scenes for root in scene.nodes}
     children = [child for node in document.nodes for child in node.children]
     if len(roots.union(children)) < len(roots) + len(children):

@@ -9,15 +9,24 @@ from io import BytesIO, TextIOWrapper
 
 import numpy as np
 
-from statura.processing.formats.polygons import check_triangle_count, triangulate_polygons
+from statura.processing.formats.polygons import (
+    MAXIMUM_VERTEX_COUNT,
+    check_count,
+    check_triangle_count,
+    triangulate_polygons,
+)
 from statura.processing.mesh import Mesh
 
 MAXIMUM_LINE_LENGTH = 100_000
+# Positions, normals and texture coordinates each take one line for each vertex.
+MAXIMUM_LINE_COUNT = 3 * MAXIMUM_VERTEX_COUNT
 HEADER_KEYWORDS = frozenset({"mtllib", "usemtl", "o", "g", "s"})
 
 
 def read_obj(file_bytes: bytes) -> Mesh:
     check_triangle_count(file_bytes.count(b"\nf "))
+    check_count("vertices", file_bytes.count(b"\nv "), MAXIMUM_VERTEX_COUNT)
+    check_count("lines", max(file_bytes.count(b"\n"), file_bytes.count(b"\r")), MAXIMUM_LINE_COUNT)
     coordinates, corners, corner_counts = array("d"), array("q"), array("q")
     has_other_content = False
     text = TextIOWrapper(BytesIO(file_bytes), encoding="utf-8-sig", errors="replace")
@@ -33,6 +42,7 @@ def read_obj(file_bytes: bytes) -> Mesh:
                     # Indices start at 1; a negative one counts back from the latest vertex.
                     index = int(reference.partition("/")[0])
                     corners.append(index - 1 if index >= 0 else index + len(coordinates) // 3)
+                check_triangle_count(len(corners) - 2 * len(corner_counts))
             case ["v" | "f", *values]:
                 raise ValueError(f"line {line_number} has {len(values)} values; minimum is 3")
             case [keyword, *_] if keyword not in HEADER_KEYWORDS:

@@ -13,7 +13,13 @@ import numpy as np
 from numpy.typing import NDArray
 
 from statura.processing.arrays import FloatArray, IntArray
-from statura.processing.formats.polygons import check_triangle_count, triangulate_polygons
+from statura.processing.errors import MeshRejectedError, RejectionReason
+from statura.processing.formats.polygons import (
+    MAXIMUM_VERTEX_COUNT,
+    check_count,
+    check_triangle_count,
+    triangulate_polygons,
+)
 from statura.processing.mesh import Mesh
 
 HEADER_PATTERN = re.compile(rb"ply\s.*?^[ \t]*end_header[ \t]*\r?\n", re.DOTALL | re.MULTILINE)
@@ -26,6 +32,7 @@ TYPE_CODES = {
 }
 CORNER_PROPERTY_NAMES = ("vertex_indices", "vertex_index")
 BATCH_RECORD_COUNT = 2048
+MAXIMUM_SKIPPED_RECORD_COUNT = 100_000
 
 
 @dataclass(frozen=True)
@@ -50,7 +57,7 @@ class Element:
 class RecordReader:
     """Reads the elements of a binary body in order."""
 
-    def __init__(self, body: bytes) -> None:
+    def __init__(self, body: memoryview) -> None:
         self._body = body
         self._offset = 0
 
@@ -59,7 +66,7 @@ class RecordReader:
         remaining_count = element.record_count
         while remaining_count > 0:
             record_type = self._read_record_type(element)
-            available_count = (len(self._body) - self._offset) // record_type.itemsize
+            available_count = (self._body.nbytes - self._offset) // record_type.itemsize
             if available_count == 0:
                 raise ValueError(f"file ends before {remaining_count} {element.name} records")
             count = min(remaining_count, available_count, BATCH_RECORD_COUNT)
@@ -92,14 +99,15 @@ def read_ply(file_bytes: bytes) -> Mesh:
     if header is None:
         raise ValueError("file has no PLY header")
     encoding, elements = parse_header(header[0].decode("ascii", errors="replace"))
+    check_elements(elements)
     body = file_bytes[header.end() :]
-    if encoding == "ascii":
-        # Parsed, an ASCII body is a binary body in which every value is a double.
-        body = np.fromstring(body, sep=" ").tobytes()
-
-    reader = RecordReader(body)
+    # Parsed, an ASCII body is a binary body in which every value is a double.
+    reader = RecordReader(
+        np.fromstring(body, sep=" ").data if encoding == "ascii" else memoryview(body)
+    )
     vertices: FloatArray = np.empty((0, 3))
     faces: IntArray = np.empty((0, 3), dtype=np.int64)
+    skipped_count = 0
     for element in elements:
         batches = reader.read_batches(element)
         if element.name == "vertex":
@@ -107,8 +115,11 @@ def read_ply(file_bytes: bytes) -> Mesh:
         elif element.name == "face":
             faces = read_faces(element, batches)
         else:
-            for _ in batches:
-                continue
+            skipped_count += element.record_count
+            check_count(
+                "other records before its geometry", skipped_count, MAXIMUM_SKIPPED_RECORD_COUNT
+            )
+            list(batches)
         if len(vertices) > 0 and len(faces) > 0:
             break
     return Mesh(vertices.astype(np.float64), faces)
@@ -129,8 +140,20 @@ def parse_header(header: str) -> tuple[str, list[Element]]:
                 elements[-1].properties.append(Property(name, *types))
             case ["property", value_type, name] if elements:
                 elements[-1].properties.append(Property(name, get_type(value_type, encoding)))
-    check_triangle_count(sum(item.record_count for item in elements if item.name == "face"))
+            case ["element" | "property", *_]:
+                raise ValueError(f"malformed header line {line!r}")
     return encoding, [item for item in elements if item.record_count > 0 and item.properties]
+
+
+def check_elements(elements: list[Element]) -> None:
+    """Refuse what the header alone rules out, before the body is parsed."""
+    counts = {element.name: element.record_count for element in elements}
+    if len(counts) < len(elements):
+        raise ValueError("header declares an element twice")
+    if "vertex" in counts and "face" not in counts:
+        raise MeshRejectedError(RejectionReason.POINT_CLOUD, "header declares no faces")
+    check_triangle_count(counts.get("face", 0))
+    check_count("vertices", counts.get("vertex", 0), MAXIMUM_VERTEX_COUNT)
 
 
 def get_type(type_name: str, encoding: str) -> np.dtype[np.generic]:

@@ -7,6 +7,9 @@ from statura.processing.errors import MeshRejectedError, RejectionReason
 from statura.processing.geometry.sections import expand_ranges
 
 MAXIMUM_TRIANGLE_COUNT = 2_000_000
+# More than any scan within the triangle limit has, even with three vertices for each triangle.
+MAXIMUM_VERTEX_COUNT = 4 * MAXIMUM_TRIANGLE_COUNT
+MAXIMUM_OBJECT_COUNT = 1_000
 
 
 def check_triangle_count(triangle_count: int) -> None:
@@ -15,6 +18,11 @@ def check_triangle_count(triangle_count: int) -> None:
             RejectionReason.TOO_MANY_TRIANGLES,
             f"mesh has at least {triangle_count} triangles; maximum is {MAXIMUM_TRIANGLE_COUNT}",
         )
+
+
+def check_count(name: str, count: int, maximum_count: int) -> None:
+    if count > maximum_count:
+        raise ValueError(f"file has {count} {name}; maximum is {maximum_count}")
 
 
 def triangulate_polygons(corners: IntArray, corner_counts: IntArray) -> IntArray:

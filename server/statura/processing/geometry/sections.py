@@ -69,8 +69,8 @@ def compute_contour(section: Section) -> Contour | None:
     if len(section.edges) == 0:
         return None
     projections = HULL_DIRECTIONS @ section.points.T
-    extremes = section.points[np.append(projections.argmax(axis=1), projections.argmin(axis=1))]
-    sides = np.diff(extremes, axis=0, append=extremes[:1])
+    extremes = section.points[np.concatenate([projections.argmax(1), projections.argmin(1)])]
+    sides = np.concatenate([extremes[1:], extremes[:1]]) - extremes
     side_lengths = np.hypot(*sides.T)
     areas = (extremes[:, 0] * sides[:, 1] - extremes[:, 1] * sides[:, 0]) / 2
     if areas.sum() < MINIMUM_CONTOUR_AREA_M2:

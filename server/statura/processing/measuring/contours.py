@@ -9,7 +9,7 @@ from statura.processing.measuring.segments import Segment, SegmentName
 from statura.processing.sites import Site
 
 # A site is the largest contour in a (first, last) range of fractions of the body's height.
-SEARCH_STEP_H = 0.0025
+SEARCH_STEP_H = 0.005
 ILIAC_CREST_LEVEL_H = 0.607
 
 # Ranges of the level at which the plane meets the segment's axis.

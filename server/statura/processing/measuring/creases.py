@@ -8,7 +8,7 @@ import numpy as np
 
 from statura.processing.arrays import FloatArray
 
-MAXIMUM_STEP_COLUMNS = 15
+MAXIMUM_STEP_DEVIATIONS = 7
 # A path whose total score is higher by this much is e times as probable.
 SCORE_SCALE = 0.05
 # Keeps the product of the two passes from underflowing to zero.
@@ -45,7 +45,8 @@ def trace_path(scores: FloatArray, step_deviation: float) -> FloatArray:
     the forward-backward algorithm gives its distribution. Unlike the single best path, the expected
     path changes continuously with scores.
     """
-    steps = np.arange(-MAXIMUM_STEP_COLUMNS, MAXIMUM_STEP_COLUMNS + 1)
+    maximum_step = round(MAXIMUM_STEP_DEVIATIONS * step_deviation)
+    steps = np.arange(-maximum_step, maximum_step + 1)
     step_weights = np.exp(-((steps / step_deviation) ** 2) / 2)
     likelihoods = np.exp(scores / SCORE_SCALE)
     forward = predict_rows(likelihoods, step_weights)

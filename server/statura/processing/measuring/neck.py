@@ -14,7 +14,7 @@ from statura.processing.geometry.depth_map import compute_depth_map
 from statura.processing.geometry.sections import Contour, Section, compute_contour, compute_sections
 from statura.processing.mesh import Mesh, Y
 
-NECK_LEVELS_H = np.linspace(0.83, 0.89, 25)
+NECK_LEVELS_H = np.linspace(0.83, 0.89, 13)
 TILTS_DEGREES = (5, 10, 15, 20, 25)
 # Every plane that is searched crosses the body within these levels.
 SURFACE_LEVELS_H = (0.77, 0.96)
@@ -27,7 +27,9 @@ MINIMUM_WIDENING_H = 0.002
 def find_neck_contour(body: Mesh, height_m: float) -> Contour:
     levels_h = body.vertices[body.faces[:, 0], Y] / height_m
     surface = body.select_faces((levels_h > SURFACE_LEVELS_H[0]) & (levels_h < SURFACE_LEVELS_H[1]))
-    horizontal_contour = find_smallest_contour(surface, VERTICAL_AXIS, height_m)
+    center = np.average(surface.face_centers, axis=0, weights=surface.face_areas)
+    vertical_axis = Axis(center, VERTICAL_AXIS.direction)
+    horizontal_contour = find_smallest_contour(surface, vertical_axis, height_m)
     axes = [
         Axis(horizontal_contour.centroid, np.array([0, np.cos(tilt), np.sin(tilt)]))
         for tilt in np.radians(TILTS_DEGREES)
@@ -59,7 +61,8 @@ def trim_at_constrictions(
     section: Section, depths: FloatArray, widths: FloatArray, minimum_widening: float
 ) -> Section:
     """Keep the part of section between the constrictions on either side of its widest point."""
-    widest = int(widths.argmax())
+    # Hair can be wider than the neck, but it hangs behind the axis.
+    widest = int(np.where(depths >= 0, widths, 0).argmax())
     back = depths[widest - find_constriction(widths[widest::-1], minimum_widening)]
     front = depths[widest + find_constriction(widths[widest:], minimum_widening)]
     edge_depths = section.edges[:, :, 1]

@@ -23,7 +23,7 @@ COLUMNS_H = np.arange(-0.75, 0.75, COLUMN_STEP_H)
 # Several times a body's values. They bound the time and memory that sections take.
 MAXIMUM_EXTENT_H = 3
 MAXIMUM_AREA_H2 = 8
-MAXIMUM_TOTAL_EDGE_LENGTH_H = 20_000
+MAXIMUM_EDGE_LENGTH_TO_EXTENT_RATIO = 20_000
 
 FOOT_ROWS = slice(0, 4)
 ANKLE_ROWS = slice(4, 13)
@@ -59,6 +59,7 @@ class Proportions:
 
 def check_anatomy(mesh: Mesh) -> None:
     """Raise MeshRejectedError unless the mesh, in the standard frame, is a whole standing body."""
+    check_edge_length(mesh)
     check_surface_size(mesh)
     proportions = compute_proportions(mesh)
     pose_fault, missing_part = find_pose_fault(proportions), find_missing_part(proportions)
@@ -73,11 +74,17 @@ def check_anatomy(mesh: Mesh) -> None:
     )
 
 
+def check_edge_length(mesh: Mesh) -> None:
+    """Refuse triangles that join distant points at random, in any unit and orientation."""
+    extent = max(np.ptp(coordinates) for coordinates in mesh.vertices.T)
+    if compute_half_edge_lengths(mesh).sum() > MAXIMUM_EDGE_LENGTH_TO_EXTENT_RATIO * extent:
+        raise MeshRejectedError(RejectionReason.NOT_A_BODY, "triangles do not form a surface")
+
+
 def check_surface_size(mesh: Mesh) -> None:
     if (
         np.ptp(mesh.vertices) >= MAXIMUM_EXTENT_H * mesh.height
         or mesh.face_areas.sum() > MAXIMUM_AREA_H2 * mesh.height**2
-        or compute_half_edge_lengths(mesh).sum() > MAXIMUM_TOTAL_EDGE_LENGTH_H * mesh.height
     ):
         raise MeshRejectedError(
             RejectionReason.NOT_A_BODY, "mesh has far more surface than a body of its height"

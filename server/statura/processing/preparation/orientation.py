@@ -45,7 +45,7 @@ def move_to_origin(mesh: Mesh) -> Mesh:
     x, z = (
         compute_weighted_median(mesh.face_centers[:, index], mesh.face_areas) for index in (X, Z)
     )
-    return Mesh(mesh.vertices - [x, mesh.vertices[:, Y].min(), z], mesh.faces)
+    return Mesh(mesh.vertices - [x, mesh.face_centers[:, Y].min(), z], mesh.faces)
 
 
 def compute_elongation(mesh: Mesh, axis_index: int) -> float:

@@ -1,8 +1,10 @@
 """Run the preparation stages in order."""
 
+import numpy as np
+
 from statura.processing.geometry.topology import weld_vertices
 from statura.processing.mesh import Mesh
-from statura.processing.preparation.anatomy import check_anatomy
+from statura.processing.preparation.anatomy import check_anatomy, check_edge_length
 from statura.processing.preparation.fragments import remove_fragments
 from statura.processing.preparation.orientation import (
     move_to_origin,
@@ -21,6 +23,7 @@ def prepare_body(mesh: Mesh, profile_height_m: float | None) -> Mesh:
     The standard frame is in meters, with Y up, the body facing +Z, the person's left at +X, the
     feet on y = 0 and the body's axis on x = z = 0.
     """
+    check_edge_length(mesh)
     mesh = remove_fragments(weld_vertices(mesh))
     mesh = rotate_upright(mesh)
     mesh = remove_platform(mesh)
@@ -28,8 +31,12 @@ def prepare_body(mesh: Mesh, profile_height_m: float | None) -> Mesh:
     mesh = Mesh(mesh.vertices * infer_meters_per_unit(mesh.height, profile_height_m), mesh.faces)
     mesh = wind_outward(mesh)
     mesh = fill_holes(mesh)
-    mesh = smooth_surface(mesh)
     mesh = move_to_origin(mesh)
     check_anatomy(mesh)
     check_height(mesh.height, profile_height_m)
-    return mesh
+    return clamp_to_floor(smooth_surface(mesh))
+
+
+def clamp_to_floor(mesh: Mesh) -> Mesh:
+    """Undo the millimeter by which smoothing bulges the soles."""
+    return Mesh(mesh.vertices.clip(min=[-np.inf, 0, -np.inf]), mesh.faces)
