@@ -139,6 +139,8 @@ export function Sheet({
             backdropComponent={SheetBackdrop}
             backgroundComponent={SheetBackground}
             handleComponent={SheetHandle}
+            // Content panning holds a list at offset 0 while the sheet opens.
+            enableContentPanningGesture={!hasList}
             enableDynamicSizing={!hasList}
             snapPoints={hasList ? LIST_SNAP_POINTS : undefined}
             stackBehavior="push"
