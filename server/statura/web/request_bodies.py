@@ -34,7 +34,7 @@ def read_json_body() -> None:
 
 def read_upload_body() -> None:
     """Spool the form of an upload route to disk. An excessive Content-Length is refused unread."""
-    if request.endpoint not in UPLOAD_ENDPOINTS:
+    if request.endpoint not in UPLOAD_ENDPOINTS or request.method == "OPTIONS":
         return
     # Return the connection to the pool, so that slow uploads cannot exhaust it.
     db.session.commit()

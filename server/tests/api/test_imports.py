@@ -83,3 +83,7 @@ def test_weight_measured_by_a_scanner_cannot_be_corrected(client, capture_id):
     response = client.patch(f"/scans/{capture_id}", json={"weightKg": 60})
 
     assert response.json["code"] == "scan_not_imported"
+
+
+def test_browser_preflight_needs_no_form(anonymous_client):
+    assert anonymous_client.options("/scans/import").status_code == 200
