@@ -1,4 +1,5 @@
 import {
+    skipToken,
     useMutation,
     useQuery,
     type UseMutationResult,
@@ -16,7 +17,7 @@ import { useUser } from './profile';
 
 /**
  * - denied: the user has just refused every metric.
- * - revoked: the account is connected, but this phone has no permission.
+ * - revoked: the account is connected, but has no permission on this phone.
  * - partial: connected, with permission for only some metrics.
  */
 export type HealthStatus =
@@ -40,10 +41,13 @@ const IDLE_SYNC_STORE = createStore<HealthSyncState>(() => ({ isSyncing: false, 
  */
 export function useGrantedMetrics(): UseQueryResult<HealthMetric[] | null> {
     const { healthStore } = useServices();
+    const account = useAccount();
     return useQuery({
-        queryKey: queryKeys.grantedMetrics(),
-        queryFn: async () =>
-            (await healthStore.isAvailable()) ? healthStore.getGrantedMetrics() : null,
+        queryKey: queryKeys.grantedMetrics(account?.userId),
+        queryFn: account
+            ? async () =>
+                  (await healthStore.isAvailable()) ? account.healthSync.getGrantedMetrics() : null
+            : skipToken,
         staleTime: 0,
     });
 }
@@ -52,13 +56,13 @@ function useConnectHealth(): HealthConnection['connect'] {
     const session = useSession();
     return useMutation({
         mutationFn: async () => {
-            const { cache, healthSync } = session.getAccount();
+            const { cache, healthSync, userId } = session.getAccount();
             const grantedMetrics = await session.services.healthStore.requestPermission();
-            session.queryClient.setQueryData(queryKeys.grantedMetrics(), grantedMetrics);
+            session.queryClient.setQueryData(queryKeys.grantedMetrics(userId), grantedMetrics);
             if (grantedMetrics.length === 0) {
                 return false;
             }
-            healthSync.requireFullSync();
+            healthSync.connectPhone();
             await cache.patchUser({ healthConnected: true });
             void healthSync.syncScans();
             return true;

@@ -20,5 +20,5 @@ export const queryKeys = {
         format,
     ],
     scanFilePrefetch: (scan: Scan): QueryKey => ['scanFilePrefetch', scan.id, scan.metricsVersion],
-    grantedMetrics: (): QueryKey => ['grantedMetrics'],
+    grantedMetrics: (userId: string | undefined): QueryKey => ['grantedMetrics', userId],
 };

@@ -35,14 +35,14 @@ export class Account {
         const { http, cache, recordPrefix } = this;
         const context = { services, connectivity, records, http, cache, recordPrefix };
         this.editQueue = new EditQueue(context);
-        this.healthSync = new HealthSync(context);
+        this.healthSync = new HealthSync(context, userId);
         this.importUploader = new ImportUploader(context);
     }
 
     async close(): Promise<void> {
         this.editQueue.close();
         this.healthSync.close();
-        this.importUploader.clearImport();
+        this.importUploader.close();
         await this.client.close();
     }
 }

@@ -7,6 +7,7 @@ import { getStoredValue } from '@/helpers/metrics';
 import type { HealthMetric } from '@/services/health-store';
 
 import type { AccountContext } from './account-context';
+import { HealthOwner } from './health-owner';
 
 export interface HealthSyncState {
     isSyncing: boolean;
@@ -23,20 +24,32 @@ interface HealthRecord {
 export class HealthSync {
     readonly store = createStore<HealthSyncState>(() => ({ isSyncing: false, error: null }));
     private readonly record: StoreApi<HealthRecord>;
+    private readonly owner: HealthOwner;
     private isRunning = false;
     private isRunRequested = false;
     private isClosed = false;
 
-    constructor(private readonly context: AccountContext) {
+    constructor(
+        private readonly context: AccountContext,
+        userId: string,
+    ) {
         const { records, recordPrefix } = context;
+        this.owner = new HealthOwner(records, userId);
         this.record = records.createPersistedStore<HealthRecord>(`${recordPrefix}health`, {
             writtenMetrics: null,
         });
     }
 
-    /** Makes runs write every ready scan, synced or not, until one run completes. */
-    requireFullSync(): void {
+    /** Resolves with no metric while the phone's permission belongs to another account. */
+    async getGrantedMetrics(): Promise<HealthMetric[]> {
+        const { healthStore } = this.context.services;
+        return this.owner.isAnotherAccount() ? [] : healthStore.getGrantedMetrics();
+    }
+
+    /** Takes over the phone's permission. Runs write every ready scan until one run completes. */
+    connectPhone(): void {
         if (!this.isClosed) {
+            this.owner.claimOwnership();
             this.record.setState({ writtenMetrics: [] });
         }
     }
@@ -69,7 +82,7 @@ export class HealthSync {
     }
 
     private async runSync(): Promise<void> {
-        const metrics = await this.context.services.healthStore.getGrantedMetrics();
+        const metrics = await this.getGrantedMetrics();
         const readyScans = this.context.cache.getScans()?.filter(isReadyScan);
         if (!readyScans) {
             return;
