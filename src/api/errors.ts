@@ -2,7 +2,8 @@ import { i18n } from '@/locale';
 
 import type { ErrorCode } from './types';
 
-type ApiErrorCode = ErrorCode | 'network_unavailable' | 'unexpected_response';
+type ApiErrorCode =
+    ErrorCode | 'network_unavailable' | 'unexpected_response' | 'upload_interrupted';
 
 /** Statuses in the 4xx range after which the same request can succeed. */
 const TEMPORARY_STATUSES = [401, 408, 429];

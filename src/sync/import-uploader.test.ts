@@ -37,6 +37,15 @@ test('a finished upload adds its scan', async () => {
     ]);
 });
 
+test('a finished upload is not offered again after a relaunch', async () => {
+    const { result, runAction, relaunch } = await renderSubject();
+    await runAction(() => result.current.startImport(INPUT));
+
+    await relaunch();
+
+    expect(result.current.upload).toBeNull();
+});
+
 test('a refusal keeps the input and names the cause', async () => {
     const { result, api, runAction } = await renderSubject();
     api.failRequests('POST /scans/import', { status: 413, code: 'file_too_large' });
@@ -88,6 +97,19 @@ test('a cancelled upload reports no failure', async () => {
     await runAction(releaseResponses);
 
     expect(result.current.upload).toBeNull();
+});
+
+test.each([
+    ['discarding the import', ({ result, runAction }) => runAction(result.current.clearImport)],
+    ['a relaunch', ({ relaunch }) => relaunch()],
+])('%s deletes the copy of the picked file', async (_name, runStep) => {
+    const app = await renderSubject();
+    await app.runAction(() => app.result.current.startImport(INPUT));
+    app.services.fileExchange.deletePickedFilesCount = 0;
+
+    await runStep(app);
+
+    expect(app.services.fileExchange.deletePickedFilesCount).toBe(1);
 });
 
 test.each([

@@ -1,6 +1,7 @@
 import dayjs from 'dayjs';
 import { createStore } from 'zustand';
 
+import { ApiError } from '@/api/errors';
 import type { Scan, Units } from '@/api/types';
 import type { PickedFile, UploadForm } from '@/services/files';
 
@@ -51,9 +52,14 @@ function isSameImport(first: ImportInput, second: ImportInput): boolean {
 /** Owns the upload of an imported mesh, which outlives the screen that starts it. */
 export class ImportUploader {
     readonly store = createStore<ImportState>(() => ({ upload: null }));
+    /** The record exists while an upload runs, so the next launch can report a force-quit. */
+    private readonly recordKey: string;
     private abortController = new AbortController();
 
-    constructor(private readonly context: AccountContext) {}
+    constructor(private readonly context: AccountContext) {
+        this.recordKey = `${context.recordPrefix}upload`;
+        this.restoreInterruptedUpload();
+    }
 
     /** Starts the upload and returns the id of its scan. */
     startImport(input: ImportInput): string {
@@ -64,10 +70,25 @@ export class ImportUploader {
         return scanId;
     }
 
-    /** Aborts a running upload and discards its input. */
+    /** Aborts a running upload and discards its input, with the copy of its file. */
     clearImport(): void {
         this.abortController.abort();
+        this.context.records.deleteRecord(this.recordKey);
+        void this.context.services.fileExchange.deletePickedFiles();
         this.store.setState({ upload: null });
+    }
+
+    close(): void {
+        this.abortController.abort();
+    }
+
+    private restoreInterruptedUpload(): void {
+        const upload = this.context.records.readRecord<ImportUpload>(this.recordKey);
+        this.clearImport();
+        if (upload) {
+            const error = new ApiError('upload_interrupted', `upload ${upload.scanId} was aborted`);
+            this.store.setState({ upload: { ...upload, status: 'failed', error } });
+        }
     }
 
     /** The server may have received an unacknowledged upload; the same id makes one scan. */
@@ -98,6 +119,7 @@ export class ImportUploader {
                 this.store.setState({ upload });
             }
         };
+        this.context.records.writeRecord(this.recordKey, upload);
         this.store.setState({ upload });
         try {
             // Refreshes an expired access token with a small request, so the file is sent once.
@@ -115,6 +137,9 @@ export class ImportUploader {
             updateUpload({ status: 'uploaded', progress: 1 });
         } catch (error) {
             updateUpload({ status: 'failed', error });
+        }
+        if (!signal.aborted) {
+            this.context.records.deleteRecord(this.recordKey);
         }
     }
 

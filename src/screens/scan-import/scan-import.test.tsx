@@ -118,6 +118,18 @@ describe('running upload', () => {
         expect(screen.getByRole('button', { name: /Uploading · 50%/ })).toBeOnTheScreen();
     });
 
+    test('is offered again after a force-quit, with the typed values', async () => {
+        const app = await submitImport('72,5', {
+            prepare: ({ api }) => api.holdResponses('GET /me'),
+        });
+        await app.relaunch();
+
+        await pressButton(/Import didn’t finish/);
+
+        expect(screen.getByRole('alert')).toHaveTextContent(/Choose the file again/);
+        expect(screen.getByLabelText('Weight')).toHaveDisplayValue('72,5');
+    });
+
     test('can be cancelled', async () => {
         const app = await startUpload();
 

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { getErrorMessage, getFieldErrorMessages } from '@/api/errors';
+import { getErrorMessage, getFieldErrorMessages, hasErrorCode } from '@/api/errors';
 import { describeFailure } from '@/helpers/failures';
 import { convertToDisplayValue } from '@/helpers/units';
 import { useFormatter } from '@/hooks/use-formatter';
@@ -30,7 +30,7 @@ export function useFailedImport(scanId: string | undefined): FailedImport | null
 
     const upload = latestUpload?.scanId === scanId ? latestUpload : null;
     const typedValues = upload && {
-        file: upload.input.file,
+        file: hasErrorCode(upload.error, 'upload_interrupted') ? null : upload.input.file,
         weight:
             upload.input.weightUnits === units
                 ? upload.input.weightText
