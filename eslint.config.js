@@ -49,6 +49,14 @@ module.exports = defineConfig([
         rules: {
             '@typescript-eslint/explicit-module-boundary-types': 'error',
             '@typescript-eslint/no-non-null-assertion': 'error',
+            'no-restricted-properties': [
+                'error',
+                {
+                    object: 'router',
+                    property: 'push',
+                    message: 'A double tap pushes the screen twice; call router.navigate.',
+                },
+            ],
             'import/no-restricted-paths': [
                 'error',
                 { zones: [...layerZones, { target: './src', from: ['./dev', './test'] }] },

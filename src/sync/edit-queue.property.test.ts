@@ -19,7 +19,8 @@ const STEP_ARGUMENTS = {
     setOffline: [fc.boolean()],
     setDelay: [fc.constantFrom(0, 300, 2000)],
     loseResponse: [route],
-    delayRequest: [route],
+    delayEditRequest: [],
+    delayRefreshRequest: [],
     deliverDelayedRequests: [],
     failRequest: [route, fc.constantFrom(408, 429, 503)],
     expireAccessTokens: [],
@@ -28,13 +29,15 @@ const STEP_ARGUMENTS = {
 };
 
 const step = fc.oneof(
-    ...Object.entries(STEP_ARGUMENTS).map(([name, arbitraries]) =>
-        fc.record({
+    ...Object.entries(STEP_ARGUMENTS).map(([name, arbitraries]) => ({
+        // An ordering fault needs a delayed request and two edits of one field.
+        weight: /edit/i.test(name) ? 4 : 1,
+        arbitrary: fc.record({
             name: fc.constant(name),
             values: fc.tuple(...arbitraries),
-            pauseMs: fc.constantFrom(0, 400, 1000),
+            pauseMs: fc.constantFrom(0, 400, 1000, 5000),
         }),
-    ),
+    })),
 );
 
 function useSubject() {
@@ -60,7 +63,8 @@ function createStepRunners({ result, api, ...app }, expectedScans) {
         setOffline: app.setOffline,
         setDelay: (delayMs) => (api.delayMs = delayMs),
         loseResponse: (route) => api.loseNextResponse(route),
-        delayRequest: (route) => api.delayNextRequest(route),
+        delayEditRequest: () => api.delayNextRequest('PATCH /scans/:id'),
+        delayRefreshRequest: () => api.delayNextRequest('POST /auth/refresh'),
         deliverDelayedRequests: () => api.deliverDelayedRequests(),
         failRequest: (route, status) => api.failRequests(route, { status, count: 1 }),
         expireAccessTokens: () => api.expireAccessTokens(),
@@ -70,7 +74,7 @@ function createStepRunners({ result, api, ...app }, expectedScans) {
 }
 
 test('the last edit always shows and reaches the server, and nobody is logged out', async () => {
-    const steps = fc.array(step, { maxLength: 40, size: 'max' });
+    const steps = fc.array(step, { minLength: 10, maxLength: 40, size: 'max' });
     const property = fc.asyncProperty(steps, async (steps) => {
         const scans = SCAN_IDS.map((id) => buildScan({ id }));
         const app = await renderSessionHook(useSubject, { scans });
