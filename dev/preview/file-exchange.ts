@@ -24,6 +24,7 @@ export const fileExchange: FileExchange = {
         pickedFiles.set(uri, file);
         return { uri, name: file.name, sizeBytes: file.size };
     },
+    deletePickedFiles: async () => pickedFiles.clear(),
     createUploadConfig({ fields, fileFieldName, file: { uri } }) {
         const file = pickedFiles.get(uri);
         if (!file) {

@@ -35,6 +35,8 @@ export interface UploadForm {
 export interface FileExchange {
     /** Resolves with null when the user cancels. */
     pickFile(): Promise<PickedFile | null>;
+    /** Deletes the copies that pickFile made. The user's own files stay. */
+    deletePickedFiles(): Promise<void>;
     /** Returns the options of a multipart POST request that streams form.file from disk. */
     createUploadConfig(form: UploadForm): AxiosRequestConfig;
     shareCsvFile(uri: string, name: string): Promise<void>;

@@ -62,9 +62,14 @@ export class FakeFileExchange implements FileExchange {
         sizeBytes: 4_200_000,
     };
     readonly sharedFiles: { uri: string; name: string }[] = [];
+    deletePickedFilesCount = 0;
 
     async pickFile(): Promise<PickedFile | null> {
         return this.pickedFile;
+    }
+
+    async deletePickedFiles(): Promise<void> {
+        this.deletePickedFilesCount += 1;
     }
 
     /** The body is JSON, in which the file's field holds its name. */

@@ -57,6 +57,15 @@ test('deleteAllFiles removes cached, exported and picked files', async () => {
     expect(Paths.cache.list()).toEqual([]);
 });
 
+test('deletePickedFiles removes a picked file and keeps cached files', async () => {
+    await writeText('model.glb', 'glTF');
+    createPickedFile();
+
+    await fileExchange.deletePickedFiles();
+
+    expect(Paths.cache.list().map(({ name }) => name)).toEqual(['files', 'temporary']);
+});
+
 test('shares a CSV file under the given name', async () => {
     await fileExchange.shareCsvFile(await writeText('export', 'date'), 'scans.csv');
 

@@ -6,8 +6,10 @@ import { shareAsync } from 'expo-sharing';
 import type { FileCache, FileExchange } from '../files';
 import { createUploadAdapter } from './upload-adapter';
 
-/** Subdirectories of the cache directory. The picker and the upload task name the last two. */
-const DIRECTORY_NAMES = ['files', 'temporary', 'exports', 'DocumentPicker', 'uploads'] as const;
+/** The picker and the iOS upload task each copy a picked file to a directory that they name. */
+const IMPORT_DIRECTORY_NAMES = ['DocumentPicker', 'uploads'] as const;
+/** Subdirectories of the cache directory. */
+const DIRECTORY_NAMES = ['files', 'temporary', 'exports', ...IMPORT_DIRECTORY_NAMES] as const;
 
 /** The system can delete a cache directory at any time, so each use creates it if absent. */
 function ensureDirectory(name: (typeof DIRECTORY_NAMES)[number]): Directory {
@@ -51,9 +53,7 @@ export const fileCache: FileCache = {
         }
     },
     async deleteAllFiles() {
-        for (const name of DIRECTORY_NAMES) {
-            ensureDirectory(name).delete();
-        }
+        DIRECTORY_NAMES.forEach((name) => ensureDirectory(name).delete());
         await Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]);
     },
 };
@@ -66,6 +66,9 @@ export const fileExchange: FileExchange = {
         return asset
             ? { uri: asset.uri, name: asset.name, sizeBytes: new File(asset.uri).size }
             : null;
+    },
+    async deletePickedFiles() {
+        IMPORT_DIRECTORY_NAMES.forEach((name) => ensureDirectory(name).delete());
     },
     createUploadConfig: (form) => ({ adapter: createUploadAdapter(form) }),
     async shareCsvFile(uri, name) {
