@@ -1,3 +1,4 @@
+import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { render, screen } from '@testing-library/react-native';
 import { Text } from 'react-native';
 
@@ -6,12 +7,12 @@ import { SheetUnderlay } from './sheet-underlay';
 
 function createScreen(isSheetOpen: boolean) {
     return (
-        <>
+        <BottomSheetModalProvider>
             <SheetUnderlay>
                 <Text>Scans</Text>
             </SheetUnderlay>
             <Sheet title="Delete scan" isOpen={isSheetOpen} onClose={jest.fn()} />
-        </>
+        </BottomSheetModalProvider>
     );
 }
 

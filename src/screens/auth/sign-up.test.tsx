@@ -79,7 +79,7 @@ test('the chosen birth date reads as that day west of Greenwich', async () => {
 
     await fillForm({ birthDate: '1990-06-12' });
 
-    expect(screen.getByText('12 June 1990')).toBeOnTheScreen();
+    expect(screen.getByText('June 12, 1990')).toBeOnTheScreen();
 });
 
 test('a second press during the request sends nothing', async () => {
