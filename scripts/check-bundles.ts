@@ -5,7 +5,15 @@ import path from 'node:path';
 import { loadSettings } from './server-stack';
 
 const MAXIMUM_BUNDLE_BYTES = 7_000_000;
-const NON_PRODUCTION_SOURCE = /^\/?(dev|test)\/|^\/?src\/.*\.test\./;
+const FORBIDDEN_SOURCE_PATTERNS = [
+    /^\/(dev|test)\//,
+    /^\/src\/.*\.test\./,
+    // Code for Node.js or a browser.
+    /\/node_modules\/(ws|xmlhttprequest-ssl|react-dom|react-native-web)\//,
+    /\.node\.js$/,
+    // The viewer page's HTML string already contains three.js.
+    /\/node_modules\/three\//,
+];
 
 function checkBundle(platform: string): void {
     const directory = `dist/_expo/static/js/${platform}`;
@@ -25,9 +33,11 @@ function checkBundle(platform: string): void {
             `${platform} source map does not list /src/root.tsx; its path format changed`,
         );
     }
-    const nonProductionSources = sources.filter((source) => NON_PRODUCTION_SOURCE.test(source));
-    if (nonProductionSources.length > 0) {
-        throw new Error(`${platform} bundle contains ${nonProductionSources.join(', ')}`);
+    const forbiddenSources = sources.filter((source) =>
+        FORBIDDEN_SOURCE_PATTERNS.some((pattern) => pattern.test(source)),
+    );
+    if (forbiddenSources.length > 0) {
+        throw new Error(`${platform} bundle contains ${forbiddenSources.join(', ')}`);
     }
     if (size > MAXIMUM_BUNDLE_BYTES) {
         throw new Error(`${platform} bundle has ${size} bytes; maximum is ${MAXIMUM_BUNDLE_BYTES}`);
