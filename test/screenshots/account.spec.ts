@@ -6,6 +6,7 @@ import { openAccount } from '../e2e/support/settings';
 import { API_URL } from '../e2e/support/stack';
 
 import { captureState } from './capture-state';
+import { holdRequests } from './hold-requests';
 import { replaceScans } from './replace-scans';
 
 async function setHealthValue(page: Page, name: string, value: unknown) {
@@ -43,7 +44,7 @@ test('account during a recomputation and an export', async ({ page }) => {
             json: { ...(await response.json()), isRecomputing: true },
         });
     });
-    await page.route(`${API_URL}/export.csv`, () => {});
+    await holdRequests(page, `${API_URL}/export.csv`);
     await logIn(page, DEV_ACCOUNT);
     await openAccount(page);
     await pressButton(page, /Export all scan data/);
@@ -69,7 +70,7 @@ test('long name, imperial units and no scans', async ({ page }) => {
 test('profile correction', async ({ page }) => {
     await logIn(page, DEV_ACCOUNT);
     await openAccount(page);
-    await page.route(`${API_URL}/me`, () => {});
+    await holdRequests(page, `${API_URL}/me`);
     await pressButton(page, 'Edit profile');
     await page.getByRole('textbox', { name: 'Height' }).fill('172.5');
     await pressButton(page, 'Save');
@@ -87,7 +88,7 @@ test('health store connection', async ({ page, account }) => {
     await pressButton(page, 'Connect to Apple Health');
     await captureHealthState(page, 'Permission denied', 'health-denied');
 
-    await page.route(scanUrl, () => {});
+    await holdRequests(page, scanUrl);
     await setHealthValue(page, 'allowedMetrics', ['weight', 'bodyFat', 'leanMass', 'waist']);
     await pressButton(page, 'Connect to Apple Health');
     await captureHealthState(page, 'Sharing your scans…', 'health-syncing');

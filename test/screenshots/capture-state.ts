@@ -4,12 +4,20 @@ import { expect, type Page } from '@playwright/test';
 const DEFAULT_VIEWPORT = { width: 390, height: 844 };
 const VIEWPORTS = [{ width: 320, height: 568 }, { width: 430, height: 932 }, DEFAULT_VIEWPORT];
 
-/** Sheets, lists and the viewer follow a resize over several frames and emit no final event. */
-const LAYOUT_DURATION_MS = 700;
+const FRAME_INTERVAL_MS = 300;
+const MAXIMUM_FRAME_COUNT = 5;
 
+/** Saves the first frame that equals the one before it. A spinner or skeleton never settles. */
 async function saveScreenshot(page: Page, name: string, variant: string) {
-    await page.waitForTimeout(LAYOUT_DURATION_MS);
-    await page.screenshot({ path: `screenshots/${name}/${variant}.png` });
+    let previousFrame = Buffer.alloc(0);
+    for (let frameCount = 0; frameCount < MAXIMUM_FRAME_COUNT; frameCount += 1) {
+        await page.waitForTimeout(FRAME_INTERVAL_MS);
+        const frame = await page.screenshot({ path: `screenshots/${name}/${variant}.png` });
+        if (frame.equals(previousFrame)) {
+            return;
+        }
+        previousFrame = frame;
+    }
 }
 
 async function checkAccessibility(page: Page, name: string) {

@@ -7,6 +7,7 @@ import { API_URL } from '../e2e/support/stack';
 import { buildScanner, buildUnfinishedScan } from '../factories';
 
 import { captureState } from './capture-state';
+import { holdRequests } from './hold-requests';
 
 const SCANNER_STATES: Record<string, Partial<Scanner>> = {
     ready: { weightKg: 69.7 },
@@ -56,7 +57,7 @@ test('pre-check not paired', async ({ page }) => {
 });
 
 test('pre-check loading', async ({ page }) => {
-    await page.route(`${API_URL}/scanner`, () => {});
+    await holdRequests(page, `${API_URL}/scanner`);
     await page.goto('/scan/new');
     await expect(page.getByText('Arms out')).toBeVisible();
     await captureState(page, 'pre-check-loading');

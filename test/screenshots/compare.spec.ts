@@ -12,6 +12,7 @@ import {
 } from '../e2e/support/fixtures';
 import { pinchTorso, waitForModel } from '../e2e/support/viewer';
 import { captureState } from './capture-state';
+import { holdRequests } from './hold-requests';
 import { replaceScans, SCAN_LIST_URL } from './replace-scans';
 
 async function chooseOption(page: Page, name: string) {
@@ -69,7 +70,7 @@ test('compare offline', async ({ page }) => {
 });
 
 test('compare loading and errors', async ({ page }) => {
-    await page.route(SCAN_LIST_URL, () => {});
+    await holdRequests(page, SCAN_LIST_URL);
     await openCompare(page);
     await captureState(page, 'compare-loading');
 

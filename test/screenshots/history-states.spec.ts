@@ -3,7 +3,8 @@ import type { Page } from '@playwright/test';
 import { DEV_ACCOUNT, expect, logIn, openTab, test } from '../e2e/support/fixtures';
 
 import { captureState } from './capture-state';
-import { holdScanList, replaceScans, SCAN_LIST_URL } from './replace-scans';
+import { holdRequests } from './hold-requests';
+import { replaceScans, SCAN_LIST_URL } from './replace-scans';
 
 async function captureTabs(page: Page, stateName: string) {
     for (const tabName of ['Measure', 'Graphs']) {
@@ -30,7 +31,7 @@ test('measure and graphs after an error and while loading', async ({ page }) => 
     await logIn(page, DEV_ACCOUNT);
     await captureTabs(page, 'error');
 
-    await holdScanList(page);
+    await holdRequests(page, SCAN_LIST_URL);
     await page.reload();
     await captureTabs(page, 'loading');
 });

@@ -3,6 +3,7 @@ import { DEV_ACCOUNT, expect, logIn, pressButton, setOffline, test } from '../e2
 import { API_URL } from '../e2e/support/stack';
 
 import { captureState } from './capture-state';
+import { holdRequests } from './hold-requests';
 
 const buffer = Buffer.alloc(4_200_000);
 
@@ -25,7 +26,7 @@ test.describe('import upload', () => {
     });
 
     test('running', async ({ page }) => {
-        await page.route(`${API_URL}/scans/import`, () => {});
+        await holdRequests(page, `${API_URL}/scans/import`);
         await pressButton(page, 'Import scan');
         await captureState(page, 'import-uploading');
 

@@ -10,6 +10,7 @@ import {
 import { API_URL } from '../e2e/support/stack';
 
 import { captureState } from './capture-state';
+import { holdRequests } from './hold-requests';
 
 test.describe('with an account', () => {
     test.beforeEach(async ({ page }) => {
@@ -33,7 +34,7 @@ test.describe('with an account', () => {
         await pressButton(page, /Units/);
         await captureState(page, 'units');
 
-        await page.route(`${API_URL}/me`, () => {});
+        await holdRequests(page, `${API_URL}/me`);
         await page.getByRole('radio', { name: 'Imperial' }).click();
         await captureState(page, 'units-saving');
 

@@ -2,6 +2,7 @@ import { DEV_ACCOUNT, expect, pressButton, setOffline, test } from '../e2e/suppo
 import { API_URL } from '../e2e/support/stack';
 
 import { captureState } from './capture-state';
+import { holdRequests } from './hold-requests';
 
 test('welcome', async ({ page }) => {
     await page.goto('/');
@@ -43,7 +44,7 @@ test('sample picker', async ({ page }) => {
 });
 
 test('sample picker while loading', async ({ page }) => {
-    await page.route(`${API_URL}/samples`, () => {});
+    await holdRequests(page, `${API_URL}/samples`);
     await page.goto('/samples');
     await expect(page.getByRole('progressbar')).toBeVisible();
     await captureState(page, 'samples-loading');

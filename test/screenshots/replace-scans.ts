@@ -14,11 +14,3 @@ export async function replaceScans(page: Page, getScans: (storedScans: Scan[]) =
         await route.fulfill({ response, json: { items: getScans(items), nextCursor: null } });
     });
 }
-
-/** Leaves the scan list loading. The request's timeout would otherwise end that during a capture. */
-export async function holdScanList(page: Page) {
-    await page.addInitScript(() => {
-        Object.defineProperty(XMLHttpRequest.prototype, 'timeout', { value: 0, writable: true });
-    });
-    await page.route(SCAN_LIST_URL, () => {});
-}

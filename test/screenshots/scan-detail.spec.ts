@@ -4,6 +4,7 @@ import { DEV_ACCOUNT, expect, logIn, pressButton, setOffline, test } from '../e2
 import { expectScanDetail } from '../e2e/support/scan-detail';
 
 import { captureState } from './capture-state';
+import { holdRequests } from './hold-requests';
 import { SCAN_LIST_URL } from './replace-scans';
 
 function scrollToTop(locator: Locator) {
@@ -77,7 +78,7 @@ test('detail of a sample', async ({ page }) => {
 });
 
 test('detail loading and not found', async ({ page }) => {
-    await page.route(SCAN_LIST_URL, () => {});
+    await holdRequests(page, SCAN_LIST_URL);
     await logIn(page, DEV_ACCOUNT);
     await page.goto('/scan/unknown');
     await expect(page.getByRole('progressbar')).toBeVisible();

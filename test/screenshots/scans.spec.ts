@@ -3,6 +3,7 @@ import { API_URL } from '../e2e/support/stack';
 import { buildUnfinishedScan } from '../factories';
 
 import { captureState } from './capture-state';
+import { holdRequests } from './hold-requests';
 import { replaceScans, SCAN_LIST_URL } from './replace-scans';
 
 test('scans list', async ({ page }) => {
@@ -58,7 +59,7 @@ test('scans empty', async ({ page, account }) => {
 });
 
 test('scans loading and error', async ({ page }) => {
-    await page.route(SCAN_LIST_URL, () => {});
+    await holdRequests(page, SCAN_LIST_URL);
     await logIn(page, DEV_ACCOUNT);
     await captureState(page, 'scans-loading');
 
