@@ -29,6 +29,7 @@ export default defineConfig({
             testDir: 'test/screenshots',
             use: { storageState: SYSTEM_APPEARANCE_STATE },
         },
+        { name: 'benchmarks', testDir: 'test/benchmarks', timeout: 900_000 },
     ],
     use: {
         baseURL: PREVIEW_URL,
