@@ -12,3 +12,4 @@ class PendingPurge(Model):
 
     prefix: Mapped[str] = mapped_column(primary_key=True)
     due_at: Mapped[datetime]
+    is_second_pass: Mapped[bool] = mapped_column(server_default="false")

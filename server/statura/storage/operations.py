@@ -19,6 +19,8 @@ from statura.storage.models import PendingPurge
 
 USERS_PREFIX = "users/"
 STAGING_TIMEOUT = timedelta(minutes=2)
+# Storage can still complete a write that timed out, even after its retry has been purged.
+SECOND_PASS_DELAY = timedelta(minutes=2)
 
 
 def get_user_prefix(user_id: UUID) -> str:
@@ -43,6 +45,7 @@ def keep_objects(prefix: str) -> None:
     kept_prefix = db.session.scalar(
         delete(PendingPurge)
         .where(PendingPurge.prefix == prefix, PendingPurge.due_at > get_current_time())
+        .where(~PendingPurge.is_second_pass)
         .returning(PendingPurge.prefix)
     )
     if kept_prefix is None:
@@ -55,16 +58,16 @@ def keep_objects(prefix: str) -> None:
 
 def schedule_purge(prefix: str) -> None:
     """Make `prefix` due for deletion when the current transaction commits."""
-    now = get_current_time()
+    values = {"due_at": get_current_time(), "is_second_pass": False}
     db.session.execute(
         insert(PendingPurge)
-        .values(prefix=prefix, due_at=now)
-        .on_conflict_do_update(index_elements=[PendingPurge.prefix], set_={"due_at": now})
+        .values(prefix=prefix, **values)
+        .on_conflict_do_update(index_elements=[PendingPurge.prefix], set_=values)
     )
 
 
 def purge_due_objects(now: datetime) -> None:
-    """Delete the objects of every prefix with due_at <= now."""
+    """Delete the objects of every prefix with due_at <= now, and again after SECOND_PASS_DELAY."""
     next_purge = (
         select(PendingPurge)
         .where(PendingPurge.due_at <= now)
@@ -80,5 +83,9 @@ def purge_due_objects(now: datetime) -> None:
             purge.due_at = now
             db.session.commit()
             raise
-        db.session.delete(purge)
+        if purge.is_second_pass:
+            db.session.delete(purge)
+        else:
+            purge.is_second_pass = True
+            purge.due_at = now + SECOND_PASS_DELAY
         db.session.commit()

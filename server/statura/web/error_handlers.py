@@ -9,6 +9,7 @@ from sqlalchemy.exc import TimeoutError as ConnectionPoolTimeoutError
 from werkzeug.exceptions import HTTPException
 
 from statura.errors import ErrorCode, RequestError, ServiceUnavailableError
+from statura.extensions import db
 from statura.web.schemas import ApiError
 
 logger = logging.getLogger(__name__)
@@ -28,6 +29,15 @@ def init_error_handlers(app: Flask) -> None:
     app.register_error_handler(HTTPException, _handle_http_exception)
     for error_class in OUTAGE_ERRORS:
         app.register_error_handler(error_class, _handle_outage)
+    app.teardown_request(_end_transaction)
+
+
+def _end_transaction(_error: BaseException | None) -> None:
+    """Roll back before Flask-SQLAlchemy does, where an error would replace a finished response."""
+    try:
+        db.session.rollback()
+    except DatabaseError as error:
+        logger.warning("The connection was lost after the last query: %s", error)
 
 
 def _handle_request_error(error: RequestError) -> Response:

@@ -4,9 +4,12 @@ from datetime import timedelta
 
 import pytest
 from celery.exceptions import SoftTimeLimitExceeded
+from flask import request_finished
+from sqlalchemy import func, select
 
 from statura.app import create_app
 from statura.errors import ServiceUnavailableError
+from statura.extensions import db
 from statura.processing.outputs.files import OutputFile
 from tests.api.clients import PASSWORD, AppClient
 from tests.api.fakes import WorkerKilled
@@ -68,6 +71,15 @@ def test_database_outage_is_unavailable_and_not_unauthorized(create_client, clos
     response = client.get(path)
 
     assert (response.status_code, response.json["code"]) == (503, "service_unavailable")
+
+
+def test_database_lost_after_the_last_query_keeps_the_response(app, client, execute_sql):
+    def terminate_connection(_app, **_signal_arguments):
+        process_id = db.session.scalar(select(func.pg_backend_pid()))
+        execute_sql("SELECT pg_terminate_backend(:process_id, 10000)", process_id=process_id)
+
+    with request_finished.connected_to(terminate_connection, app):
+        assert client.get("/me").status_code == 200
 
 
 def test_duplicate_message_processes_the_scan_once(client, worker, pipeline):
@@ -179,6 +191,20 @@ def test_failing_purge_does_not_block_later_purges(client, clock, worker, storag
             worker.run_periodic_tasks()
 
     assert set(storage.objects) == storage.undeletable_keys
+
+
+def test_write_that_completes_after_its_purge_is_purged(
+    client, create_scan, clock, worker, storage
+):
+    client.delete(f"/scans/{create_scan()['id']}")
+    late_objects = dict(storage.objects)
+    worker.run_periodic_tasks()
+    storage.objects |= late_objects
+
+    clock.shift(timedelta(minutes=2))
+    worker.run_periodic_tasks()
+
+    assert storage.objects == {}
 
 
 def test_result_does_not_revive_a_scan_deleted_during_processing(client, worker, pipeline, storage):
