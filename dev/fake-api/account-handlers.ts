@@ -47,8 +47,9 @@ export function createAccountHandlers(state: FakeState): AccountHandlers {
             }
             return state.createSession(account);
         },
-        'POST /auth/refresh': ({ token }) => {
-            const { session, generation } = state.verifyToken(token, 'refresh');
+        'POST /auth/refresh': ({ token, clientId }) => {
+            const { session, generation } = state.verifyToken(token, 'refresh', clientId);
+            session.clientId = clientId;
             return state.issueTokens(session, generation + 1);
         },
         'POST /auth/logout': ({ token }) => {

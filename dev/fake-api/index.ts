@@ -140,11 +140,12 @@ export class FakeApi extends FakeState {
         const { route, handleRoute, path, pathValues } = this.matchRoute(config);
         const query = config.params ?? {};
         const token = String(config.headers.Authorization).replace('Bearer ', '');
+        const clientId = config.headers['X-Client-Id'];
         const body = JSON.parse(config.data ?? 'null');
         this.requests.push({ route, path, body });
         try {
             this.throwScriptedFailure(route);
-            return encodeResult(handleRoute({ pathValues, query, token, body }));
+            return encodeResult(handleRoute({ pathValues, query, token, clientId, body }));
         } catch (error) {
             if (!(error instanceof ResponseError)) {
                 throw error;

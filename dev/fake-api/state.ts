@@ -12,14 +12,12 @@ import { sortScans } from '@/queries/scan-list';
 import { addMetrics, type ScanOverrides } from './factories';
 import { ResponseError, type FakeAccount } from './types';
 
-const LATE_REFRESH_WINDOW_MS = 120_000;
-
 interface FakeSession {
     account: FakeAccount;
     /** The highest generation of which a token has been used. Older tokens are retired. */
     usedGeneration: number;
-    /** The time at which usedGeneration last rose. */
-    refreshedAtMs: number;
+    /** The X-Client-Id of the latest refresh. */
+    clientId?: string;
     editSequenceNumber: number;
 }
 
@@ -92,7 +90,7 @@ export class FakeState {
     }
 
     createSession(account: FakeAccount): AuthSession {
-        const session = { account, usedGeneration: 0, refreshedAtMs: 0, editSequenceNumber: 0 };
+        const session = { account, usedGeneration: 0, editSequenceNumber: 0 };
         this.sessions.add(session);
         return this.issueTokens(session, 0);
     }
@@ -106,8 +104,8 @@ export class FakeState {
         return { accessToken, refreshToken, user: session.account.user };
     }
 
-    /** As on the server, a retired refresh token ends its session after LATE_REFRESH_WINDOW_MS. */
-    verifyToken(value: string, kind: Token['kind']): Token {
+    /** As on the server, a retired refresh token from another client ends its session. */
+    verifyToken(value: string, kind: Token['kind'], clientId?: string): Token {
         const token = this.tokens.get(value);
         if (token?.kind !== kind || !this.sessions.has(token.session)) {
             throw new ResponseError(401, 'unauthorized');
@@ -115,9 +113,8 @@ export class FakeState {
         const { session, generation } = token;
         if (generation > session.usedGeneration) {
             session.usedGeneration = generation;
-            session.refreshedAtMs = Date.now();
         } else if (generation < session.usedGeneration && kind === 'refresh') {
-            if (Date.now() > session.refreshedAtMs + LATE_REFRESH_WINDOW_MS) {
+            if (!clientId || clientId !== session.clientId) {
                 this.sessions.delete(session);
             }
             throw new ResponseError(401, 'unauthorized');

@@ -34,6 +34,7 @@ export interface FakeRequest<Body = unknown> {
     pathValues: string[];
     query: { limit?: number; cursor?: string };
     token: string;
+    clientId: string | undefined;
     body: Body;
 }
 

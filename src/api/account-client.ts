@@ -10,6 +10,8 @@ interface AccountClientOptions extends HttpClientOptions {
     tokenStore: TokenStore;
     /** Null after a relaunch: the access token is kept in memory only. */
     accessToken: string | null;
+    /** Tells the server that a refresh which arrives late is this phone's, not a thief's. */
+    clientId: string;
     onSessionExpired(): void;
 }
 
@@ -94,7 +96,12 @@ export class AccountClient {
         const response = await this.httpWithoutRefresh.post<AuthSession>(
             '/auth/refresh',
             undefined,
-            { headers: createBearerHeaders(refreshToken) },
+            {
+                headers: {
+                    ...createBearerHeaders(refreshToken),
+                    'X-Client-Id': this.options.clientId,
+                },
+            },
         );
         return response.data;
     }

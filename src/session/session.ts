@@ -19,6 +19,7 @@ import { FileStore } from '@/sync/file-store';
 import { Account } from './account';
 
 const SESSION_KEY = 'session';
+const CLIENT_ID_KEY = 'clientId';
 
 interface SessionRecord {
     userId: string | null;
@@ -179,10 +180,14 @@ export class Session {
     }
 
     private createAccount(userId: string, accessToken: string | null): Account {
+        const clientId =
+            this.records.readRecord<string>(CLIENT_ID_KEY) ?? this.services.device.createUuid();
+        this.records.writeRecord(CLIENT_ID_KEY, clientId);
         const client = new AccountClient({
             ...this.httpOptions,
             tokenStore: this.tokenStore,
             accessToken,
+            clientId,
             onSessionExpired: () => void this.closeAccount(account, { isSessionExpired: true }),
         });
         const account: Account = new Account(userId, client, this);
@@ -206,6 +211,7 @@ export class Session {
         }
         await this.fileStore.deleteAllFiles();
         this.cachePersister.eraseCache();
+        this.records.deleteRecord(CLIENT_ID_KEY);
         this.preferences.setState({ setupStep: null });
         this.store.setState({ hasAccountData: false });
     }

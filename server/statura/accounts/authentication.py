@@ -1,12 +1,13 @@
 """The security schemes of a user's routes."""
 
-from flask import g
+from flask import g, request
 from flask_jwt_extended import decode_token
 from flask_jwt_extended.exceptions import JWTExtendedException
 from jwt import PyJWTError
 from pydantic import ValidationError
 
 from statura.accounts.models import User
+from statura.accounts.schemas import CLIENT_ID_HEADER
 from statura.accounts.sessions import TokenClaims, TokenType, VerifiedSession, verify_session
 from statura.errors import ErrorCode, UnauthorizedError
 from statura.web.blueprints import BearerScheme
@@ -22,7 +23,7 @@ def authenticate_token(token: str, expected_type: TokenType) -> None:
         raise UnauthorizedError(
             ErrorCode.UNAUTHORIZED, f"token type is {claims.type}; expected {expected_type}"
         )
-    g.verified_session = verify_session(claims)
+    g.verified_session = verify_session(claims, request.headers.get(CLIENT_ID_HEADER))
 
 
 def get_current_session() -> VerifiedSession:

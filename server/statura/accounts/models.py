@@ -36,6 +36,8 @@ class UserSession(Model):
     user_id: Mapped[UUID] = mapped_column(ForeignKey(User.id, ondelete="CASCADE"), index=True)
     generation: Mapped[int] = mapped_column(default=0)
     refreshed_at: Mapped[datetime] = mapped_column(default=get_current_time)
+    # The X-Client-Id of the latest refresh.
+    client_id: Mapped[str | None]
     # The highest sequenceNumber of this session's applied scan edits.
     edit_sequence_number: Mapped[int] = mapped_column(BigInteger, server_default="0")
 

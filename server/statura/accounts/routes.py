@@ -43,9 +43,9 @@ def confirm_password_reset(body: schemas.PasswordResetConfirmation) -> Response:
 
 
 @session_blueprint.post("/auth/refresh", responses={200: schemas.Session})
-def refresh_session() -> Response:
+def refresh_session(header: schemas.RefreshHeaders) -> Response:
     """Return the next token pair. The bearer stays valid until that pair is first used."""
-    tokens = sessions.refresh_session(get_current_session())
+    tokens = sessions.refresh_session(get_current_session(), header.client_id)
     return schemas.Session.model_validate(tokens).to_response()
 
 

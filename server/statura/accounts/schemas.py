@@ -3,7 +3,15 @@ from typing import Annotated
 from uuid import UUID
 
 from email_validator import validate_email
-from pydantic import AfterValidator, BeforeValidator, EmailStr, Field, StrictBool, StringConstraints
+from pydantic import (
+    AfterValidator,
+    BaseModel,
+    BeforeValidator,
+    EmailStr,
+    Field,
+    StrictBool,
+    StringConstraints,
+)
 from pydantic_core import PydanticCustomError
 
 from statura.accounts.enums import Sex, Units
@@ -21,6 +29,7 @@ from statura.web.schemas import (
 MAXIMUM_AGE_YEARS = 120
 MAXIMUM_PASSWORD_LENGTH = 256
 RESET_CODE_LENGTH = 6
+CLIENT_ID_HEADER = "X-Client-Id"
 
 
 def _normalize_email(email: str) -> str:
@@ -121,3 +130,12 @@ class Session(ResponseSchema):
     access_token: str
     refresh_token: str
     user: User
+
+
+class RefreshHeaders(BaseModel):
+    client_id: str | None = Field(
+        default=None,
+        alias=CLIENT_ID_HEADER,
+        pattern=r"^[A-Za-z0-9-]{16,64}$",
+        description="A random id that the client keeps for the whole session",
+    )

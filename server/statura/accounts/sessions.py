@@ -1,8 +1,9 @@
 """Sessions and token rotation.
 
 A refresh token of generation n returns a pair of generation n + 1, and works until that pair is
-first used, so a lost response logs nobody out. Any later use of it is refused. After
-LATE_REFRESH_WINDOW, such a use indicates a stolen token and also ends the session.
+first used, so a lost response logs nobody out. Any later use of it is refused and ends the session,
+because two clients hold the token. The exception is a request from the client that refreshed last:
+that is its own timed-out refresh, arriving after the retry.
 """
 
 from dataclasses import dataclass
@@ -21,8 +22,6 @@ from statura.extensions import db
 
 ACCESS_TOKEN_LIFETIME = timedelta(minutes=15)
 REFRESH_TOKEN_LIFETIME = timedelta(days=365)
-# A refresh that timed out on the phone can arrive this long after its retry succeeded.
-LATE_REFRESH_WINDOW = timedelta(minutes=2)
 
 TokenType = Literal["access", "refresh"]
 
@@ -56,7 +55,7 @@ def start_session(user: User) -> TokenPair:
     return _create_token_pair(user, session.id, session.generation)
 
 
-def verify_session(claims: TokenClaims) -> VerifiedSession:
+def verify_session(claims: TokenClaims, client_id: str | None) -> VerifiedSession:
     """Check a decoded token against its session row, and record the first use of its pair."""
     row = db.session.get(UserSession, claims.session_id)
     if row is None:
@@ -71,13 +70,17 @@ def verify_session(claims: TokenClaims) -> VerifiedSession:
         )
         db.session.commit()
     elif claims.generation < row.generation and claims.type == "refresh":
-        if get_current_time() > row.refreshed_at + LATE_REFRESH_WINDOW:
+        if not client_id or client_id != row.client_id:
             end_session(session)
         raise UnauthorizedError(ErrorCode.UNAUTHORIZED, "the refresh token has been superseded")
     return session
 
 
-def refresh_session(session: VerifiedSession) -> TokenPair:
+def refresh_session(session: VerifiedSession, client_id: str | None) -> TokenPair:
+    db.session.execute(
+        update(UserSession).where(UserSession.id == session.id).values(client_id=client_id)
+    )
+    db.session.commit()
     return _create_token_pair(session.user, session.id, session.generation + 1)
 
 

@@ -56,8 +56,9 @@ class AppClient(Client):
         self.refresh_token = session["refreshToken"]
         self.set_token(self.access_token)
 
-    def refresh_session(self, refresh_token):
-        return self.post("/auth/refresh", headers=create_bearer_header(refresh_token))
+    def refresh_session(self, refresh_token, client_id=None):
+        headers = {"X-Client-Id": client_id} if client_id else {}
+        return self.post("/auth/refresh", headers=headers | create_bearer_header(refresh_token))
 
     def log_out(self):
         return self.post("/auth/logout", headers=create_bearer_header(self.refresh_token))
