@@ -13,7 +13,7 @@ import { useAccount, useSession, useSessionState } from '@/session/context';
 
 import { queryKeys } from './keys';
 import { getAccountScansOptions } from './options';
-import type { ScanList } from './scan-list';
+import { hasRecomputingScan } from './scan-list';
 
 /** The person whose scans are shown: the account's user or a sample. */
 export type Profile = Pick<User, 'name' | 'sex' | 'heightCm' | 'baselineScanId'>;
@@ -65,10 +65,6 @@ export function useUpdateProfile(): UseMutationResult<User, Error, ProfilePatch>
             return user;
         },
     });
-}
-
-function hasRecomputingScan(list: ScanList): boolean {
-    return list.items.some((scan) => scan.isRecomputing);
 }
 
 export function useIsRecomputing(): boolean {

@@ -79,6 +79,27 @@ function mergeScanLists(baseList: ScanList, cachedList: ScanList, fetchedList: S
     };
 }
 
+export function hasRecomputingScan(list: ScanList): boolean {
+    return list.items.some((scan) => scan.isRecomputing);
+}
+
+/**
+ * Keeps the cached values until the server has recomputed every scan. A mix of earlier and
+ * corrected values would show as a change in the body.
+ */
+function deferRecomputedScans(cachedList: ScanList, fetchedList: ScanList): ScanList {
+    if (!hasRecomputingScan(fetchedList)) {
+        return fetchedList;
+    }
+    const cachedScans = indexScans(selectReadyScans(cachedList));
+    const items = fetchedList.items.map((scan) => {
+        const cachedScan = cachedScans.get(scan.id);
+        const isRecomputed = cachedScan && scan.metricsVersion > cachedScan.metricsVersion;
+        return isRecomputed ? { ...cachedScan, isRecomputing: true } : scan;
+    });
+    return { items, revision: null };
+}
+
 /**
  * A query result whose merge is deferred to the moment it is stored. TanStack Query stores a
  * result several microtasks after queryFn returns, and another response can write in between.
@@ -95,7 +116,7 @@ export class UnmergedScanList implements ScanList {
         const cachedList = this.getCachedList() ?? this.baseList;
         return this.revision === this.baseList.revision
             ? cachedList
-            : mergeScanLists(this.baseList, cachedList, this);
+            : mergeScanLists(this.baseList, cachedList, deferRecomputedScans(cachedList, this));
     }
 }
 

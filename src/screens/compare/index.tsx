@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { QueryBoundary } from '@/components/feedback/query-boundary';
+import { RecomputationNotice } from '@/components/feedback/recomputation-notice';
 import { Skeleton, SkeletonBlock } from '@/components/feedback/skeleton';
 import { LargeTitle } from '@/components/layout/large-title';
 import { Screen, ScreenBody } from '@/components/layout/screen';
@@ -27,6 +28,7 @@ export function CompareScreen(): ReactNode {
         <Screen isTab>
             <ScreenBody>
                 <LargeTitle title={t('tabs.compare')} />
+                <RecomputationNotice />
                 <QueryBoundary query={scansQuery} skeleton={<CompareSkeleton />}>
                     {(scans) => <Comparison scans={scans} />}
                 </QueryBoundary>

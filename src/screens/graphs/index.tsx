@@ -6,6 +6,7 @@ import type { ReadyScan } from '@/api/types';
 import { NewScanButton } from '@/components/buttons/new-scan-button';
 import { EmptyState } from '@/components/feedback/empty-state';
 import { QueryBoundary } from '@/components/feedback/query-boundary';
+import { RecomputationNotice } from '@/components/feedback/recomputation-notice';
 import { Skeleton, SkeletonBlock } from '@/components/feedback/skeleton';
 import { LargeTitle } from '@/components/layout/large-title';
 import { Screen, ScreenBody } from '@/components/layout/screen';
@@ -63,6 +64,7 @@ export function GraphsScreen(): ReactNode {
         <Screen isTab>
             <ScreenBody>
                 <LargeTitle title={t('tabs.graphs')} />
+                <RecomputationNotice />
                 <QueryBoundary query={scansQuery} skeleton={<GraphsSkeleton />}>
                     {(scans) => <GraphsContent scans={scans} />}
                 </QueryBoundary>

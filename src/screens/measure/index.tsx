@@ -5,6 +5,7 @@ import { ScanIllustration } from '@/components/body/scan-illustration';
 import { NewScanButton } from '@/components/buttons/new-scan-button';
 import { EmptyState } from '@/components/feedback/empty-state';
 import { QueryBoundary } from '@/components/feedback/query-boundary';
+import { RecomputationNotice } from '@/components/feedback/recomputation-notice';
 import { Skeleton, SkeletonBlock } from '@/components/feedback/skeleton';
 import { LargeTitle } from '@/components/layout/large-title';
 import { Screen, ScreenBody } from '@/components/layout/screen';
@@ -71,6 +72,7 @@ export function MeasureScreen(): ReactNode {
                     title={t('common:tabs.measure')}
                     subtitle={history ? getSubtitle(history) : undefined}
                 />
+                <RecomputationNotice />
                 <QueryBoundary query={scansQuery} skeleton={<MeasureSkeleton />}>
                     {() =>
                         history && profile ? (

@@ -8,10 +8,9 @@ import { StyleSheet } from 'react-native-unistyles';
 
 import { Button } from '@/components/buttons/button';
 import { IconButton } from '@/components/buttons/icon-button';
-import { Notice } from '@/components/feedback/notice';
+import { RecomputationNotice } from '@/components/feedback/recomputation-notice';
 import { LargeTitle } from '@/components/layout/large-title';
 import { useIsCompactLayout } from '@/hooks/use-is-compact-layout';
-import { useIsRecomputing } from '@/queries/profile';
 import { useIsOffline, useSessionMode } from '@/session/hooks';
 
 import { BaselineCard } from './baseline-card';
@@ -32,7 +31,6 @@ export function ListHeader({ children }: PropsWithChildren): ReactNode {
     const { t } = useTranslation(['scans', 'common']);
     const isAccount = useSessionMode() === 'account';
     const isOffline = useIsOffline();
-    const isRecomputing = useIsRecomputing();
     const isCompact = useIsCompactLayout();
     return (
         <View style={styles.header}>
@@ -57,7 +55,7 @@ export function ListHeader({ children }: PropsWithChildren): ReactNode {
             </LargeTitle>
             {isAccount && <SetupReminder />}
             {isAccount && <ImportStatus />}
-            {isAccount && isRecomputing && <Notice severity="info" message={t('recomputing')} />}
+            <RecomputationNotice />
             <BaselineCard />
             {children}
         </View>
