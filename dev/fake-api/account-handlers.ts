@@ -55,7 +55,7 @@ export function createAccountHandlers(state: FakeState): AccountHandlers {
         'POST /auth/logout': ({ token }) => {
             state.sessions.delete(state.verifyToken(token, 'refresh').session);
         },
-        // The server's answer does not reveal whether the email has an account.
+        // The server's response does not reveal whether the email has an account.
         'POST /auth/password-reset': () => undefined,
         'POST /auth/password-reset/confirm': ({ body }) => {
             const account = findAccount(state, body.email);

@@ -15,7 +15,7 @@ interface Failure {
     count?: number;
 }
 
-type Reply = Pick<AxiosResponse<unknown>, 'status' | 'data'>;
+type EncodedResponse = Pick<AxiosResponse<unknown>, 'status' | 'data'>;
 
 interface RouteMatch {
     route: string;
@@ -28,7 +28,7 @@ function createRoutePattern(route: string): RegExp {
     return new RegExp(`^${route.replace(/:\w+/g, '([^/]+)')}$`);
 }
 
-function encodeResult(result: unknown): Reply {
+function encodeResult(result: unknown): EncodedResponse {
     if (result === undefined) {
         return { status: 204, data: '' };
     }
@@ -39,12 +39,12 @@ function encodeResult(result: unknown): Reply {
     return { status: 200, data: JSON.stringify(result) };
 }
 
-function encodeError({ status, code, message, fieldErrors }: ResponseError): Reply {
+function encodeError({ status, code, message, fieldErrors }: ResponseError): EncodedResponse {
     const body: ErrorBody = { code, message, fieldErrors };
     return { status, data: JSON.stringify(body) };
 }
 
-/** The HTTP API in memory, as an axios adapter, with switches for faults of the network. */
+/** The HTTP API in memory, as an axios adapter, with network fault injection. */
 export class FakeApi extends FakeState {
     /** Each request that reached the server. */
     readonly requests: { route: string; path: string; body: unknown }[] = [];
@@ -95,8 +95,12 @@ export class FakeApi extends FakeState {
         this.delayedRequests.splice(0).forEach((config) => this.handleRequest(config));
     }
 
+    getRequestBodies(route: Route): unknown[] {
+        return this.requests.filter((request) => request.route === route).map(({ body }) => body);
+    }
+
     countRequests(route: Route): number {
-        return this.requests.filter((request) => request.route === route).length;
+        return this.getRequestBodies(route).length;
     }
 
     readonly adapter = async (config: InternalAxiosRequestConfig): Promise<AxiosResponse> => {
@@ -108,7 +112,7 @@ export class FakeApi extends FakeState {
             this.delayedRequests.push(config);
             throw new AxiosError(`${route} timed out`, AxiosError.ETIMEDOUT, config);
         }
-        const reply = this.handleRequest(config);
+        const encodedResponse = this.handleRequest(config);
         const isResponseLost = this.routesLosingResponse.delete(route);
         const progress = { loaded: 1, total: 2, progress: 0.5, bytes: 1, lengthComputable: true };
         config.onUploadProgress?.(progress);
@@ -119,8 +123,8 @@ export class FakeApi extends FakeState {
         if (isResponseLost || !this.isReachable) {
             throw new AxiosError(`response to ${route} was lost`, AxiosError.ERR_NETWORK, config);
         }
-        const response = { ...reply, statusText: '', headers: {}, config };
-        if (reply.status >= 400) {
+        const response = { ...encodedResponse, statusText: '', headers: {}, config };
+        if (encodedResponse.status >= 400) {
             throw new AxiosError(`${route} failed`, undefined, config, undefined, response);
         }
         return response;
@@ -136,7 +140,7 @@ export class FakeApi extends FakeState {
         throw new Error(`no route matches method ${method} and url ${url}`);
     }
 
-    private handleRequest(config: InternalAxiosRequestConfig): Reply {
+    private handleRequest(config: InternalAxiosRequestConfig): EncodedResponse {
         const { route, handleRoute, path, pathValues } = this.matchRoute(config);
         const query = config.params ?? {};
         const token = String(config.headers.Authorization).replace('Bearer ', '');

@@ -1,6 +1,9 @@
-import type { HealthMetric, HealthSample, HealthStore } from '@/services/health-store';
-
-const ALL_METRICS: HealthMetric[] = ['weight', 'bodyFat', 'leanMass', 'waist'];
+import {
+    HEALTH_METRICS,
+    type HealthMetric,
+    type HealthSample,
+    type HealthStore,
+} from '@/services/health-store';
 
 function readValue<Value>(name: string, defaultValue: Value): Value {
     const json = localStorage.getItem(`health.${name}`);
@@ -13,14 +16,14 @@ function writeValue(name: string, value: unknown): void {
 
 /**
  * Keeps its state in localStorage. Read `health.samples` to see what the app wrote; set
- * `health.allowedMetrics` or `health.isAvailable` to script the system's answers.
+ * `health.allowedMetrics` or `health.isAvailable` to script the system's responses.
  */
 export const healthStore: HealthStore = {
     provider: 'appleHealth',
-    supportedMetrics: ALL_METRICS,
+    supportedMetrics: HEALTH_METRICS,
     isAvailable: async () => readValue('isAvailable', true),
     async requestPermission() {
-        const allowedMetrics = readValue('allowedMetrics', ALL_METRICS);
+        const allowedMetrics = readValue('allowedMetrics', [...HEALTH_METRICS]);
         writeValue('grantedMetrics', allowedMetrics);
         return allowedMetrics;
     },

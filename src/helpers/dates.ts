@@ -1,8 +1,13 @@
-import dayjs from 'dayjs';
+import dayjs, { type ConfigType } from 'dayjs';
+
+/** Returns the calendar date of instant in the phone's time zone, as YYYY-MM-DD. */
+export function formatIsoDate(instant: ConfigType): string {
+    return dayjs(instant).format('YYYY-MM-DD');
+}
 
 /** Returns the phone's current calendar date as YYYY-MM-DD. */
 export function getCurrentDate(): string {
-    return dayjs().format('YYYY-MM-DD');
+    return formatIsoDate(Date.now());
 }
 
 /** Returns the completed years between two YYYY-MM-DD dates. */
@@ -15,4 +20,10 @@ export function getAgeYears(birthDate: string, currentDate: string): number {
 /** Returns true if a YYYY-MM-DD date is recent enough to be unambiguous without its year. */
 export function isRecentDate(date: string): boolean {
     return dayjs().diff(date, 'month') < 11;
+}
+
+/** Returns the current instant if localDate is today, and otherwise noon of localDate. */
+export function getCaptureInstant(localDate: string): string {
+    const noon = dayjs(localDate).hour(12);
+    return (noon.isSame(dayjs(), 'day') ? dayjs() : noon).toISOString();
 }

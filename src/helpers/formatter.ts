@@ -17,6 +17,7 @@ const DATE_STYLES = {
     shortMonthAndYear: { month: 'short', year: 'numeric' },
     monthAndYear: { month: 'long', year: 'numeric' },
     year: { year: 'numeric' },
+    time: { hour: 'numeric', minute: '2-digit' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 
 export type DateStyle = keyof typeof DATE_STYLES;
@@ -32,14 +33,17 @@ export interface Formatter {
     getDeltaUnit(metric: MetricKey): string;
     formatValue(value: number, metric: MetricKey): string;
     formatValueWithUnit(value: number, metric: MetricKey): string;
+    formatScanValue(scan: ReadyScan, metric: MetricKey): string;
     formatDelta(delta: number, metric: MetricKey): string;
+    formatDeltaWithUnit(delta: number, metric: MetricKey): string;
     /** Formats a weight that belongs to no ready scan, with its unit. */
     formatWeight(weightKg: number): string;
     /** Formats a YYYY-MM-DD date, which reads the same in every time zone. */
     formatDate(date: string, style: DateStyle): string;
     /** Formats the day and month, and adds the year unless the date is recent. */
     formatShortDate(date: string): string;
-    formatTime(instant: string, timeZone: string): string;
+    /** Formats an HH:MM time. The server converts time zones, since a phone may not know one. */
+    formatTime(time: string): string;
 }
 
 /** Caches by argument: an Intl formatter takes far longer to construct than to use. */
@@ -92,6 +96,10 @@ export function createFormatter(units: Units, languageTag: string): Formatter {
         return `${formatValue(value, metric)} ${getUnit(metric)}`.trimEnd();
     }
 
+    function formatScanValue(scan: ReadyScan, metric: MetricKey): string {
+        return formatValue(getValue(scan, metric), metric);
+    }
+
     function formatDelta(delta: number, metric: MetricKey): string {
         const roundedDelta = roundHalfUp(delta, getFractionDigits(getUnitKind(metric)));
         const magnitude = formatValue(Math.abs(roundedDelta), metric);
@@ -101,9 +109,12 @@ export function createFormatter(units: Units, languageTag: string): Formatter {
         return `${roundedDelta > 0 ? '+' : MINUS_SIGN}${magnitude}`;
     }
 
+    function formatDeltaWithUnit(delta: number, metric: MetricKey): string {
+        return `${formatDelta(delta, metric)} ${getDeltaUnit(metric)}`.trimEnd();
+    }
+
     function formatWeight(weightKg: number): string {
-        const weight = convertToDisplayValue(weightKg, 'mass', units);
-        return `${formatValue(weight, 'weight')} ${getUnit('weight')}`;
+        return formatValueWithUnit(convertToDisplayValue(weightKg, 'mass', units), 'weight');
     }
 
     function formatDate(date: string, style: DateStyle): string {
@@ -114,9 +125,8 @@ export function createFormatter(units: Units, languageTag: string): Formatter {
         return formatDate(date, isRecentDate(date) ? 'short' : 'medium');
     }
 
-    function formatTime(instant: string, timeZone: string): string {
-        const options = { hour: 'numeric', minute: '2-digit', timeZone } as const;
-        return new Intl.DateTimeFormat(languageTag, options).format(new Date(instant));
+    function formatTime(time: string): string {
+        return getDateFormat('time').format(new Date(`2000-01-01T${time}:00Z`));
     }
 
     return {
@@ -126,7 +136,9 @@ export function createFormatter(units: Units, languageTag: string): Formatter {
         getDeltaUnit,
         formatValue,
         formatValueWithUnit,
+        formatScanValue,
         formatDelta,
+        formatDeltaWithUnit,
         formatWeight,
         formatDate,
         formatShortDate,

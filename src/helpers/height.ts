@@ -4,7 +4,7 @@ import { i18n } from '@/locale';
 import { parseDecimal, roundHalfUp } from './numbers';
 import { convertFromFeetAndInches, convertToFeetAndInches } from './units';
 
-/** A height as typed. heightCm changes only when a text does, so switching units loses nothing. */
+/** A height as typed. heightCm changes only on an edit, so switching units is lossless. */
 export interface HeightInput {
     units: Units;
     centimeters: string;

@@ -20,6 +20,18 @@ export function countCharacters(text: string): number {
     return [...text].length;
 }
 
+/** Returns a schema for trimmed text of 1 to maximum characters. */
+export function createTextSchema(maximum: number, requiredMessage: string): z.ZodString {
+    return z
+        .string()
+        .trim()
+        .min(1, requiredMessage)
+        .refine(
+            (text) => countCharacters(text) <= maximum,
+            i18n.t('validation.tooLong', { maximum }),
+        );
+}
+
 export const emailSchema = z
     .string()
     .trim()
@@ -46,16 +58,9 @@ const heightSchema = z.custom<HeightInput>().transform(({ heightCm, units }, con
     return heightCm;
 });
 
-/** The fields of ProfileFields. The output's height is in centimetres. */
+/** The fields of ProfileFields. The output's height is in centimeters. */
 export const profileSchema = z.object({
-    name: z
-        .string()
-        .trim()
-        .min(1, i18n.t('validation.nameRequired'))
-        .refine(
-            (name) => countCharacters(name) <= MAXIMUM_NAME_LENGTH,
-            i18n.t('validation.tooLong', { maximum: MAXIMUM_NAME_LENGTH }),
-        ),
+    name: createTextSchema(MAXIMUM_NAME_LENGTH, i18n.t('validation.nameRequired')),
     sex: z.enum(['female', 'male'], i18n.t('validation.sexRequired')),
     birthDate: z.iso
         .date({ error: i18n.t('validation.birthDateRequired'), abort: true })

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useCallback } from 'react';
+import { useCallback, useEffect } from 'react';
 
 import { useSessionMode } from '@/session/hooks';
 
@@ -17,4 +17,15 @@ export function useNavigateBack(): () => void {
             router.replace(homePath);
         }
     }, [homePath]);
+}
+
+/** Goes back after the render in which isSuccess becomes true, so UnsavedChangesGuard is off. */
+export function useNavigateBackOnSuccess(isSuccess: boolean): void {
+    const navigateBack = useNavigateBack();
+
+    useEffect(() => {
+        if (isSuccess) {
+            navigateBack();
+        }
+    }, [isSuccess, navigateBack]);
 }

@@ -1,8 +1,6 @@
-import { useEffect } from 'react';
-
 import { useDeleteScan } from '@/queries/scan-actions';
 
-import { useNavigateBack } from './use-navigate-back';
+import { useNavigateBackOnSuccess } from './use-navigate-back';
 
 export interface ScanDeletion {
     deleteScan(): void;
@@ -15,13 +13,8 @@ export interface ScanDeletion {
 /** Deletes a scan, then leaves its screen. The caller must stay mounted when the scan is gone. */
 export function useScanDeletion(scanId: string): ScanDeletion {
     const { mutate, isPending, isSuccess, error, reset } = useDeleteScan();
-    const navigateBack = useNavigateBack();
 
-    useEffect(() => {
-        if (isSuccess) {
-            navigateBack();
-        }
-    }, [isSuccess, navigateBack]);
+    useNavigateBackOnSuccess(isSuccess);
 
     function clearError(): void {
         if (error) {

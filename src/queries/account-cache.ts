@@ -100,7 +100,7 @@ export class AccountCache {
         });
     }
 
-    /** Clears the revision: the server's returns to it when a scan is added and then deleted. */
+    /** Clears revision, because adding and then deleting a scan restores the server's old value. */
     private setScans(getItems: (scans: Scan[]) => Scan[]): void {
         this.queryClient.setQueryData<ScanList>(
             queryKeys.scans(this.userId),

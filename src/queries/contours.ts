@@ -12,7 +12,7 @@ const contourSchema = z.object({
 });
 const contoursFileSchema = z.object({ contours: z.array(contourSchema) });
 
-/** The closed convex polygon along which a site was measured: [x, y, z] in metres, Y up. */
+/** The closed convex polygon along which a site was measured: [x, y, z] in meters, Y up. */
 export type Contour = z.infer<typeof contourSchema>;
 
 function parseContours(json: unknown): Contour[] {

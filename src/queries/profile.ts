@@ -16,7 +16,7 @@ import { getAccountScansOptions } from './options';
 import { hasRecomputingScan } from './scan-list';
 
 /** The person whose scans are shown: the account's user or a sample. */
-export type Profile = Pick<User, 'name' | 'sex' | 'heightCm' | 'baselineScanId'>;
+type Profile = Pick<User, 'name' | 'sex' | 'heightCm' | 'baselineScanId'>;
 
 type ProfilePatch = Pick<UserPatch, 'name' | 'sex' | 'birthDate' | 'heightCm'>;
 

@@ -6,7 +6,7 @@ import { UnmergedScanList } from './scan-list';
 const STALE_TIME_MS = 60_000;
 
 /**
- * Runs as a scan list, or a selection from it, is stored. The library's default compares by
+ * Structural sharing for a scan list and its selections. The library's default compares by
  * index, so one new scan would replace every scan object after it.
  */
 function reconcileScanData(previous: unknown, next: unknown): unknown {

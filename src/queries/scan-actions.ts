@@ -3,8 +3,8 @@ import { useRef } from 'react';
 
 import { getOptionalData } from '@/api/requests';
 import type { CaptureRequest, Scan, ScanPatch, User } from '@/api/types';
+import { getCaptureInstant } from '@/helpers/dates';
 import { useSession } from '@/session/context';
-import { getCaptureInstant } from '@/sync/import-uploader';
 
 interface ImportCorrection {
     scanId: string;

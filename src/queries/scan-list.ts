@@ -51,7 +51,7 @@ export async function fetchAllScans(http: AxiosInstance, path: string): Promise<
 /**
  * A three-way merge. A scan that differs between baseList and cachedList was added, changed or
  * deleted during the download, so fetchedList can be out of date for it. Equal scans keep their
- * identity, which spares their rows a render and their records a write.
+ * identity, which avoids a render of their rows and a write of their records.
  */
 function mergeScanLists(baseList: ScanList, cachedList: ScanList, fetchedList: ScanList): ScanList {
     const baseScans = indexScans(baseList.items);

@@ -1,11 +1,13 @@
-export type HealthMetric = 'weight' | 'bodyFat' | 'leanMass' | 'waist';
+export const HEALTH_METRICS = ['weight', 'bodyFat', 'leanMass', 'waist'] as const;
+
+export type HealthMetric = (typeof HEALTH_METRICS)[number];
 
 export interface HealthSample {
     /** Stable per scan and metric. A write with a higher version replaces the stored sample. */
     id: string;
     version: number;
     metric: HealthMetric;
-    /** Kilograms, centimetres, or percent from 0 to 100. */
+    /** Kilograms, centimeters, or percent from 0 to 100. */
     value: number;
     capturedAt: Date;
 }

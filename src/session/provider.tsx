@@ -10,8 +10,6 @@ import { Session } from './session';
 
 interface SessionProviderProps {
     children: ReactNode;
-    /** Shown while storage opens. */
-    fallback: ReactNode;
     /** Shown when storage cannot be opened, for example while the keychain is locked. */
     renderError(retry: () => void): ReactNode;
 }
@@ -31,11 +29,8 @@ function useQueryFocus(): void {
     }, []);
 }
 
-export function SessionProvider({
-    children,
-    fallback,
-    renderError,
-}: SessionProviderProps): ReactNode {
+/** Renders nothing until storage is open. */
+export function SessionProvider({ children, renderError }: SessionProviderProps): ReactNode {
     const services = useServices();
     const [session, setSession] = useState<Session | null>(null);
     const [attemptNumber, setAttemptNumber] = useState(1);
@@ -67,7 +62,7 @@ export function SessionProvider({
         return renderError(() => setAttemptNumber(attemptNumber + 1));
     }
     if (!session) {
-        return fallback;
+        return null;
     }
     return (
         <SessionContext value={session}>

@@ -16,7 +16,7 @@ export type ScanEdit =
 interface EditQueueState {
     /** Oldest first, with at most one edit for each field of a scan. */
     edits: ScanEdit[];
-    /** That of the last request. The server refuses a lower one, which timed out and came late. */
+    /** The last request's number. The server rejects a delayed request with a lower one. */
     sequenceNumber: number;
 }
 
@@ -114,7 +114,7 @@ export class EditQueue {
         await this.sendNextEdit();
     }
 
-    /** Rises even if the clock is set back, or if a power failure loses the last stored number. */
+    /** Increases even if the clock is set back or a power failure loses the last stored number. */
     private advanceSequenceNumber(): number {
         const sequenceNumber = Math.max(this.store.getState().sequenceNumber + 1, Date.now());
         this.store.setState({ sequenceNumber });

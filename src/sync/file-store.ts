@@ -11,7 +11,7 @@ type Bytes = Uint8Array<ArrayBuffer>;
 export class FileStore {
     private readonly pendingLoads = new Map<string, Promise<string>>();
     private readonly pendingWrites = new Set<Promise<string>>();
-    /** Uses since launch. Other files count as last used when they were written. */
+    /** The last access of each file since launch. Other files use their modifiedAtMs. */
     private readonly usedAtMs = new Map<string, number>();
     /** Starts above any limit, so that the first write measures the cache. */
     private totalBytes = Infinity;

@@ -1,8 +1,8 @@
-import dayjs from 'dayjs';
 import { createStore } from 'zustand';
 
 import { ApiError } from '@/api/errors';
 import type { Scan, Units } from '@/api/types';
+import { getCaptureInstant } from '@/helpers/dates';
 import type { PickedFile, UploadForm } from '@/services/files';
 
 import type { AccountContext } from './account-context';
@@ -33,12 +33,6 @@ export interface ImportUpload {
 
 export interface ImportState {
     upload: ImportUpload | null;
-}
-
-/** Returns the current instant if localDate is today, and otherwise noon of localDate. */
-export function getCaptureInstant(localDate: string): string {
-    const noon = dayjs(localDate).hour(12);
-    return (noon.isSame(dayjs(), 'day') ? dayjs() : noon).toISOString();
 }
 
 function isSameImport(first: ImportInput, second: ImportInput): boolean {

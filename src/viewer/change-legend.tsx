@@ -31,6 +31,19 @@ const styles = StyleSheet.create((theme) => ({
     },
 }));
 
+function LimitLabel({ text }: { text: string }): ReactNode {
+    return (
+        <Text
+            variant="footnote"
+            color="secondaryText"
+            maxFontSizeMultiplier={MAXIMUM_FONT_SCALE}
+            style={styles.limit}
+        >
+            {text}
+        </Text>
+    );
+}
+
 /** The change map's color scale, from -range to +range in the user's length unit. */
 export function ChangeLegend({ range }: { range: number }): ReactNode {
     const { t } = useTranslation('viewer');
@@ -38,10 +51,8 @@ export function ChangeLegend({ range }: { range: number }): ReactNode {
     const formatter = useFormatter();
     const gradientId = useId();
 
-    const formatLimit = (limit: number): string =>
-        `${formatter.formatDelta(limit, LENGTH_METRIC)} ${formatter.getUnit(LENGTH_METRIC)}`;
-    const maximum = formatLimit(range);
-    const minimum = formatLimit(-range);
+    const maximum = formatter.formatDeltaWithUnit(range, LENGTH_METRIC);
+    const minimum = formatter.formatDeltaWithUnit(-range, LENGTH_METRIC);
     return (
         <View style={styles.anchor}>
             <View
@@ -50,14 +61,7 @@ export function ChangeLegend({ range }: { range: number }): ReactNode {
                 aria-label={t('legend', { minimum, maximum })}
                 style={styles.legend}
             >
-                <Text
-                    variant="footnote"
-                    color="secondaryText"
-                    maxFontSizeMultiplier={MAXIMUM_FONT_SCALE}
-                    style={styles.limit}
-                >
-                    {maximum}
-                </Text>
+                <LimitLabel text={maximum} />
                 <Svg width={BAR_WIDTH} height={BAR_HEIGHT}>
                     <Defs>
                         <LinearGradient id={gradientId} x1={0} y1={0} x2={0} y2={1}>
@@ -73,14 +77,7 @@ export function ChangeLegend({ range }: { range: number }): ReactNode {
                         fill={`url(#${gradientId})`}
                     />
                 </Svg>
-                <Text
-                    variant="footnote"
-                    color="secondaryText"
-                    maxFontSizeMultiplier={MAXIMUM_FONT_SCALE}
-                    style={styles.limit}
-                >
-                    {minimum}
-                </Text>
+                <LimitLabel text={minimum} />
             </View>
         </View>
     );

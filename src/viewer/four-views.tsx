@@ -13,8 +13,8 @@ import { Text } from '@/components/primitives/text';
 import { Touchable } from '@/components/primitives/touchable';
 import { useScanFileUri } from '@/queries/scan-files';
 
+import { FileError, getFailedQueries } from './file-error';
 import { ViewImage, ViewOverlay } from './view-image';
-import { FileError, getFailedQueries } from './viewer-error';
 
 type ViewName = 'front' | 'back' | 'left' | 'right';
 
@@ -53,7 +53,7 @@ function useViewQueries(scan: Scan | undefined): Record<ViewName, UseQueryResult
 
 interface FourViewsProps {
     scan: Scan;
-    /** Overlaid with scan. The grid then shows the torso, where a difference is large enough to see. */
+    /** Overlaid with scan. The grid then shows the torso, where a difference is visible. */
     referenceScan?: Scan;
 }
 

@@ -9,7 +9,7 @@ export interface Rectangle extends Size {
 }
 
 export interface Framing {
-    pixelsPerMetre: number;
+    pixelsPerMeter: number;
     /** Distance in pixels from the top of the viewport to the floor under the body's axis. */
     floorY: number;
 }
@@ -28,12 +28,12 @@ const VIEW_FLOOR_FROM_TOP_M = 2.12;
 /** Returns the largest scale at which a body of bodySizeM fits viewport, centered. */
 export function fitBody(bodySizeM: Size, viewport: Size): Framing {
     const frameHeightM = TOP_MARGIN_M + bodySizeM.height + FLOOR_MARGIN_M;
-    const pixelsPerMetre = Math.min(
+    const pixelsPerMeter = Math.min(
         viewport.height / frameHeightM,
         viewport.width / (bodySizeM.width + 2 * SIDE_MARGIN_M),
     );
-    const floorY = viewport.height / 2 + (frameHeightM / 2 - FLOOR_MARGIN_M) * pixelsPerMetre;
-    return { pixelsPerMetre, floorY };
+    const floorY = viewport.height / 2 + (frameHeightM / 2 - FLOOR_MARGIN_M) * pixelsPerMeter;
+    return { pixelsPerMeter, floorY };
 }
 
 /** Frames a body that is known only by its height, as fitBody would frame its model. */
@@ -43,17 +43,17 @@ export function fitTypicalBody(heightM: number, viewport: Size): Framing {
 
 /** Fills the viewport's height with the body from the thighs to the neck. */
 export function fitTorso(heightM: number, viewport: Size): Framing {
-    const pixelsPerMetre = viewport.height / ((TORSO_LEVELS.top - TORSO_LEVELS.bottom) * heightM);
-    return { pixelsPerMetre, floorY: TORSO_LEVELS.top * heightM * pixelsPerMetre };
+    const pixelsPerMeter = viewport.height / ((TORSO_LEVELS.top - TORSO_LEVELS.bottom) * heightM);
+    return { pixelsPerMeter, floorY: TORSO_LEVELS.top * heightM * pixelsPerMeter };
 }
 
 /** Returns the rectangle of viewport in which a stored view shows its body with framing. */
-export function getViewRectangle({ pixelsPerMetre, floorY }: Framing, viewport: Size): Rectangle {
-    const width = VIEW_SIZE_M.width * pixelsPerMetre;
+export function getViewRectangle({ pixelsPerMeter, floorY }: Framing, viewport: Size): Rectangle {
+    const width = VIEW_SIZE_M.width * pixelsPerMeter;
     return {
         x: (viewport.width - width) / 2,
-        y: floorY - VIEW_FLOOR_FROM_TOP_M * pixelsPerMetre,
+        y: floorY - VIEW_FLOOR_FROM_TOP_M * pixelsPerMeter,
         width,
-        height: VIEW_SIZE_M.height * pixelsPerMetre,
+        height: VIEW_SIZE_M.height * pixelsPerMeter,
     };
 }

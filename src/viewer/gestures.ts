@@ -4,13 +4,13 @@ import {
     type GestureTouchEvent,
 } from 'react-native-gesture-handler';
 
+import { createHorizontalPan, createSingleTap } from '@/helpers/gestures';
+
 import type { ViewportPoint } from './camera';
 import type { CameraController } from './camera-controller';
 import type { Size } from './framing';
 
 const RADIANS_PER_POINT = 0.012;
-/** The first axis on which a drag travels this far decides between rotation and page scroll. */
-const DRAG_THRESHOLD = 8;
 const DOUBLE_TAP_DELAY_MS = 250;
 const DOUBLE_TAP_DISTANCE = 32;
 
@@ -32,12 +32,9 @@ export function createViewerGesture({
         y: y / viewportSize.height,
     });
 
-    const pan = Gesture.Pan()
+    const pan = createHorizontalPan()
         .withTestId('viewer-pan')
-        .runOnJS(true)
         .maxPointers(1)
-        .activeOffsetX([-DRAG_THRESHOLD, DRAG_THRESHOLD])
-        .failOffsetY([-DRAG_THRESHOLD, DRAG_THRESHOLD])
         .onChange(({ changeX }) => controller.applyRotation(changeX * RADIANS_PER_POINT))
         .onEnd(({ velocityX }) => controller.startInertia(velocityX * RADIANS_PER_POINT));
 
@@ -75,10 +72,8 @@ export function createViewerGesture({
         .maxDistance(DOUBLE_TAP_DISTANCE)
         .onStart(onDoubleTap);
 
-    const tap = Gesture.Tap()
+    const tap = createSingleTap()
         .withTestId('viewer-tap')
-        .runOnJS(true)
-        .maxDistance(DRAG_THRESHOLD)
         .onStart(({ x, y }) => onTap(getViewportPoint(x, y)));
 
     return Gesture.Race(Gesture.Simultaneous(pan, pinch), Gesture.Exclusive(doubleTap, tap));

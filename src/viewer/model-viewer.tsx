@@ -17,13 +17,14 @@ import { useScanFileUri } from '@/queries/scan-files';
 import { useServices } from '@/services/context';
 
 import { CameraController } from './camera-controller';
+import { FileError, getFailedQueries } from './file-error';
 import { createViewerGesture } from './gestures';
 import type { SitePositions } from './messages';
 import { useCameraActions } from './use-camera-actions';
 import { useLayoutSize } from './use-layout-size';
 import { useViewerPage, type ViewerScene } from './use-viewer-page';
 import { ViewImage } from './view-image';
-import { FileError, getFailedQueries, ViewerError } from './viewer-error';
+import { ViewerError } from './viewer-error';
 
 const styles = StyleSheet.create((theme) => ({
     fill: { flex: 1 },

@@ -69,7 +69,7 @@ function SitePill({
     styles.useVariants({ isSelected });
 
     const name = t(`metrics:labels.${site}`);
-    const value = formatter.formatValue(formatter.getValue(scan, site), site);
+    const value = formatter.formatScanValue(scan, site);
     return (
         <Touchable
             aria-label={t('siteLabel', { name, value, unit: formatter.getUnit(site) })}

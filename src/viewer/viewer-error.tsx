@@ -1,18 +1,13 @@
-import type { UseQueryResult } from '@tanstack/react-query';
 import type { LucideIcon } from 'lucide-react-native';
-import CloudAlert from 'lucide-react-native/icons/cloud-alert';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
-import { getErrorMessage } from '@/api/errors';
 import { Button } from '@/components/buttons/button';
 import { Card } from '@/components/primitives/card';
 import { Icon } from '@/components/primitives/icon';
 import { Text } from '@/components/primitives/text';
-import { useIsOffline } from '@/session/hooks';
 
 /** The stage has a fixed height, which larger text would overflow. */
 const MAXIMUM_FONT_SCALE = 1.4;
@@ -61,28 +56,5 @@ export function ViewerError({ icon, title, message, onRetry }: ViewerErrorProps)
                 )}
             </Card>
         </View>
-    );
-}
-
-export function getFailedQueries(fileQueries: UseQueryResult[]): UseQueryResult[] {
-    return fileQueries.filter((query) => query.isLoadingError);
-}
-
-/** Says why scan files are missing. Offline there is no retry: they load again on reconnect. */
-export function FileError({ failedQueries }: { failedQueries: UseQueryResult[] }): ReactNode {
-    const { t } = useTranslation('viewer');
-    const isOffline = useIsOffline();
-    if (isOffline) {
-        return (
-            <ViewerError icon={WifiOff} title={t('offline.title')} message={t('offline.message')} />
-        );
-    }
-    return (
-        <ViewerError
-            icon={CloudAlert}
-            title={t('downloadError')}
-            message={getErrorMessage(failedQueries[0]?.error)}
-            onRetry={() => failedQueries.forEach((query) => void query.refetch())}
-        />
     );
 }

@@ -1,5 +1,4 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
@@ -19,7 +18,6 @@ const styles = StyleSheet.create((theme) => ({
         variants: {
             severity: {
                 info: { backgroundColor: theme.colors.control },
-                success: { backgroundColor: theme.colors.accent },
                 warning: { backgroundColor: theme.colors.warningSurface },
                 error: { backgroundColor: theme.colors.dangerSurface },
             },
@@ -30,7 +28,6 @@ const styles = StyleSheet.create((theme) => ({
 
 const SEVERITIES = {
     info: { icon: Info, color: 'text' },
-    success: { icon: CircleCheck, color: 'onAccent' },
     warning: { icon: TriangleAlert, color: 'warningText' },
     error: { icon: CircleAlert, color: 'dangerText' },
 } as const;

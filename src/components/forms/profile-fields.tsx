@@ -4,6 +4,7 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { SegmentedControl } from '@/components/buttons/segmented-control';
+import { formatIsoDate } from '@/helpers/dates';
 import type { ProfileFormInput } from '@/helpers/validation';
 
 import { DateField } from './date-field';
@@ -44,9 +45,7 @@ export function ProfileFields(): ReactNode {
             <DateField
                 name="birthDate"
                 label={t('form.birthDate')}
-                initialDate={dayjs()
-                    .subtract(INITIAL_PICKER_AGE_YEARS, 'year')
-                    .format('YYYY-MM-DD')}
+                initialDate={formatIsoDate(dayjs().subtract(INITIAL_PICKER_AGE_YEARS, 'year'))}
             />
             <HeightField />
         </>

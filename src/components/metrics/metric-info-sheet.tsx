@@ -51,7 +51,7 @@ export function MetricInfoSheet({
             <View style={styles.valueRow}>
                 <ValueText
                     variant="hero"
-                    value={formatter.formatValue(formatter.getValue(scan, metric), metric)}
+                    value={formatter.formatScanValue(scan, metric)}
                     unit={formatter.getUnit(metric)}
                 />
                 {metric === 'waistToHip' && <WaistToHipBadge ratio={scan.waistToHip} />}

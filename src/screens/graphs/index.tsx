@@ -30,7 +30,7 @@ function GraphsSkeleton(): ReactNode {
 }
 
 function GraphsContent({ scans }: { scans: ReadyScan[] }): ReactNode {
-    const { t } = useTranslation(['graphs', 'scans']);
+    const { t } = useTranslation('graphs');
     const searchParams = useLocalSearchParams();
     const selectedMetric = METRIC_KEYS.find((key) => key === searchParams.metric) ?? DEFAULT_METRIC;
 
@@ -42,7 +42,7 @@ function GraphsContent({ scans }: { scans: ReadyScan[] }): ReactNode {
                 title={t('empty.title')}
                 message={t('empty.message')}
             >
-                <NewScanButton label={t('scans:empty.start')} />
+                <NewScanButton isFirstScan />
             </EmptyState>
         );
     }

@@ -1,6 +1,7 @@
 import dayjs from 'dayjs';
 
 import type { ReadyScan } from '@/api/types';
+import { formatIsoDate } from '@/helpers/dates';
 
 export const RANGES = ['month', 'quarter', 'year', 'all'] as const;
 
@@ -13,6 +14,6 @@ export function filterScansByRange(scans: ReadyScan[], range: Range, endDate: st
     if (range === 'all') {
         return scans;
     }
-    const startDate = dayjs(endDate).subtract(MONTH_COUNTS[range], 'month').format('YYYY-MM-DD');
+    const startDate = formatIsoDate(dayjs(endDate).subtract(MONTH_COUNTS[range], 'month'));
     return scans.filter(({ localDate }) => localDate >= startDate);
 }

@@ -1,5 +1,6 @@
 import dayjs from 'dayjs';
 
+import { formatIsoDate } from '@/helpers/dates';
 import type { DateStyle } from '@/helpers/formatter';
 import type { SeriesPoint } from '@/helpers/series';
 
@@ -44,7 +45,7 @@ export function getTimeTicks(
     // Starting half a step in keeps the first label away from the card's edge.
     let boundary = start.startOf(unit).add(Math.ceil(step / 2), unit);
     while (!boundary.isAfter(end)) {
-        ticks.push({ timeMs: boundary.valueOf(), date: boundary.format('YYYY-MM-DD'), dateStyle });
+        ticks.push({ timeMs: boundary.valueOf(), date: formatIsoDate(boundary), dateStyle });
         boundary = boundary.add(step, unit);
     }
     return ticks;

@@ -30,14 +30,14 @@ function MeasureSkeleton(): ReactNode {
 }
 
 function EmptyMeasure(): ReactNode {
-    const { t } = useTranslation(['measure', 'scans']);
+    const { t } = useTranslation('measure');
     return (
         <EmptyState
             illustration={<ScanIllustration />}
             title={t('empty.title')}
             message={t('empty.message')}
         >
-            <NewScanButton label={t('scans:empty.start')} />
+            <NewScanButton isFirstScan />
         </EmptyState>
     );
 }

@@ -30,7 +30,7 @@ function createProjection(points: Vector[], axis: Vector): (point: Vector) => nu
 
 /**
  * Returns a contour in its own plane, so that a tilted limb keeps its true size. The result is in
- * metres, centered and seen from above: +x is the person's left and +y is the front.
+ * meters, centered and seen from above: +x is the person's left and +y is the front.
  */
 export function projectContour(points: Vector[]): PlanePoint[] {
     const normal = getUpwardNormal(points);

@@ -22,10 +22,7 @@ export function RootLayout(): ReactNode {
     return (
         <GestureHandlerRootView>
             <KeyboardProvider>
-                <SessionProvider
-                    fallback={null}
-                    renderError={(retry) => <FatalErrorScreen retry={retry} />}
-                >
+                <SessionProvider renderError={(retry) => <FatalErrorScreen retry={retry} />}>
                     <FormatterProvider>
                         <BottomSheetModalProvider>
                             <SheetUnderlay>{areFontsLoaded && <RootStack />}</SheetUnderlay>

@@ -2,15 +2,15 @@ import { useTranslation } from 'react-i18next';
 
 import type { ReadyScan } from '@/api/types';
 import { useFormatter } from '@/hooks/use-formatter';
+import { useHealthStoreName } from '@/hooks/use-health-store-name';
 import { useUser } from '@/queries/profile';
 import { useBaselineScan, useReadyScans } from '@/queries/scans';
-import { useServices } from '@/services/context';
 
 /** Returns every consequence of deleting scan, one paragraph each. */
 export function useDeletionMessage(scan: ReadyScan): string {
     const { t } = useTranslation('detail');
     const { formatDate } = useFormatter();
-    const { healthStore } = useServices();
+    const storeName = useHealthStoreName();
     const { data: user } = useUser();
     const baseline = useBaselineScan();
     const { data: readyScans = [] } = useReadyScans();
@@ -25,7 +25,7 @@ export function useDeletionMessage(scan: ReadyScan): string {
         );
     }
     if (user?.healthConnected || scan.healthSyncedAt !== null) {
-        paragraphs.push(t(`deletion.health.${healthStore.provider}`));
+        paragraphs.push(t('deletion.health', { storeName }));
     }
     return paragraphs.join('\n\n');
 }

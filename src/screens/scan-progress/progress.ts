@@ -34,7 +34,7 @@ export interface Progress {
     /** From 0 to 1. Uploading and processing of a capture share one range. */
     fraction: number;
     /** Set only in a timed stage. */
-    secondsLeft: number | null;
+    remainingSeconds: number | null;
     estimate: Estimate | null;
 }
 
@@ -58,8 +58,8 @@ function estimateResult(elapsedMs: number): Estimate {
     if (elapsedMs < SLOW_RESULT_MS) {
         return { kind: 'upperBound', count: Math.ceil((SLOW_RESULT_MS - elapsedMs) / MINUTE_MS) };
     }
-    const minutesLeft = Math.ceil((RESULT_TIMEOUT_MS - elapsedMs) / MINUTE_MS);
-    return { kind: 'timeout', count: Math.max(1, minutesLeft) };
+    const remainingMinutes = Math.ceil((RESULT_TIMEOUT_MS - elapsedMs) / MINUTE_MS);
+    return { kind: 'timeout', count: Math.max(1, remainingMinutes) };
 }
 
 function getStage({ state, capturePhase }: Pick<Scan, 'state' | 'capturePhase'>): Stage {
@@ -76,7 +76,7 @@ export function getScanProgress(
 ): Progress {
     const stage = getStage(scan);
     if (stage === 'done') {
-        return { stage, fraction: 1, secondsLeft: null, estimate: null };
+        return { stage, fraction: 1, remainingSeconds: null, estimate: null };
     }
 
     const elapsedMs = (scan.phaseElapsedMs ?? 0) + Math.max(0, responseAgeMs);
@@ -84,7 +84,7 @@ export function getScanProgress(
     const captureStage = CAPTURE_STAGES[stageIndex];
     if (!captureStage) {
         const fraction = getUntimedFraction(elapsedMs, TYPICAL_RESULT_MS);
-        return { stage, fraction, secondsLeft: null, estimate: estimateResult(elapsedMs) };
+        return { stage, fraction, remainingSeconds: null, estimate: estimateResult(elapsedMs) };
     }
 
     const { durationMs, isTimed } = captureStage;
@@ -99,7 +99,7 @@ export function getScanProgress(
             ? Math.min(1, elapsedMs / durationMs)
             : getUntimedFraction(elapsedMs, durationMs),
         // Zero would invite the user to move before the scanner has reported the stage's end.
-        secondsLeft: isTimed ? Math.max(1, Math.ceil(stageRemainingMs / SECOND_MS)) : null,
+        remainingSeconds: isTimed ? Math.max(1, Math.ceil(stageRemainingMs / SECOND_MS)) : null,
         estimate: roundEstimate(stageRemainingMs + laterStagesMs),
     };
 }
@@ -115,7 +115,7 @@ export function getUploadProgress(
     return {
         stage: 'uploading',
         fraction,
-        secondsLeft: null,
+        remainingSeconds: null,
         estimate: roundEstimate((1 - fraction) * durationMs + TYPICAL_RESULT_MS),
     };
 }

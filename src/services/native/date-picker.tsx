@@ -5,6 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { Modal, Pressable, Text, View } from 'react-native';
 import { StyleSheet, useUnistyles } from 'react-native-unistyles';
 
+import { formatIsoDate } from '@/helpers/dates';
+
 import type { DatePickerProps } from '../services';
 
 const styles = StyleSheet.create((theme, runtime) => ({
@@ -22,10 +24,6 @@ function parseDate(date: string): Date {
     return dayjs(date).toDate();
 }
 
-function formatDate(date: Date): string {
-    return dayjs(date).format('YYYY-MM-DD');
-}
-
 export function IosDatePicker(props: DatePickerProps): ReactNode {
     const { label, date, maximumDate, onChange, onClose } = props;
     const { t } = useTranslation();
@@ -33,7 +31,7 @@ export function IosDatePicker(props: DatePickerProps): ReactNode {
     const [selectedDate, setSelectedDate] = useState(() => parseDate(date));
 
     function confirmDate(): void {
-        onChange(formatDate(selectedDate));
+        onChange(formatIsoDate(selectedDate));
         onClose();
     }
 
@@ -78,7 +76,7 @@ export function AndroidDatePicker(props: DatePickerProps): ReactNode {
             value: parseDate(date),
             maximumDate: parseDate(maximumDate),
             onValueChange: (_event, value) => {
-                onChange(formatDate(value));
+                onChange(formatIsoDate(value));
                 onClose();
             },
             onDismiss: onClose,

@@ -53,12 +53,12 @@ export class BodyRenderer {
 
     private updateProjection(bodies: Body[], { yawRadians, zoom, origin }: Camera): void {
         const { width, height } = getViewportSize(bodies);
-        const { pixelsPerMetre, floorY } = getFraming(bodies);
+        const { pixelsPerMeter, floorY } = getFraming(bodies);
         const { projection } = this;
-        projection.right = width / 2 / pixelsPerMetre;
+        projection.right = width / 2 / pixelsPerMeter;
         projection.left = -projection.right;
-        projection.top = floorY / pixelsPerMetre;
-        projection.bottom = (floorY - height) / pixelsPerMetre;
+        projection.top = floorY / pixelsPerMeter;
+        projection.bottom = (floorY - height) / pixelsPerMeter;
         projection.setViewOffset(1, 1, origin.x, origin.y, 1 / zoom, 1 / zoom);
         const polarRadians = Math.PI / 2 - PITCH_RADIANS;
         projection.position.setFromSphericalCoords(CAMERA_DISTANCE_M, polarRadians, -yawRadians);
@@ -67,11 +67,11 @@ export class BodyRenderer {
 }
 
 export function getSitePositions(bodies: Body[]): SitePositions {
-    const { pixelsPerMetre, floorY } = getFraming(bodies);
+    const { pixelsPerMeter, floorY } = getFraming(bodies);
     const sitePositions: SitePositions = {};
     for (const [site, polyline] of bodies[0]?.contourLines.polylines ?? []) {
         const center = new Box3().setFromPoints(polyline).getCenter(new Vector3());
-        const heightPx = center.y * Math.cos(PITCH_RADIANS) * pixelsPerMetre;
+        const heightPx = center.y * Math.cos(PITCH_RADIANS) * pixelsPerMeter;
         sitePositions[site] = (floorY - heightPx) / innerHeight;
     }
     return sitePositions;

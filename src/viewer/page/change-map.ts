@@ -1,6 +1,6 @@
 /** Compares the surface.json files of two scans. docs/change-map.md describes the method. */
 
-export interface Surface {
+interface Surface {
     /** Distance from a segment's axis to the skin along each ray; null where it is not known. */
     radiiMm: (number | null)[];
     /** Cosine of the angle between each ray and the skin's normal. */
@@ -17,7 +17,7 @@ export interface VertexChange {
 }
 
 const SMOOTHING_PASS_COUNT = 8;
-/** Coverage rises from 0 to 1 over this range of the compared fraction of a vertex's surroundings. */
+/** Coverage rises from 0 to 1 over this range of a neighborhood's compared fraction. */
 const COVERAGE_RAMP = { start: 0.2, end: 0.7 };
 
 /** Returns the change since referenceSurface at each vertex of the model that surface describes. */

@@ -30,14 +30,14 @@ export function Comparison({ scans }: { scans: ReadyScan[] }): ReactNode {
     );
 
     if (!pair) {
-        const variant = scans.length === 0 ? 'noScans' : 'oneScan';
+        const hasNoScans = scans.length === 0;
         return (
             <EmptyState
                 illustration={<ScanIllustration />}
                 title={t('empty.title')}
-                message={t(`empty.${variant}.message`)}
+                message={t(hasNoScans ? 'empty.noScans' : 'empty.oneScan')}
             >
-                <NewScanButton label={t(`empty.${variant}.action`)} />
+                <NewScanButton isFirstScan={hasNoScans} />
             </EmptyState>
         );
     }

@@ -11,6 +11,7 @@ import { Text } from '@/components/primitives/text';
 import { Touchable } from '@/components/primitives/touchable';
 import { getUnitKind, METRIC_KEYS, type MetricKey } from '@/helpers/metrics';
 import { useFormatter } from '@/hooks/use-formatter';
+import type { ColorName, TextVariant } from '@/theme/tokens';
 
 import type { ScanPair } from '../selection';
 
@@ -45,6 +46,26 @@ const styles = StyleSheet.create((theme, runtime) => ({
     },
 }));
 
+interface ValueCellProps {
+    text: string;
+    variant: TextVariant;
+    color?: ColorName;
+}
+
+function ValueCell({ text, variant, color }: ValueCellProps): ReactNode {
+    return (
+        <Text
+            variant={variant}
+            color={color}
+            isTabular
+            maxFontSizeMultiplier={MAXIMUM_COLUMN_SCALE}
+            style={styles.cell}
+        >
+            {text}
+        </Text>
+    );
+}
+
 interface MetricRowProps {
     metric: MetricKey;
     pair: ScanPair;
@@ -57,8 +78,8 @@ function MetricRow({ metric, pair, onPress }: MetricRowProps): ReactNode {
     const isRatio = getUnitKind(metric) === 'ratio';
     const label = t(`metrics:labels.${metric}`);
     const name = isRatio ? label : t('table.name', { label, unit: formatter.getUnit(metric) });
-    const valueA = formatter.formatValue(formatter.getValue(pair.A, metric), metric);
-    const valueB = formatter.formatValue(formatter.getValue(pair.B, metric), metric);
+    const valueA = formatter.formatScanValue(pair.A, metric);
+    const valueB = formatter.formatScanValue(pair.B, metric);
     const delta = formatter.formatDelta(formatter.getDelta(pair.A, pair.B, metric), metric);
     return (
         <Touchable
@@ -74,31 +95,9 @@ function MetricRow({ metric, pair, onPress }: MetricRowProps): ReactNode {
                 {isRatio && <Icon icon={Info} color="secondaryText" size={16} />}
             </View>
             <View style={styles.values}>
-                <Text
-                    variant="caption"
-                    color="secondaryText"
-                    isTabular
-                    maxFontSizeMultiplier={MAXIMUM_COLUMN_SCALE}
-                    style={styles.cell}
-                >
-                    {valueA}
-                </Text>
-                <Text
-                    variant="caption"
-                    isTabular
-                    maxFontSizeMultiplier={MAXIMUM_COLUMN_SCALE}
-                    style={styles.cell}
-                >
-                    {valueB}
-                </Text>
-                <Text
-                    variant="captionStrong"
-                    isTabular
-                    maxFontSizeMultiplier={MAXIMUM_COLUMN_SCALE}
-                    style={styles.cell}
-                >
-                    {delta}
-                </Text>
+                <ValueCell text={valueA} variant="caption" color="secondaryText" />
+                <ValueCell text={valueB} variant="caption" />
+                <ValueCell text={delta} variant="captionStrong" />
             </View>
         </Touchable>
     );

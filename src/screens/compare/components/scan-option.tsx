@@ -66,9 +66,8 @@ export function ScanOption({
     const formatter = useFormatter();
     styles.useVariants({ isSelected });
     const summary = t('picker.summary', {
-        time: formatter.formatTime(scan.capturedAt, scan.timeZone),
-        weight: formatter.formatValue(formatter.getValue(scan, 'weight'), 'weight'),
-        unit: formatter.getUnit('weight'),
+        time: formatter.formatTime(scan.localTime),
+        weight: formatter.formatWeight(scan.weightKg),
     });
     return (
         <Touchable role="radio" aria-checked={isSelected} onPress={() => onPress(scan.id)}>

@@ -36,7 +36,7 @@ export function ChartPlaceholder({ hasOlderScans, onShowAll }: ChartPlaceholderP
                 {hasOlderScans ? (
                     <Button label={t('shortRange.action')} onPress={onShowAll} />
                 ) : (
-                    <NewScanButton label={t('oneScan.action')} />
+                    <NewScanButton isFirstScan={false} />
                 )}
             </EmptyState>
         </View>

@@ -34,7 +34,7 @@ export function GraphHeader({ metric, latestScan, firstScan }: GraphHeaderProps)
     function renderDelta(fromScan: ReadyScan): ReactNode {
         const delta = formatter.getDelta(fromScan, latestScan, metric);
         const label = t('changeSince', {
-            delta: `${formatter.formatDelta(delta, metric)} ${formatter.getDeltaUnit(metric)}`.trim(),
+            delta: formatter.formatDeltaWithUnit(delta, metric),
             date: formatter.formatShortDate(fromScan.localDate),
         });
         return <DeltaText delta={delta} label={label} variant="captionStrong" />;
@@ -48,7 +48,7 @@ export function GraphHeader({ metric, latestScan, firstScan }: GraphHeaderProps)
                 </Text>
                 <ValueText
                     variant="hero"
-                    value={formatter.formatValue(formatter.getValue(latestScan, metric), metric)}
+                    value={formatter.formatScanValue(latestScan, metric)}
                     unit={formatter.getUnit(metric)}
                 />
                 {firstScan && firstScan !== latestScan ? (

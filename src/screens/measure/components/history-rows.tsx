@@ -43,7 +43,7 @@ export function HistoryRows({ metric, history }: HistoryRowsProps): ReactNode {
                             {getRowLabel(scan)}
                         </Text>
                         <Text variant="captionStrong" isTabular>
-                            {formatter.formatValue(formatter.getValue(scan, metric), metric)}
+                            {formatter.formatScanValue(scan, metric)}
                         </Text>
                     </View>
                 </Fragment>

@@ -54,7 +54,7 @@ export const MetricCard = memo(function MetricCard({
     sex,
     onOpenInfo,
 }: MetricCardProps): ReactNode {
-    const { t } = useTranslation(['measure', 'metrics']);
+    const { t } = useTranslation(['measure', 'common', 'metrics']);
     const formatter = useFormatter();
     const [isExpanded, setIsExpanded] = useState(metric === INITIALLY_EXPANDED_METRIC);
 
@@ -69,7 +69,7 @@ export const MetricCard = memo(function MetricCard({
         label,
         formatter.formatValueWithUnit(value, metric),
         isWaistToHip && t(`ranges.${getWaistToHipRange(value, sex)}`),
-        delta && t('card.sinceBaseline', { delta }),
+        delta && t('common:sinceBaseline', { delta }),
     ];
 
     return (

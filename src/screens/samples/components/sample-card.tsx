@@ -50,9 +50,9 @@ interface HistorySummaryProps {
 
 function HistorySummary({ sample, firstScan, latestScan }: HistorySummaryProps): ReactNode {
     const { t } = useTranslation(['samples', 'metrics']);
-    const { getDelta, formatDelta, getDeltaUnit } = useFormatter();
+    const { getDelta, formatDeltaWithUnit } = useFormatter();
     const metric = HIGHLIGHT_METRICS[sample.goal];
-    const deltaText = formatDelta(getDelta(firstScan, latestScan, metric), metric);
+    const delta = formatDeltaWithUnit(getDelta(firstScan, latestScan, metric), metric);
     const monthCount = Math.round(
         dayjs(latestScan.localDate).diff(firstScan.localDate, 'month', true),
     );
@@ -62,9 +62,7 @@ function HistorySummary({ sample, firstScan, latestScan }: HistorySummaryProps):
                 {t('period', { scanCount: sample.scanIds.length, count: monthCount })}
             </Text>
             <View style={styles.highlight}>
-                <Badge
-                    label={`${t(`metrics:labels.${metric}`)} ${deltaText} ${getDeltaUnit(metric)}`}
-                />
+                <Badge label={t('highlight', { metric: t(`metrics:labels.${metric}`), delta })} />
             </View>
         </>
     );

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { type ReactNode, useEffect } from 'react';
+import type { ReactNode } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
@@ -11,15 +11,14 @@ import { useSubmitHandler } from '@/components/forms/use-submit-handler';
 import { UnsavedChangesGuard } from '@/components/overlays/unsaved-changes-guard';
 import { createWeightSchema, scanDateSchema } from '@/helpers/import-validation';
 import { useFormatter } from '@/hooks/use-formatter';
-import { useNavigateBack } from '@/hooks/use-navigate-back';
+import { useNavigateBackOnSuccess } from '@/hooks/use-navigate-back';
 import { useUnits } from '@/queries/profile';
 import { useCorrectImport } from '@/queries/scan-actions';
 
 export function CorrectionForm({ scan }: { scan: ReadyScan }): ReactNode {
     const { t } = useTranslation('imports');
-    const { formatValue, getValue } = useFormatter();
+    const { formatScanValue } = useFormatter();
     const units = useUnits();
-    const navigateBack = useNavigateBack();
     const { mutateAsync: correctImport, isSuccess } = useCorrectImport();
 
     const form = useForm({
@@ -27,7 +26,7 @@ export function CorrectionForm({ scan }: { scan: ReadyScan }): ReactNode {
             z.object({ weight: createWeightSchema(units), localDate: scanDateSchema }),
         ),
         defaultValues: {
-            weight: formatValue(getValue(scan, 'weight'), 'weight'),
+            weight: formatScanValue(scan, 'weight'),
             localDate: scan.localDate,
         },
     });
@@ -45,11 +44,7 @@ export function CorrectionForm({ scan }: { scan: ReadyScan }): ReactNode {
         { weightKg: 'weight', capturedAt: 'localDate' },
     );
 
-    useEffect(() => {
-        if (isSuccess) {
-            navigateBack();
-        }
-    }, [isSuccess, navigateBack]);
+    useNavigateBackOnSuccess(isSuccess);
 
     return (
         <FormProvider {...form}>

@@ -22,7 +22,7 @@ const styles = StyleSheet.create((theme) => ({
 /** The body as a model or as four views, with a chip for each circumference. */
 export function BodySection({ scan }: { scan: ReadyScan }): ReactNode {
     const { t } = useTranslation(['detail', 'metrics']);
-    const { formatValue, getUnit, getValue } = useFormatter();
+    const { formatValueWithUnit, getValue } = useFormatter();
     const [viewMode, setViewMode] = useState<ViewMode>('model');
     const [selectedSite, setSelectedSite] = useState<Site | null>(null);
     const highlightedSite = viewMode === 'model' ? selectedSite : null;
@@ -57,8 +57,7 @@ export function BodySection({ scan }: { scan: ReadyScan }): ReactNode {
                         key={site}
                         label={t('sites.chip', {
                             site: t(`metrics:labels.${site}`),
-                            value: formatValue(getValue(scan, site), site),
-                            unit: getUnit(site),
+                            value: formatValueWithUnit(getValue(scan, site), site),
                         })}
                         isSelected={site === highlightedSite}
                         onPress={() => toggleSite(site)}

@@ -18,7 +18,7 @@ interface NoteFieldProps {
     onChange(note: string): void;
 }
 
-/** It sets no maxLength, which would cut off pasted text and count an emoji as two characters. */
+/** The input has no maxLength, which would truncate pasted text and count an emoji as two. */
 export function NoteField({ note, isPending, onChange }: NoteFieldProps): ReactNode {
     const { t } = useTranslation('detail');
     const length = countCharacters(note);

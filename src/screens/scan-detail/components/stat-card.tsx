@@ -42,16 +42,17 @@ export function StatCard({ scan, baseline, metric, size, onPress }: StatCardProp
     styles.useVariants({ size });
 
     const label = t(`metrics:labels.${metric}`);
-    const value = formatter.formatValue(formatter.getValue(scan, metric), metric);
-    const unit = formatter.getUnit(metric);
+    const value = formatter.getValue(scan, metric);
     const isBaseline = scan.id === baseline.id;
     const delta = formatter.getDelta(baseline, scan, metric);
     const shortDelta = formatter.formatDelta(delta, metric);
-    const longDelta = isBaseline ? t('common:baseline') : t('sinceBaseline', { delta: shortDelta });
+    const longDelta = isBaseline
+        ? t('common:baseline')
+        : t('common:sinceBaseline', { delta: shortDelta });
 
     return (
         <Touchable
-            aria-label={[label, `${value} ${unit}`.trim(), longDelta].join(', ')}
+            aria-label={[label, formatter.formatValueWithUnit(value, metric), longDelta].join(', ')}
             accessibilityHint={t('statHint')}
             onPress={onPress}
             style={styles.card}
@@ -59,7 +60,11 @@ export function StatCard({ scan, baseline, metric, size, onPress }: StatCardProp
             <Text variant="footnote" color="secondaryText">
                 {label}
             </Text>
-            <ValueText value={value} unit={unit} variant={size === 'large' ? 'title' : 'heading'} />
+            <ValueText
+                value={formatter.formatValue(value, metric)}
+                unit={formatter.getUnit(metric)}
+                variant={size === 'large' ? 'title' : 'heading'}
+            />
             {isBaseline ? (
                 <Text variant="footnoteStrong" color="accentText">
                     {longDelta}

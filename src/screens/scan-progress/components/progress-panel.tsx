@@ -40,7 +40,7 @@ export function ProgressPanel({ source, progress }: ProgressPanelProps): ReactNo
     const { theme } = useUnistyles();
     const { height: windowHeight } = useWindowDimensions();
     const isMotionReduced = useReducedMotion();
-    const { stage, fraction, secondsLeft, estimate } = progress;
+    const { stage, fraction, remainingSeconds, estimate } = progress;
     const percent = Math.floor(100 * fraction);
 
     const textKey = estimate?.kind === 'timeout' ? 'slow' : stage;
@@ -74,7 +74,7 @@ export function ProgressPanel({ source, progress }: ProgressPanelProps): ReactNo
                     easing={Easing.linear}
                 />
                 <View style={styles.value}>
-                    {secondsLeft === null ? (
+                    {remainingSeconds === null ? (
                         <Text variant="hero" color="onAccent" isTabular maxFontSizeMultiplier={1}>
                             {t('percent', { percent })}
                         </Text>
@@ -86,7 +86,7 @@ export function ProgressPanel({ source, progress }: ProgressPanelProps): ReactNo
                                 isTabular
                                 maxFontSizeMultiplier={1}
                             >
-                                {secondsLeft}
+                                {remainingSeconds}
                             </Text>
                             <Text
                                 variant="captionStrong"
@@ -94,7 +94,7 @@ export function ProgressPanel({ source, progress }: ProgressPanelProps): ReactNo
                                 maxFontSizeMultiplier={1.2}
                                 style={styles.unit}
                             >
-                                {t('secondsLeft', { count: secondsLeft })}
+                                {t('remainingSeconds', { count: remainingSeconds })}
                             </Text>
                         </>
                     )}

@@ -17,6 +17,7 @@ const STEPS = {
 
 export type ScanSource = keyof typeof STEPS;
 type Step = (typeof STEPS.capture)[number];
+type StepStatus = Exclude<MarkStatus, 'failed'>;
 
 const ACTIVE_STEPS: Record<Exclude<Stage, 'done'>, Step> = {
     starting: 'ready',
@@ -38,7 +39,7 @@ const styles = StyleSheet.create((theme, runtime) => ({
     label: { flex: 1 },
 }));
 
-function getStepStatus(step: Step, stage: Stage): MarkStatus {
+function getStepStatus(step: Step, stage: Stage): StepStatus {
     if (stage === 'done') {
         return 'done';
     }
@@ -51,7 +52,7 @@ function getStepStatus(step: Step, stage: Stage): MarkStatus {
 
 interface StepRowProps {
     step: Step;
-    status: MarkStatus;
+    status: StepStatus;
     value: string | null;
 }
 
@@ -81,7 +82,7 @@ function StepRow({ step, status, value }: StepRowProps): ReactNode {
 }
 
 /** A capture has no weight until its upload, so the platform's reading is shown meanwhile. */
-function LiveWeightRow({ status }: { status: MarkStatus }): ReactNode {
+function LiveWeightRow({ status }: { status: StepStatus }): ReactNode {
     const { formatWeight } = useFormatter();
     const weightKg = useLiveScanner().data?.weightKg;
     return (

@@ -61,7 +61,7 @@ export function BaselineCard(): ReactNode {
         baseline.id === latest.id
             ? {
                   metric,
-                  value: formatter.formatValue(formatter.getValue(baseline, metric), metric),
+                  value: formatter.formatScanValue(baseline, metric),
                   unit: formatter.getUnit(metric),
               }
             : {

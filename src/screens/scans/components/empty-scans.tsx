@@ -23,7 +23,7 @@ export function EmptyScans(): ReactNode {
                 title={t('empty.title')}
                 message={t('empty.message')}
             >
-                <NewScanButton label={t('empty.start')} />
+                <NewScanButton isFirstScan />
                 <Button
                     label={t('import')}
                     variant="secondary"

@@ -92,7 +92,7 @@ function RowLayout({
 
 function ReadyRow({ scan, isBaseline }: { scan: ReadyScan; isBaseline: boolean }): ReactNode {
     const { t } = useTranslation(['scans', 'common']);
-    const { formatValue, getUnit, getValue } = useFormatter();
+    const { formatScanValue, getUnit } = useFormatter();
     const hiddenTagCount = scan.tags.length - MAXIMUM_VISIBLE_TAG_COUNT;
     return (
         <RowLayout
@@ -106,7 +106,7 @@ function ReadyRow({ scan, isBaseline }: { scan: ReadyScan; isBaseline: boolean }
             trailing={
                 <View style={styles.bodyFat}>
                     <ValueText
-                        value={formatValue(getValue(scan, 'bodyFat'), 'bodyFat')}
+                        value={formatScanValue(scan, 'bodyFat')}
                         unit={getUnit('bodyFat')}
                         variant="heading"
                     />

@@ -1,21 +1,10 @@
 import { z } from 'zod';
 
-import { countCharacters, emailSchema } from '@/helpers/validation';
+import { createTextSchema, emailSchema } from '@/helpers/validation';
 import { i18n } from '@/locale';
 
 const MAXIMUM_SUBJECT_LENGTH = 150;
 const MAXIMUM_MESSAGE_LENGTH = 5000;
-
-function createTextSchema(maximum: number, requiredMessage: string): z.ZodString {
-    return z
-        .string()
-        .trim()
-        .min(1, requiredMessage)
-        .refine(
-            (text) => countCharacters(text) <= maximum,
-            i18n.t('validation.tooLong', { maximum }),
-        );
-}
 
 export const serverMessageSchema = z.object({
     email: emailSchema,

@@ -14,11 +14,11 @@ import { ListRow } from '@/components/layout/list-row';
 import { TitledScreen } from '@/components/layout/titled-screen';
 import { ConfirmationSheet } from '@/components/overlays/confirmation-sheet';
 import { currentPasswordSchema } from '@/helpers/validation';
+import { useHealthStoreName } from '@/hooks/use-health-store-name';
 import { useDeleteAccount } from '@/session/hooks';
 
 import { CsvExport } from '../components/csv-export';
 import { useConfirmedSubmit } from '../use-confirmed-submit';
-import { useHealthStoreName } from '../use-health-store-name';
 
 const CONSEQUENCES = [
     { name: 'scans', icon: PersonStanding },
@@ -30,7 +30,7 @@ const deletionSchema = z.object({ password: currentPasswordSchema });
 
 export function DeleteAccountScreen(): ReactNode {
     const { t } = useTranslation(['settings', 'common']);
-    const store = useHealthStoreName();
+    const storeName = useHealthStoreName();
     const deleteAccount = useDeleteAccount();
     const form = useForm({
         resolver: zodResolver(deletionSchema),
@@ -49,7 +49,7 @@ export function DeleteAccountScreen(): ReactNode {
                         key={name}
                         icon={icon}
                         title={t(`deleteAccount.${name}Title`)}
-                        subtitle={t(`deleteAccount.${name}Message`, { store })}
+                        subtitle={t(`deleteAccount.${name}Message`, { storeName })}
                     />
                 ))}
             </ListGroup>

@@ -13,8 +13,7 @@ import { TitledScreen } from '@/components/layout/titled-screen';
 import { Card } from '@/components/primitives/card';
 import { IconTile } from '@/components/primitives/icon-tile';
 import { Text } from '@/components/primitives/text';
-
-import { useHealthStoreName } from '../use-health-store-name';
+import { useHealthStoreName } from '@/hooks/use-health-store-name';
 
 const styles = StyleSheet.create((theme) => ({
     section: { gap: theme.space(3) },
@@ -31,7 +30,7 @@ const SECTIONS = [
 
 export function PrivacyScreen(): ReactNode {
     const { t } = useTranslation('settings', { keyPrefix: 'privacy' });
-    const store = useHealthStoreName();
+    const storeName = useHealthStoreName();
     return (
         <TitledScreen title={t('title')} subtitle={t('subtitle')}>
             {SECTIONS.map(({ name, icon }) => (
@@ -42,11 +41,13 @@ export function PrivacyScreen(): ReactNode {
                             {t(`${name}.title`)}
                         </Text>
                     </View>
-                    {t(`${name}.paragraphs`, { returnObjects: true, store }).map((paragraph) => (
-                        <Text key={paragraph} color="secondaryText">
-                            {paragraph}
-                        </Text>
-                    ))}
+                    {t(`${name}.paragraphs`, { returnObjects: true, storeName }).map(
+                        (paragraph) => (
+                            <Text key={paragraph} color="secondaryText">
+                                {paragraph}
+                            </Text>
+                        ),
+                    )}
                 </Card>
             ))}
             <Button

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/buttons/button';
@@ -11,6 +11,7 @@ import { TitledScreen } from '@/components/layout/titled-screen';
 import { ConfirmationSheet } from '@/components/overlays/confirmation-sheet';
 import { useForgetScanner, useLiveScanner } from '@/queries/scanner';
 
+import { useConfirmedMutation } from '../use-confirmed-mutation';
 import { ScannerActions } from './components/scanner-actions';
 import { ScannerDetails } from './components/scanner-details';
 
@@ -26,16 +27,7 @@ export function ScannerSettingsScreen(): ReactNode {
     const { t } = useTranslation('setup', { keyPrefix: 'scanner' });
     const scannerQuery = useLiveScanner();
     const forgetScanner = useForgetScanner();
-    const [isConfirming, setIsConfirming] = useState(false);
-
-    function openConfirmation(): void {
-        forgetScanner.reset();
-        setIsConfirming(true);
-    }
-
-    function closeConfirmation(): void {
-        setIsConfirming(false);
-    }
+    const { openSheet, sheetProps } = useConfirmedMutation(forgetScanner);
 
     return (
         <TitledScreen title={t('title')}>
@@ -44,7 +36,7 @@ export function ScannerSettingsScreen(): ReactNode {
                     scanner ? (
                         <>
                             <ScannerDetails scanner={scanner} />
-                            <ScannerActions onForget={openConfirmation} />
+                            <ScannerActions onForget={openSheet} />
                         </>
                     ) : (
                         <EmptyState
@@ -60,14 +52,10 @@ export function ScannerSettingsScreen(): ReactNode {
                 }
             </QueryBoundary>
             <ConfirmationSheet
-                isOpen={isConfirming}
                 title={t('forgetTitle')}
                 message={t('forgetMessage')}
                 confirmLabel={t('forgetConfirm')}
-                isPending={forgetScanner.isPending}
-                error={forgetScanner.error}
-                onConfirm={() => forgetScanner.mutate(undefined, { onSuccess: closeConfirmation })}
-                onClose={closeConfirmation}
+                {...sheetProps}
             />
         </TitledScreen>
     );

@@ -12,7 +12,7 @@ import { getLinkErrorCode } from '../link-errors';
 import { useProvisioning } from '../use-provisioning';
 import type { WifiCredentials } from '../wifi-schema';
 
-function hasOuterSpace(credentials: WifiCredentials): boolean {
+function hasSurroundingWhitespace(credentials: WifiCredentials): boolean {
     return Object.values(credentials).some((value) => value !== value.trim());
 }
 
@@ -32,8 +32,11 @@ export function WifiForm({ form, deviceId, onPaired }: WifiFormProps): ReactNode
             onPaired(credentials.ssid);
         } catch (error) {
             const code = getLinkErrorCode(error);
-            const isSpaceSuspected = code === 'wifiFailed' && hasOuterSpace(credentials);
-            const message = t(isSpaceSuspected ? 'wifi.outerSpace' : `linkErrors.${code}`);
+            const isWhitespaceLikelyCause =
+                code === 'wifiFailed' && hasSurroundingWhitespace(credentials);
+            const message = t(
+                isWhitespaceLikelyCause ? 'wifi.surroundingWhitespace' : `linkErrors.${code}`,
+            );
             form.setError('root', { message });
         }
     });

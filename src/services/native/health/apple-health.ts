@@ -7,9 +7,7 @@ import {
 } from '@kingstinct/react-native-healthkit';
 import { Linking } from 'react-native';
 
-import type { HealthMetric, HealthStore } from '../../health-store';
-
-const SUPPORTED_METRICS: HealthMetric[] = ['weight', 'bodyFat', 'leanMass', 'waist'];
+import { HEALTH_METRICS, type HealthMetric, type HealthStore } from '../../health-store';
 
 const QUANTITY_TYPES = {
     weight: { identifier: 'HKQuantityTypeIdentifierBodyMass', unit: 'kg' },
@@ -19,7 +17,7 @@ const QUANTITY_TYPES = {
 } as const;
 
 async function getGrantedMetrics(): Promise<HealthMetric[]> {
-    return SUPPORTED_METRICS.filter(
+    return HEALTH_METRICS.filter(
         (metric) =>
             authorizationStatusFor(QUANTITY_TYPES[metric].identifier) ===
             AuthorizationStatus.sharingAuthorized,
@@ -28,12 +26,12 @@ async function getGrantedMetrics(): Promise<HealthMetric[]> {
 
 export const appleHealthStore: HealthStore = {
     provider: 'appleHealth',
-    supportedMetrics: SUPPORTED_METRICS,
+    supportedMetrics: HEALTH_METRICS,
     isAvailable: () => isHealthDataAvailableAsync(),
     async requestPermission() {
         // requestAuthorization resolves with true after a denial too.
         await requestAuthorization({
-            toShare: SUPPORTED_METRICS.map((metric) => QUANTITY_TYPES[metric].identifier),
+            toShare: HEALTH_METRICS.map((metric) => QUANTITY_TYPES[metric].identifier),
         });
         return getGrantedMetrics();
     },

@@ -12,11 +12,10 @@ import { ListRow } from '@/components/layout/list-row';
 import { Badge } from '@/components/primitives/badge';
 import { Card } from '@/components/primitives/card';
 import { Text } from '@/components/primitives/text';
+import { useHealthStoreName } from '@/hooks/use-health-store-name';
 import { type HealthStatus, useHealthConnection } from '@/queries/health';
 import { useServices } from '@/services/context';
 import { useIsOffline } from '@/session/hooks';
-
-import { useHealthStoreName } from '../../use-health-store-name';
 
 import { HealthDisconnectButton } from './health-disconnect-button';
 import { HealthNotice } from './health-notice';
@@ -45,7 +44,7 @@ const CONNECT_LABELS: Partial<Record<DisplayedStatus, 'connect' | 'reconnect' | 
 
 export function HealthCard(): ReactNode {
     const { t } = useTranslation(['settings', 'common', 'metrics']);
-    const store = useHealthStoreName();
+    const storeName = useHealthStoreName();
     const { provider, supportedMetrics } = useServices().healthStore;
     const { status, missingMetrics, isSyncing, hasSyncFailed, connect } = useHealthConnection();
     const isOffline = useIsOffline();
@@ -60,7 +59,7 @@ export function HealthCard(): ReactNode {
             <View style={styles.content}>
                 <ListRow
                     icon={Heart}
-                    title={store}
+                    title={storeName}
                     subtitle={t(`health.status.${displayedStatus}`)}
                     trailing={(isSyncing || status === 'checking') && <Spinner />}
                 />
@@ -80,13 +79,13 @@ export function HealthCard(): ReactNode {
                 </View>
                 <HealthNotice status={status} missingMetrics={missingMetrics} />
                 {displayedStatus === 'failed' && (
-                    <Notice severity="error" message={t('health.failed', { store })} />
+                    <Notice severity="error" message={t('health.failed', { storeName })} />
                 )}
                 <ErrorNotice error={connect.error} />
                 <HealthSettingsButton status={status} />
                 {connectLabel && (
                     <Button
-                        label={t(`health.${connectLabel}`, { store })}
+                        label={t(`health.${connectLabel}`, { storeName })}
                         size="small"
                         isDisabled={isOffline}
                         isPending={connect.isPending}

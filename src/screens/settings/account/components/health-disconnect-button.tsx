@@ -1,31 +1,23 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/buttons/button';
 import { ConfirmationSheet } from '@/components/overlays/confirmation-sheet';
+import { useHealthStoreName } from '@/hooks/use-health-store-name';
 import { useHealthConnection } from '@/queries/health';
 import { useUser } from '@/queries/profile';
 import { useIsOffline } from '@/session/hooks';
 
-import { useHealthStoreName } from '../../use-health-store-name';
+import { useConfirmedMutation } from '../../use-confirmed-mutation';
 
 /** Shows whenever the account is connected, whatever this phone's permissions are. */
 export function HealthDisconnectButton(): ReactNode {
     const { t } = useTranslation('settings', { keyPrefix: 'health' });
-    const store = useHealthStoreName();
+    const storeName = useHealthStoreName();
     const { disconnect } = useHealthConnection();
     const isConnected = useUser().data?.healthConnected;
     const isOffline = useIsOffline();
-    const [isConfirming, setIsConfirming] = useState(false);
-
-    function openConfirmation(): void {
-        disconnect.reset();
-        setIsConfirming(true);
-    }
-
-    function closeConfirmation(): void {
-        setIsConfirming(false);
-    }
+    const { openSheet, sheetProps } = useConfirmedMutation(disconnect);
 
     return (
         <>
@@ -35,18 +27,14 @@ export function HealthDisconnectButton(): ReactNode {
                     variant="secondary"
                     size="small"
                     isDisabled={isOffline}
-                    onPress={openConfirmation}
+                    onPress={openSheet}
                 />
             )}
             <ConfirmationSheet
-                isOpen={isConfirming}
-                title={t('disconnectTitle', { store })}
-                message={t('disconnectMessage', { store })}
+                title={t('disconnectTitle', { storeName })}
+                message={t('disconnectMessage', { storeName })}
                 confirmLabel={t('disconnectConfirm')}
-                isPending={disconnect.isPending}
-                error={disconnect.error}
-                onConfirm={() => disconnect.mutate(undefined, { onSuccess: closeConfirmation })}
-                onClose={closeConfirmation}
+                {...sheetProps}
             />
         </>
     );

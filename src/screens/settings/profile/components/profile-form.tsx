@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { type ReactNode, useEffect, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -10,7 +10,7 @@ import { ConfirmationSheet } from '@/components/overlays/confirmation-sheet';
 import { UnsavedChangesGuard } from '@/components/overlays/unsaved-changes-guard';
 import { createHeightInput } from '@/helpers/height';
 import { profileSchema } from '@/helpers/validation';
-import { useNavigateBack } from '@/hooks/use-navigate-back';
+import { useNavigateBackOnSuccess } from '@/hooks/use-navigate-back';
 import { useUpdateProfile } from '@/queries/profile';
 import { useReadyScans } from '@/queries/scans';
 
@@ -19,7 +19,6 @@ import { getProfileChanges, type ProfileValues, requiresRecomputation } from '..
 
 export function ProfileForm({ user }: { user: User }): ReactNode {
     const { t } = useTranslation(['settings', 'common']);
-    const navigateBack = useNavigateBack();
     const updateProfile = useUpdateProfile();
     const mayHaveScans = useReadyScans().data?.length !== 0;
     const [isSaved, setIsSaved] = useState(false);
@@ -50,12 +49,7 @@ export function ProfileForm({ user }: { user: User }): ReactNode {
         needsConfirmation: (values) => mayHaveScans && requiresRecomputation(getChanges(values)),
     });
 
-    // UnsavedChangesGuard must render with isSaved before it lets the screen close.
-    useEffect(() => {
-        if (isSaved) {
-            navigateBack();
-        }
-    }, [isSaved, navigateBack]);
+    useNavigateBackOnSuccess(isSaved);
 
     return (
         <FormProvider {...form}>

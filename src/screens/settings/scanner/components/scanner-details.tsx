@@ -10,8 +10,8 @@ import { ListGroup } from '@/components/layout/list-group';
 import { ListRow } from '@/components/layout/list-row';
 import { Card } from '@/components/primitives/card';
 import { Text } from '@/components/primitives/text';
+import { formatIsoDate } from '@/helpers/dates';
 import { useFormatter } from '@/hooks/use-formatter';
-import { useServices } from '@/services/context';
 import { useIsOffline } from '@/session/hooks';
 
 const styles = StyleSheet.create((theme) => ({
@@ -22,7 +22,6 @@ const styles = StyleSheet.create((theme) => ({
 export function ScannerDetails({ scanner }: { scanner: Scanner }): ReactNode {
     const { t } = useTranslation('setup', { keyPrefix: 'scanner' });
     const { formatDate, formatTime } = useFormatter();
-    const { timeZone } = useServices().device.getRegion();
     const { serial, firmware, lastSeenAt } = scanner;
     const status = useIsOffline() ? 'unknown' : scanner.status;
 
@@ -46,8 +45,8 @@ export function ScannerDetails({ scanner }: { scanner: Scanner }): ReactNode {
                     <ListRow
                         title={t('lastSeen')}
                         value={t('lastSeenValue', {
-                            date: formatDate(dayjs(lastSeenAt).format('YYYY-MM-DD'), 'short'),
-                            time: formatTime(lastSeenAt, timeZone),
+                            date: formatDate(formatIsoDate(lastSeenAt), 'short'),
+                            time: formatTime(dayjs(lastSeenAt).format('HH:mm')),
                         })}
                     />
                 )}
