@@ -15,7 +15,7 @@ export async function renderWithSession(element: ReactNode, options: TestAppOpti
     async function launchApp() {
         render(
             <ServicesContext value={app.services}>
-                <SessionProvider fallback={null} renderError={() => null}>
+                <SessionProvider renderError={() => null}>
                     <FormatterProvider>
                         <BottomSheetModalProvider>{element}</BottomSheetModalProvider>
                     </FormatterProvider>

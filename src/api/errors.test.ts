@@ -10,7 +10,7 @@ test.each([
     ['an unknown code', new ApiError('code_of_a_newer_server', 'details', 409)],
     ['an error of another class', new TypeError('details')],
 ])('%s has the general message', (_name, error) => {
-    expect(getErrorMessage(error)).toBe('Something went wrong. Please try again.');
+    expect(getErrorMessage(error)).toBe('Something went wrong. Try again.');
 });
 
 test('each rejected field has its own message', () => {

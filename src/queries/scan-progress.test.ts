@@ -41,8 +41,8 @@ test('the first ready scan becomes the baseline', async () => {
     expect(result.current.baselineId).toBe('scan-1');
 });
 
-test('polling stops and the socket closes when the scan is finished', async () => {
-    const { api, services, advanceTime } = await renderSubject();
+test('polling stops when the scan is finished', async () => {
+    const { api, advanceTime } = await renderSubject();
     api.failScan('scan-1', 'capture_failed');
     await advanceTime(3000);
     api.requests.length = 0;
@@ -50,6 +50,14 @@ test('polling stops and the socket closes when the scan is finished', async () =
     await advanceTime(9000);
 
     expect(api.requests).toEqual([]);
+});
+
+test('the socket closes when the scan is finished', async () => {
+    const { api, services, advanceTime } = await renderSubject();
+    api.failScan('scan-1', 'capture_failed');
+
+    await advanceTime(3000);
+
     expect(services.serverEvents.listeners.size).toBe(0);
 });
 

@@ -13,7 +13,6 @@ test('a failure to open storage can be retried', async () => {
     render(
         <ServicesContext value={services}>
             <SessionProvider
-                fallback={null}
                 renderError={(retry) => (
                     <Text role="button" onPress={retry}>
                         Retry

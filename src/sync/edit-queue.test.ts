@@ -23,7 +23,7 @@ function renderSubject() {
 }
 
 function getPatches(api) {
-    return api.requests.filter(({ route }) => route === 'PATCH /scans/:id').map(({ body }) => body);
+    return api.getRequestBodies('PATCH /scans/:id');
 }
 
 test('typing sends one request, with only the note', async () => {

@@ -1,12 +1,12 @@
 import { buildDailyScans } from '@test/daily-scans';
 import { buildScan } from '@test/factories';
-import { pressButton } from '@test/interactions';
+import { fireGesture, getButton, pressButton } from '@test/interactions';
 import { renderWithSession } from '@test/render-session';
 import { createViewerDriver } from '@test/viewer-page';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 import { useState } from 'react';
-import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { ScanViewer } from './scan-viewer';
 
@@ -38,10 +38,6 @@ async function renderDrawnViewer(options = {}) {
     viewer.loadPage();
     await app.advanceTime(0);
     return { app, viewer };
-}
-
-function fireGesture(testId, events = []) {
-    act(() => fireGestureHandler(getByGestureTestId(testId), events));
 }
 
 function fireAction(actionName) {
@@ -121,7 +117,7 @@ describe('gestures', () => {
         });
     });
 
-    test('a double tap resets the view with a haptic', async () => {
+    test('a double tap resets the view', async () => {
         const { app, viewer } = await renderDrawnViewer();
         fireAction('rotateRight');
         fireAction('zoomIn');
@@ -134,16 +130,30 @@ describe('gestures', () => {
             zoom: 1,
             origin: { x: 0, y: 0 },
         });
+    });
+
+    test('a double tap plays a haptic', async () => {
+        const { app } = await renderDrawnViewer();
+
+        fireGesture('viewer-double-tap');
+
         expect(app.services.device.hapticCount).toBe(1);
     });
 
-    test('a screen reader can zoom, which shows the reset button', async () => {
+    test('a screen reader can zoom', async () => {
         const { viewer } = await renderDrawnViewer();
 
         fireAction('zoomIn');
 
         expect(viewer.getLastMessage('setCamera').camera.zoom).toBe(1.5);
-        expect(screen.getByRole('button', { name: 'Reset view' })).toBeOnTheScreen();
+    });
+
+    test('zooming shows the reset button', async () => {
+        await renderDrawnViewer();
+
+        fireAction('zoomIn');
+
+        expect(getButton('Reset view')).toBeOnTheScreen();
     });
 });
 
@@ -162,7 +172,7 @@ describe('sites', () => {
 
         viewer.emitMessage({ type: 'sitePicked', site: 'leftCalf' });
 
-        expect(screen.getByRole('button', { name: 'Left calf, 14.2 in' })).toBeSelected();
+        expect(getButton('Left calf, 14.2 in')).toBeSelected();
     });
 });
 
@@ -199,6 +209,6 @@ describe('recovery', () => {
         await pressButton('Try again');
         viewer.loadPage();
 
-        expect(screen.getByRole('button', { name: 'Waist, 80.2 cm' })).toBeOnTheScreen();
+        expect(getButton('Waist, 80.2 cm')).toBeOnTheScreen();
     });
 });

@@ -1,4 +1,4 @@
-import { expect, logIn, test } from './support/fixtures';
+import { expect, logIn, pressButton, test } from './support/fixtures';
 import {
     countPixels,
     dragFingers,
@@ -103,10 +103,10 @@ test('opening a scan repeatedly leaves no GL context behind', async ({ page }) =
     await page.goto('/');
 
     for (let visitIndex = 0; visitIndex < 5; visitIndex++) {
-        await page.getByRole('button', { name: /5 Jan/ }).click();
+        await pressButton(page, /5 Jan/);
         await waitForModel(page);
         expect(await getGlCounts(page)).toHaveLength(1);
-        await page.getByRole('button', { name: 'Back', exact: true }).click();
+        await pressButton(page, 'Back');
     }
 
     await expect(page.locator('iframe')).toHaveCount(0);

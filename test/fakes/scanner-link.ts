@@ -13,8 +13,6 @@ export class FakeScannerLink implements ScannerLink {
     /** A method rejects with its code until the entry is deleted. */
     errorCodes: Partial<Record<FallibleMethod, ScannerLinkErrorCode>> = {};
     isButtonPressed = true;
-    /** sendWifi resolves with the result of this function. */
-    createClaimToken = (): string => 'claim-token';
 
     connectedDeviceId: string | null = null;
     isScanning = false;
@@ -63,7 +61,7 @@ export class FakeScannerLink implements ScannerLink {
         this.throwScriptedError('sendWifi');
         // A provisioned scanner stops its Improv service.
         this.connectedDeviceId = null;
-        return this.createClaimToken();
+        return 'claim-token';
     }
 
     private throwScriptedError(method: FallibleMethod): void {

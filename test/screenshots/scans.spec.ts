@@ -41,7 +41,7 @@ test('scans with long tags, in imperial units, while recomputing', async ({ page
     }
     await replaceScans(page, () => scans);
     await logIn(page, account);
-    await expect(page.getByText('updating your past scans')).toBeVisible();
+    await expect(page.getByText('recalculating your past scans')).toBeVisible();
     await captureState(page, 'scans-long-imperial-recomputing');
 });
 

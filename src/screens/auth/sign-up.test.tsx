@@ -1,7 +1,7 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { TEST_EMAIL } from '@test/factories';
-import { fillField, pressButton, pressControl } from '@test/interactions';
+import { fillField, pressButton, pressControl, selectDate } from '@test/interactions';
 import { renderApp } from '@test/render-app';
 
 function renderSignUp(options = {}) {
@@ -23,13 +23,8 @@ async function fillForm({
     await fillField('Password', password);
     await fillField('Name', 'Nora');
     await pressControl('radio', 'Female');
-    await pressButton(/Birth date/);
-    fireEvent.changeText(screen.getByPlaceholderText('YYYY-MM-DD'), birthDate);
+    await selectDate('Birth date', birthDate);
     await fillField('Height', height);
-}
-
-function getSignUpBody(app) {
-    return app.api.requests.find(({ route }) => route === 'POST /auth/signup').body;
 }
 
 test('a valid sign-up lands on Setup', async () => {
@@ -47,7 +42,7 @@ test('a height with a decimal comma is sent as centimeters', async () => {
     await fillForm({ height: '172,5' });
     await pressButton('Create account');
 
-    expect(getSignUpBody(app).heightCm).toBe(172.5);
+    expect(app.api.getRequestBodies('POST /auth/signup')[0].heightCm).toBe(172.5);
 });
 
 test('a password keeps its surrounding spaces', async () => {
@@ -56,7 +51,7 @@ test('a password keeps its surrounding spaces', async () => {
     await fillForm({ password: ' long enough ' });
     await pressButton('Create account');
 
-    expect(getSignUpBody(app).password).toBe(' long enough ');
+    expect(app.api.getRequestBodies('POST /auth/signup')[0].password).toBe(' long enough ');
 });
 
 test.each([

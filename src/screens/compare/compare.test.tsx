@@ -1,6 +1,6 @@
 import { buildDailyScans } from '@test/daily-scans';
 import { buildScan, buildUnfinishedScan } from '@test/factories';
-import { pressButton, pressControl } from '@test/interactions';
+import { getButton, pressButton, pressControl } from '@test/interactions';
 import { renderApp } from '@test/render-app';
 import { createViewerDriver } from '@test/viewer-page';
 import { screen } from '@testing-library/react-native';
@@ -21,10 +21,6 @@ const SCANS = [
 
 function renderCompare(options = {}) {
     return renderApp({ url: '/compare', scans: SCANS, ...options });
-}
-
-function getButton(name) {
-    return screen.getByRole('button', { name });
 }
 
 describe('states', () => {

@@ -1,10 +1,9 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
-import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { buildDailyScans } from '@test/daily-scans';
 import { buildScan } from '@test/factories';
-import { pressButton, pressControl } from '@test/interactions';
+import { fireGesture, getButton, pressButton, pressControl } from '@test/interactions';
 import { renderApp } from '@test/render-app';
 
 const SCANS = [
@@ -20,9 +19,9 @@ const selectOption = (name) => pressControl('radio', name);
 const fireAction = (actionName) =>
     fireEvent(getChart(), 'accessibilityAction', { nativeEvent: { actionName } });
 
-function fireGesture(testId, xPositions) {
+function fireChartGesture(testId, xPositions) {
     const events = xPositions.map((x) => ({ state: State.ACTIVE, x, y: 100 }));
-    act(() => fireGestureHandler(getByGestureTestId(testId), events));
+    fireGesture(testId, events);
 }
 
 function renderGraphs(options = {}) {
@@ -37,11 +36,16 @@ async function renderChart(options = {}) {
 }
 
 describe('metrics', () => {
-    test('the graph opens on weight, with its change and statistics', async () => {
+    test('the graph opens on weight, with its change', async () => {
         await renderGraphs();
 
         expect(screen.getByText('79.6 kg')).toBeOnTheScreen();
         expect(screen.getByText('−10.4 kg since Jan 6, 2025')).toBeOnTheScreen();
+    });
+
+    test('the statistics are the highest and the lowest value', async () => {
+        await renderGraphs();
+
         expect(screen.getByLabelText('Highest, 91.5')).toBeOnTheScreen();
         expect(screen.getByLabelText('Lowest, 79.0')).toBeOnTheScreen();
     });
@@ -66,7 +70,7 @@ describe('metrics', () => {
     test('79.56 kg reads 175.4 lb in imperial units', async () => {
         await renderChart({ user: { units: 'imperial' } });
 
-        fireGesture('chart-tap', [338]);
+        fireChartGesture('chart-tap', [338]);
 
         expect(screen.getAllByText('175.4 lb')).toHaveLength(2);
         expect(screen.getByText('Baseline 198.4 lb · Jan 6, 2025')).toBeOnTheScreen();
@@ -121,17 +125,15 @@ describe('selection', () => {
     test('a tap shows the value of the nearest scan', async () => {
         await renderChart();
 
-        fireGesture('chart-tap', [160]);
+        fireChartGesture('chart-tap', [160]);
 
-        expect(screen.getByRole('button', { name: /^Open scan/ })).toHaveTextContent(
-            '91.5 kgSep 1',
-        );
+        expect(getButton(/^Open scan/)).toHaveTextContent('91.5 kgSep 1');
     });
 
     test('the value at the end of a drag opens its scan', async () => {
         await renderChart();
 
-        fireGesture('chart-pan', [30, 60, 160, 250]);
+        fireChartGesture('chart-pan', [30, 60, 160, 250]);
         await pressButton('Open scan: 84.0 kg on April 1, 2026');
 
         expect(screen).toHavePathname('/scan/third');
@@ -139,7 +141,7 @@ describe('selection', () => {
 
     test('a selected scan outside a new range shows no value', async () => {
         await renderChart();
-        fireGesture('chart-tap', [0]);
+        fireChartGesture('chart-tap', [0]);
 
         await selectOption('1M');
 
@@ -219,8 +221,8 @@ describe('states', () => {
     test('a graph of 1,000 scans is selectable', async () => {
         await renderChart({ scans: buildDailyScans(1000, '2026-06-12') });
 
-        fireGesture('chart-tap', [0]);
+        fireChartGesture('chart-tap', [0]);
 
-        expect(screen.getByRole('button', { name: /on September 17, 2023$/ })).toBeOnTheScreen();
+        expect(getButton(/on September 17, 2023$/)).toBeOnTheScreen();
     });
 });

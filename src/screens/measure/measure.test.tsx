@@ -3,7 +3,7 @@ import { Polygon } from 'react-native-svg';
 
 import { buildDailyScans } from '@test/daily-scans';
 import { buildScan, buildUnfinishedScan } from '@test/factories';
-import { pressButton, pressTab } from '@test/interactions';
+import { getButton, pressButton, pressTab } from '@test/interactions';
 import { renderApp } from '@test/render-app';
 
 const FILE_ROUTE = 'GET /scans/:id/files/:name';
@@ -18,7 +18,6 @@ function renderMeasure(options = {}) {
     return renderApp({ url: '/measure', now: '2026-06-15T12:00:00Z', scans: SCANS, ...options });
 }
 
-const getButton = (name) => screen.getByRole('button', { name });
 const getHistory = (metricLabel) => screen.getByLabelText(`${metricLabel} history`);
 const getCrossSection = () => screen.getByRole('img', { name: /^Waist cross-section/ });
 
@@ -93,13 +92,20 @@ describe('cards', () => {
         expect(screen.getByRole('radio', { name: 'Waist' })).toBeChecked();
     });
 
-    test('the info button opens the sheet of its metric until it is closed', async () => {
+    test('the info button opens the sheet of its metric', async () => {
         await renderMeasure();
 
         await pressButton('About Neck');
+
         expect(screen.getByText(/narrowest part of your neck/)).toBeOnTheScreen();
+    });
+
+    test('the info sheet can be closed', async () => {
+        await renderMeasure();
+        await pressButton('About Neck');
 
         await pressButton('Close');
+
         expect(screen.queryByText(/narrowest part of your neck/)).toBeNull();
     });
 });

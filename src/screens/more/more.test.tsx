@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildScan, buildScanner } from '@test/factories';
-import { fillField, pressButton, pressTab } from '@test/interactions';
+import { fillField, getButton, pressButton, pressTab } from '@test/interactions';
 import { renderApp } from '@test/render-app';
 
 const url = '/more';
@@ -15,12 +15,12 @@ test.each([
     ['Setup guide', '/setup-guide'],
     ['Contact us', '/settings/contact'],
     ['Privacy', '/settings/privacy'],
-])('%s opens %s', async (buttonName, expectedPath) => {
+])('%s opens %s', async (buttonName, expectedPathname) => {
     const app = await renderApp({ url });
 
     await pressButton(buttonName);
 
-    expect(app.getPathname()).toBe(expectedPath);
+    expect(app.getPathname()).toBe(expectedPathname);
 });
 
 test('shows the app version', async () => {
@@ -37,7 +37,7 @@ test('the initial of a name is a whole code point', async () => {
 
 describe('the scanner row', () => {
     function getScannerRow() {
-        return screen.getByRole('button', { name: 'Scanner' });
+        return getButton('Scanner');
     }
 
     test.each([
@@ -98,7 +98,7 @@ describe('log out', () => {
         await pressButton('Log out');
 
         expect(screen.getByText(/^1 change .* will be lost/)).toBeOnTheScreen();
-        expect(screen.getByRole('button', { name: 'Discard and log out' })).toBeOnTheScreen();
+        expect(getButton('Discard and log out')).toBeOnTheScreen();
     });
 });
 
@@ -106,7 +106,7 @@ describe('in sample mode', () => {
     test('the account’s controls are hidden', async () => {
         await renderApp({ url, mode: 'sample' });
 
-        expect(screen.getByRole('button', { name: 'Units' })).toBeOnTheScreen();
+        expect(getButton('Units')).toBeOnTheScreen();
         expect(
             screen.queryByRole('button', { name: /Account|Scanner|Appearance|Log out/ }),
         ).toBeNull();

@@ -1,7 +1,7 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { buildScanner, buildUnfinishedScan } from '@test/factories';
-import { pressButton } from '@test/interactions';
+import { getButton, pressButton, pressControl } from '@test/interactions';
 import { renderApp } from '@test/render-app';
 import type { TestAppOptions } from '@test/test-app';
 
@@ -10,7 +10,7 @@ function renderPreCheck(options: TestAppOptions = {}) {
 }
 
 function getStartButton() {
-    return screen.getByRole('button', { name: 'Start scan' });
+    return getButton('Start scan');
 }
 
 test('shows the pose reminder while the scanner status loads', async () => {
@@ -71,12 +71,12 @@ test('shows no stale reading once the phone is offline', async () => {
 test.each([
     ['Set up scanner', '/setup'],
     ['Import a scan', '/scan/import'],
-])('with no scanner, "%s" opens %s', async (buttonName, expectedPath) => {
+])('with no scanner, "%s" opens %s', async (buttonName, expectedPathname) => {
     const app = await renderPreCheck({ scanner: null });
 
     await pressButton(buttonName);
 
-    expect(app.getPathname()).toBe(expectedPath);
+    expect(app.getPathname()).toBe(expectedPathname);
 });
 
 test('opens the progress of a capture that is already running', async () => {
@@ -114,7 +114,7 @@ test('names the cause of a refused start', async () => {
 test('voice guidance can be muted before the first cue', async () => {
     const app = await renderPreCheck();
 
-    await userEvent.press(screen.getByRole('switch', { name: 'Voice guidance' }));
+    await pressControl('switch', 'Voice guidance');
     await pressButton('Start scan');
 
     expect(app.services.speech.spokenTexts).toEqual([]);

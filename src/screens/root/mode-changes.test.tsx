@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildScan } from '@test/factories';
-import { fillField, pressButton } from '@test/interactions';
+import { fillField, getButton, pressButton } from '@test/interactions';
 import { renderApp } from '@test/render-app';
 
 async function expireSession(app) {
@@ -20,7 +20,7 @@ describe('when the session expires', () => {
         await expireSession(app);
 
         expect(app.getPathname()).toBe('/welcome');
-        expect(screen.getByRole('button', { name: 'Log in' })).toBeOnTheScreen();
+        expect(getButton('Log in')).toBeOnTheScreen();
     });
 
     test('a screen that needs no account yields to Welcome, which explains why', async () => {
@@ -40,13 +40,13 @@ describe('when the session expires', () => {
 
         await pressButton(/Maya/);
 
-        expect(screen.getByRole('button', { name: /28\.0/ })).toBeOnTheScreen();
+        expect(getButton(/28\.0/)).toBeOnTheScreen();
     });
 });
 
 test('a double tap opens a screen once', async () => {
     const app = await renderApp({ mode: 'signedOut' });
-    const button = screen.getByRole('button', { name: 'Log in' });
+    const button = getButton('Log in');
     await app.runAction(() => {
         fireEvent.press(button);
         fireEvent.press(button);

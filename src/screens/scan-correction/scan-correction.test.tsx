@@ -1,7 +1,7 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { buildScan } from '@test/factories';
-import { pressButton } from '@test/interactions';
+import { fillField, pressButton, selectDate } from '@test/interactions';
 import { renderApp } from '@test/render-app';
 import { renderScanDetail, SCAN_ID } from '@test/render-scan';
 import type { TestAppOptions } from '@test/test-app';
@@ -18,7 +18,7 @@ async function renderCorrection(options: TestAppOptions = {}) {
 test('a corrected weight updates the derived values on Scan detail', async () => {
     await renderCorrection();
 
-    fireEvent.changeText(screen.getByLabelText('Weight'), '80');
+    await fillField('Weight', '80');
     await pressButton('Save changes');
 
     expect(screen.getByLabelText('Fat mass, 20.0 kg, Baseline')).toBeOnTheScreen();
@@ -27,8 +27,7 @@ test('a corrected weight updates the derived values on Scan detail', async () =>
 test('correcting only the date does not round the stored weight', async () => {
     const app = await renderCorrection({ user: { units: 'imperial' } });
 
-    await pressButton(/^Scan date/);
-    fireEvent.changeText(screen.getByPlaceholderText('YYYY-MM-DD'), '2026-03-01');
+    await selectDate('Scan date', '2026-03-01');
     await pressButton('Save changes');
 
     expect(app.api.getScan(SCAN_ID)).toMatchObject({ localDate: '2026-03-01', weightKg: 72.46 });
@@ -38,7 +37,7 @@ test('a failed save keeps the typed weight', async () => {
     const app = await renderCorrection();
     app.api.failRequests('PATCH /scans/:id', { status: 429, code: 'rate_limited' });
 
-    fireEvent.changeText(screen.getByLabelText('Weight'), '80');
+    await fillField('Weight', '80');
     await pressButton('Save changes');
 
     expect(screen.getByRole('alert')).toHaveTextContent(/Too many/);

@@ -1,7 +1,7 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { buildScan, buildUnfinishedScan } from '@test/factories';
-import { pressButton } from '@test/interactions';
+import { pressButton, pressControl } from '@test/interactions';
 import { renderApp } from '@test/render-app';
 import { renderScanDetail } from '@test/render-scan';
 
@@ -37,6 +37,7 @@ test('the title is the local date and time of the capture', async () => {
         {
             capturedAt: '2026-06-13T03:30:00Z',
             timeZone: 'America/Los_Angeles',
+            localTime: '20:30',
             localDate: '2026-06-12',
         },
         { now: '2026-07-01T12:00:00Z' },
@@ -99,7 +100,7 @@ describe('body', () => {
     test('switches to four views', async () => {
         const app = await renderScanDetail();
 
-        await userEvent.press(screen.getByRole('radio', { name: 'Four views' }));
+        await pressControl('radio', 'Four views');
         await app.advanceTime(0);
 
         expect(screen.getAllByLabelText(/^(Front|Back|Left|Right) view/)).toHaveLength(4);
@@ -107,20 +108,25 @@ describe('body', () => {
 
     test('returns to the model when a site is chosen', async () => {
         await renderScanDetail();
-        await userEvent.press(screen.getByRole('radio', { name: 'Four views' }));
+        await pressControl('radio', 'Four views');
 
-        await userEvent.press(screen.getByRole('radio', { name: 'Left calf · 36.0 cm' }));
+        await pressControl('radio', 'Left calf · 36.0 cm');
 
         expect(screen.getByRole('radio', { name: '3D' })).toBeChecked();
         expect(screen.getByRole('radio', { name: /Left calf/ })).toBeChecked();
     });
 });
 
-test('sample mode shows the note and tags and no editing control', async () => {
+test('sample mode shows the note and tags', async () => {
     await renderScanDetail({ note: 'Slept well', tags: ['fasted'] }, { mode: 'sample' });
 
     expect(screen.getByText('Slept well')).toBeOnTheScreen();
     expect(screen.getByText('fasted')).toBeOnTheScreen();
+});
+
+test('sample mode has no editing control', async () => {
+    await renderScanDetail({ note: 'Slept well', tags: ['fasted'] }, { mode: 'sample' });
+
     expect(screen.queryByLabelText(/Notes|tag|Scan options/)).toBeNull();
     expect(screen.queryByText('Delete scan')).toBeNull();
 });

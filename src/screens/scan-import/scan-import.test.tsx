@@ -1,6 +1,6 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import { pressButton } from '@test/interactions';
+import { fillField, getButton, pressButton } from '@test/interactions';
 import { renderApp } from '@test/render-app';
 import { renderScanProgress } from '@test/render-scan';
 import type { TestAppOptions } from '@test/test-app';
@@ -14,7 +14,7 @@ async function renderForm(options: TestAppOptions = {}) {
 async function submitImport(weightText: string, options: TestAppOptions = {}) {
     const app = await renderForm(options);
     await pressButton(/Choose a file/);
-    fireEvent.changeText(screen.getByLabelText('Weight'), weightText);
+    await fillField('Weight', weightText);
     await pressButton('Import scan');
     const [scanId = ''] = app.account.scans.keys();
     return { ...app, scanId };
@@ -65,7 +65,7 @@ describe('form', () => {
 
     test('asks before typed values are discarded', async () => {
         await renderForm();
-        fireEvent.changeText(screen.getByLabelText('Weight'), '72');
+        await fillField('Weight', '72');
 
         await pressButton('Back');
 
@@ -77,7 +77,7 @@ describe('form', () => {
 
         await app.setOffline(true);
 
-        expect(screen.getByRole('button', { name: 'Import scan' })).toBeDisabled();
+        expect(getButton('Import scan')).toBeDisabled();
     });
 });
 
@@ -115,7 +115,7 @@ describe('running upload', () => {
 
         await pressButton('Minimize');
 
-        expect(screen.getByRole('button', { name: /Uploading · 50%/ })).toBeOnTheScreen();
+        expect(getButton(/Uploading · 50%/)).toBeOnTheScreen();
     });
 
     test('is offered again after a force-quit, with the typed values', async () => {

@@ -22,25 +22,25 @@ describe('getScanProgress', () => {
     test('adds the age of the response to the elapsed time', () => {
         expect(getCaptureProgress('rotating', 10_000, 2_000)).toMatchObject({
             fraction: 0.6,
-            secondsLeft: 8,
+            remainingSeconds: 8,
         });
     });
 
     test('ignores a negative response age', () => {
-        expect(getCaptureProgress('countdown', 0, -200).secondsLeft).toBe(10);
+        expect(getCaptureProgress('countdown', 0, -200).remainingSeconds).toBe(10);
     });
 
     test('an overdue timed stage stays at one second', () => {
         expect(getCaptureProgress('rotating', 25_000)).toMatchObject({
             fraction: 1,
-            secondsLeft: 1,
+            remainingSeconds: 1,
         });
     });
 
     test('an untimed stage never completes by the clock', () => {
         expect(getCaptureProgress('weighing', 600_000)).toMatchObject({
             fraction: 0.95,
-            secondsLeft: null,
+            remainingSeconds: null,
         });
     });
 
@@ -72,7 +72,12 @@ describe('getScanProgress', () => {
             0,
         );
 
-        expect(progress).toEqual({ stage: 'done', fraction: 1, secondsLeft: null, estimate: null });
+        expect(progress).toEqual({
+            stage: 'done',
+            fraction: 1,
+            remainingSeconds: null,
+            estimate: null,
+        });
     });
 });
 

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressButton } from '@test/interactions';
+import { getButton, pressButton } from '@test/interactions';
 import { renderApp } from '@test/render-app';
 import { renderScanProgress, SCAN_ID } from '@test/render-scan';
 
@@ -66,7 +66,7 @@ test('a minimized scan finishes in the list', async () => {
     app.api.completeScan(SCAN_ID, { bodyFatPct: 31.5 });
     await app.advanceTime(3000);
 
-    expect(screen.getByRole('button', { name: /31.5 %/ })).toBeOnTheScreen();
+    expect(getButton(/31.5 %/)).toBeOnTheScreen();
 });
 
 test('a relaunch offline shows the last known stage', async () => {

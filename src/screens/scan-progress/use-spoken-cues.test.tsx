@@ -52,11 +52,18 @@ test.each(['processing', 'failed'] as const)('is silent for a scan opened as %s'
     expect(app.services.speech.spokenTexts).toEqual([]);
 });
 
-test('mute stops the current cue and skips the next', async () => {
+test('mute stops the current cue', async () => {
     const app = await renderScanProgress();
 
     await pressButton('Mute voice guidance');
+
     expect(app.services.speech.stopCount).toBe(1);
+});
+
+test('mute skips the next cue', async () => {
+    const app = await renderScanProgress();
+
+    await pressButton('Mute voice guidance');
     await app.updateScan({ capturePhase: 'rotating' });
 
     expect(app.services.speech.spokenTexts).toEqual([COUNTDOWN_CUE]);

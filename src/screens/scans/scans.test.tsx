@@ -1,9 +1,9 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 
 import { buildDailyScans } from '@test/daily-scans';
 import { buildScan, buildUnfinishedScan } from '@test/factories';
-import { pressButton } from '@test/interactions';
+import { getButton, pressButton, pressControl } from '@test/interactions';
 import { renderApp } from '@test/render-app';
 
 function pullToRefresh() {
@@ -68,28 +68,31 @@ test('a row shows the local date of its capture', async () => {
 test('only the baseline has the badge', async () => {
     await renderApp({ scans: buildDailyScans(2, '2026-06-12') });
 
-    expect(screen.getByRole('button', { name: /Baseline/ })).toHaveTextContent(/Thu, Jun 11/);
+    expect(getButton(/Baseline/)).toHaveTextContent(/Thu, Jun 11/);
 });
 
 test.each([
-    { scan: buildScan({ id: 'a' }), rowName: /body fat/, expectedPath: '/scan/a' },
+    { scan: buildScan({ id: 'a' }), rowName: /body fat/, expectedPathname: '/scan/a' },
     {
         scan: buildUnfinishedScan({ id: 'b', state: 'processing' }),
         rowName: /Processing…/,
-        expectedPath: '/scan/b/progress',
+        expectedPathname: '/scan/b/progress',
     },
     {
         scan: buildUnfinishedScan({ id: 'c', state: 'failed' }),
         rowName: /The scanner couldn’t finish/,
-        expectedPath: '/scan/c/progress',
+        expectedPathname: '/scan/c/progress',
     },
-])('the row of a $scan.state scan opens $expectedPath', async ({ scan, rowName, expectedPath }) => {
-    const app = await renderApp({ scans: [scan] });
+])(
+    'the row of a $scan.state scan opens $expectedPathname',
+    async ({ scan, rowName, expectedPathname }) => {
+        const app = await renderApp({ scans: [scan] });
 
-    await pressButton(rowName);
+        await pressButton(rowName);
 
-    expect(app.getPathname()).toBe(expectedPath);
-});
+        expect(app.getPathname()).toBe(expectedPathname);
+    },
+);
 
 test('pull to refresh loads a scan taken on another phone', async () => {
     const app = await renderApp({ scans: [buildScan()] });
@@ -107,25 +110,32 @@ test('pull to refresh loads a baseline set on another phone', async () => {
 
     await app.runAction(pullToRefresh);
 
-    expect(screen.getByRole('button', { name: /Baseline/ })).toHaveTextContent(/Fri, Jun 12/);
+    expect(getButton(/Baseline/)).toHaveTextContent(/Fri, Jun 12/);
 });
 
 test('the tag filter ignores case', async () => {
     await renderApp({ scans: ['gym', 'Gym', 'fasted'].map((tag) => buildScan({ tags: [tag] })) });
 
-    await userEvent.press(screen.getByRole('radio', { name: /gym/i }));
+    await pressControl('radio', /gym/i);
 
     expect(getRows()).toHaveLength(2);
 });
 
-test('offline, the scans stay and New scan and Import are disabled', async () => {
+test('offline, the scans stay', async () => {
     const app = await renderApp({ scans: [buildScan()] });
 
     await app.setOffline(true);
 
     expect(getRows()).toHaveLength(1);
-    expect(screen.getByRole('button', { name: 'New scan' })).toBeDisabled();
-    expect(screen.getByRole('button', { name: 'Import a scan' })).toBeDisabled();
+});
+
+test('offline, New scan and Import are disabled', async () => {
+    const app = await renderApp({ scans: [buildScan()] });
+
+    await app.setOffline(true);
+
+    expect(getButton('New scan')).toBeDisabled();
+    expect(getButton('Import a scan')).toBeDisabled();
 });
 
 test('sample mode has no New scan or Import', async () => {
@@ -138,7 +148,7 @@ test('sample mode has no New scan or Import', async () => {
 test('shows a notice while past scans are recomputed', async () => {
     await renderApp({ scans: [buildScan({ isRecomputing: true })] });
 
-    expect(screen.getByText(/updating your past scans/)).toBeOnTheScreen();
+    expect(screen.getByText(/recalculating your past scans/)).toBeOnTheScreen();
 });
 
 test('renders only the visible rows and tags of 1,000 scans', async () => {

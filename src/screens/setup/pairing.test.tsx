@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
-import { pressButton } from '@test/interactions';
+import { getButton, pressButton } from '@test/interactions';
 import { renderSetup } from '@test/render-setup';
 
 const PAIR_URL = '/setup?step=pair';
@@ -32,9 +32,7 @@ test('a later advertisement updates the signal and keeps the name', async () => 
         ],
     });
 
-    expect(screen.getByRole('button', { name: /signal/ })).toHaveTextContent(
-        'Statura 0001Strong signal',
-    );
+    expect(getButton(/signal/)).toHaveTextContent('Statura 0001Strong signal');
 });
 
 test('denied permission links to Settings', async () => {
@@ -89,7 +87,7 @@ test('a failed connection returns to the list with its cause', async () => {
     await pressButton(SCANNER_NAME);
 
     expect(screen.getByRole('alert')).toHaveTextContent(/couldn’t connect/);
-    expect(screen.getByRole('button', { name: SCANNER_NAME })).toBeEnabled();
+    expect(getButton(SCANNER_NAME)).toBeEnabled();
 });
 
 test('waits for the scanner’s button before the Wi-Fi step', async () => {

@@ -4,7 +4,7 @@ test.each([
     ['an open network', 'Home', ''],
     ['the longest name and passphrase', 's'.repeat(32), 'p'.repeat(63)],
     ['a hexadecimal key', 'Home', 'aF09'.repeat(16)],
-    ['outer spaces', ' Home ', ' password '],
+    ['surrounding whitespace', ' Home ', ' password '],
 ])('accepts %s unchanged', (_description, ssid, password) => {
     expect(wifiSchema.parse({ ssid, password })).toEqual({ ssid, password });
 });

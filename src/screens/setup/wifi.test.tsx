@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { fillField, pressButton } from '@test/interactions';
+import { fillField, getButton, pressButton } from '@test/interactions';
 import { renderSetup, submitWifi } from '@test/render-setup';
 
 async function renderWifiStep() {
@@ -15,10 +15,9 @@ test('the credentials go to the scanner and only the claim token to the server',
     await submitWifi('Café', 'wifi-password');
 
     expect(app.scannerLink.sentCredentials).toEqual([{ ssid: 'Café', password: 'wifi-password' }]);
-    expect(app.api.requests.find(({ route }) => route === 'PUT /scanner').body).toEqual({
-        claimToken: 'claim-token',
-        bleId: 'ble-1',
-    });
+    expect(app.api.getRequestBodies('PUT /scanner')).toEqual([
+        { claimToken: 'claim-token', bleId: 'ble-1' },
+    ]);
 });
 
 test('re-pairing ends without the tutorial', async () => {
@@ -100,7 +99,7 @@ test('Connect is disabled offline', async () => {
 
     await app.setOffline(true);
 
-    expect(screen.getByRole('button', { name: 'Connect' })).toBeDisabled();
+    expect(getButton('Connect')).toBeDisabled();
 });
 
 test('going back to the list keeps what was typed', async () => {

@@ -1,18 +1,14 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildScan } from '@test/factories';
-import { pressButton } from '@test/interactions';
+import { fillField, pressButton } from '@test/interactions';
 import { renderApp } from '@test/render-app';
 import { renderScanDetail, SCAN_ID } from '@test/render-scan';
 
 const SAVE_DELAY_MS = 1000;
 
-function enterNote(note: string) {
-    fireEvent.changeText(screen.getByLabelText('Notes'), note);
-}
-
-function submitTag(tag: string) {
-    fireEvent.changeText(screen.getByLabelText('New tag'), tag);
+async function submitTag(tag: string) {
+    await fillField('New tag', tag);
     fireEvent(screen.getByLabelText('New tag'), 'submitEditing');
 }
 
@@ -20,7 +16,7 @@ describe('note', () => {
     test('is saved without a button', async () => {
         const app = await renderScanDetail();
 
-        enterNote('Slept well');
+        await fillField('Notes', 'Slept well');
         await app.advanceTime(SAVE_DELAY_MS);
 
         expect(app.api.getScan(SCAN_ID).note).toBe('Slept well');
@@ -29,7 +25,7 @@ describe('note', () => {
     test('counts an emoji as one character', async () => {
         const app = await renderScanDetail();
 
-        enterNote('💪'.repeat(2000));
+        await fillField('Notes', '💪'.repeat(2000));
         await app.advanceTime(SAVE_DELAY_MS);
 
         expect(screen.getByText('2000 / 2000')).toBeOnTheScreen();
@@ -39,7 +35,7 @@ describe('note', () => {
     test('over the limit stays whole in the field and is not sent', async () => {
         const app = await renderScanDetail({ note: 'Saved' });
 
-        enterNote('a'.repeat(2013));
+        await fillField('Notes', 'a'.repeat(2013));
         await app.advanceTime(SAVE_DELAY_MS);
 
         expect(screen.getByLabelText('Notes')).toHaveDisplayValue('a'.repeat(2013));
@@ -50,8 +46,8 @@ describe('note', () => {
     test('is saved once shortened to the limit', async () => {
         const app = await renderScanDetail();
 
-        enterNote('a'.repeat(2001));
-        enterNote('a'.repeat(2000));
+        await fillField('Notes', 'a'.repeat(2001));
+        await fillField('Notes', 'a'.repeat(2000));
         await app.advanceTime(SAVE_DELAY_MS);
 
         expect(app.api.getScan(SCAN_ID).note).toHaveLength(2000);
@@ -60,7 +56,7 @@ describe('note', () => {
     test('over the limit asks before the screen is left', async () => {
         await renderApp({ scans: [buildScan()] });
         await pressButton(/body fat/);
-        enterNote('a'.repeat(2001));
+        await fillField('Notes', 'a'.repeat(2001));
 
         await pressButton('Back');
 
@@ -71,7 +67,7 @@ describe('note', () => {
         const app = await renderScanDetail();
         await app.setOffline(true);
 
-        enterNote('On the train');
+        await fillField('Notes', 'On the train');
         await app.advanceTime(SAVE_DELAY_MS);
         expect(screen.getByText('Waiting to sync')).toBeOnTheScreen();
         await app.setOffline(false);
@@ -84,7 +80,7 @@ describe('tag', () => {
     test('is trimmed and saved', async () => {
         const app = await renderScanDetail({ tags: ['fasted'] });
 
-        submitTag('  leg day ');
+        await submitTag('  leg day ');
         await app.advanceTime(SAVE_DELAY_MS);
 
         expect(app.api.getScan(SCAN_ID).tags).toEqual(['fasted', 'leg day']);
@@ -102,7 +98,7 @@ describe('tag', () => {
     test('can have 30 emoji', async () => {
         await renderScanDetail();
 
-        submitTag('💪'.repeat(30));
+        await submitTag('💪'.repeat(30));
 
         expect(screen.getByText('1 / 10')).toBeOnTheScreen();
     });
@@ -110,7 +106,7 @@ describe('tag', () => {
     test('of only spaces is ignored', async () => {
         await renderScanDetail();
 
-        submitTag('   ');
+        await submitTag('   ');
 
         expect(screen.getByText('0 / 10')).toBeOnTheScreen();
     });
@@ -121,7 +117,7 @@ describe('tag', () => {
     ])('"%s" is refused and stays in the field', async (tag, expectedMessage) => {
         await renderScanDetail({ tags: ['fasted'] });
 
-        submitTag(tag);
+        await submitTag(tag);
 
         expect(screen.getByRole('alert')).toHaveTextContent(expectedMessage);
         expect(screen.getByLabelText('New tag')).toHaveDisplayValue(tag);
@@ -153,7 +149,7 @@ describe('tag suggestions', () => {
     test('match the typed text', async () => {
         await renderScanDetail({}, { scans });
 
-        fireEvent.changeText(screen.getByLabelText('New tag'), 'Hol');
+        await fillField('New tag', 'Hol');
 
         expect(getSuggestions()).toEqual(['Add suggested tag holiday']);
     });

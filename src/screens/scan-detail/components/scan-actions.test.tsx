@@ -86,7 +86,7 @@ describe('deletion', () => {
         await pressButton('Delete scan');
 
         expect(
-            screen.getByText('Its model, measurements, note and tags are deleted for good.'),
+            screen.getByText('Its model, measurements, note and tags are permanently deleted.'),
         ).toBeOnTheScreen();
     });
 

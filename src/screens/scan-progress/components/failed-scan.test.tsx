@@ -74,12 +74,12 @@ test('a refused retry names its cause', async () => {
 test.each([
     ['scanner_unpaired', 'Set up scanner', '/setup'],
     ['height_mismatch', 'Check my height', '/settings/profile'],
-] as const)('%s offers "%s"', async (failureReason, buttonName, expectedPath) => {
+] as const)('%s offers "%s"', async (failureReason, buttonName, expectedPathname) => {
     const app = await renderScanProgress({ state: 'failed', failureReason });
 
     await pressButton(buttonName);
 
-    expect(app.getPathname()).toBe(expectedPath);
+    expect(app.getPathname()).toBe(expectedPathname);
 });
 
 test('a failed scan can be deleted', async () => {

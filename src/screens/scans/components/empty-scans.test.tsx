@@ -1,19 +1,19 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressButton } from '@test/interactions';
+import { getButton, pressButton } from '@test/interactions';
 import { renderApp } from '@test/render-app';
 
 test.each([
     ['Start first scan', '/scan/new'],
     ['Import a scan', '/scan/import'],
     ['Explore samples', '/samples'],
-])('"%s" opens %s', async (buttonName, expectedPath) => {
+])('"%s" opens %s', async (buttonName, expectedPathname) => {
     const app = await renderApp();
     expect(screen.getByRole('heading', { name: 'No scans yet' })).toBeOnTheScreen();
 
     await pressButton(buttonName);
 
-    expect(app.getPathname()).toBe(expectedPath);
+    expect(app.getPathname()).toBe(expectedPathname);
 });
 
 test('the first scan cannot start offline', async () => {
@@ -21,7 +21,7 @@ test('the first scan cannot start offline', async () => {
 
     await app.setOffline(true);
 
-    expect(screen.getByRole('button', { name: 'Start first scan' })).toBeDisabled();
+    expect(getButton('Start first scan')).toBeDisabled();
 });
 
 describe('after a skipped setup', () => {

@@ -34,12 +34,12 @@ test.each([
     ['Edit profile', '/settings/profile'],
     ['Change password', '/settings/password'],
     ['Delete account', '/settings/delete-account'],
-])('%s opens %s', async (buttonName, expectedPath) => {
+])('%s opens %s', async (buttonName, expectedPathname) => {
     const app = await renderApp({ url });
 
     await pressButton(buttonName);
 
-    expect(app.getPathname()).toBe(expectedPath);
+    expect(app.getPathname()).toBe(expectedPathname);
 });
 
 describe('export', () => {

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { TEST_EMAIL } from '@test/factories';
 import type { FakeMailComposer } from '@test/fakes/device';
-import { fillField, pressButton } from '@test/interactions';
+import { fillField, getButton, pressButton } from '@test/interactions';
 import { renderApp } from '@test/render-app';
 import type { TestAppOptions } from '@test/test-app';
 
@@ -39,6 +39,13 @@ describe('with a mail app', () => {
         await pressButton('Continue in your mail app');
 
         expect(app.services.mailComposer.composedMails).toEqual([{ subject, body: message }]);
+    });
+
+    test('confirms a sent email', async () => {
+        await renderFilledForm({ result: 'sent' });
+
+        await pressButton('Continue in your mail app');
+
         expect(screen.getByRole('heading', { name: 'Message sent' })).toBeOnTheScreen();
     });
 
@@ -124,6 +131,6 @@ describe('without a mail app', () => {
 
         await app.setOffline(true);
 
-        expect(screen.getByRole('button', { name: 'Send message' })).toBeDisabled();
+        expect(getButton('Send message')).toBeDisabled();
     });
 });

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildScan, TEST_PASSWORD } from '@test/factories';
-import { fillField, pressButton } from '@test/interactions';
+import { fillField, getButton, pressButton } from '@test/interactions';
 import { renderApp } from '@test/render-app';
 
 const url = '/settings/delete-account';
@@ -61,5 +61,5 @@ test('deletion is disabled offline', async () => {
 
     await app.setOffline(true);
 
-    expect(screen.getByRole('button', { name: 'Delete my account' })).toBeDisabled();
+    expect(getButton('Delete my account')).toBeDisabled();
 });

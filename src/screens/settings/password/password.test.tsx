@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { TEST_PASSWORD } from '@test/factories';
-import { fillField, pressButton } from '@test/interactions';
+import { fillField, getButton, pressButton } from '@test/interactions';
 import { renderApp } from '@test/render-app';
 
 const url = '/settings/password';
@@ -18,6 +18,13 @@ test('stores the new password untrimmed', async () => {
     await submitPasswords(TEST_PASSWORD, ' a new password ');
 
     expect(app.account.password).toBe(' a new password ');
+});
+
+test('confirms the change', async () => {
+    await renderApp({ url });
+
+    await submitPasswords(TEST_PASSWORD, 'a-new-password');
+
     expect(screen.getByRole('heading', { name: 'Password changed' })).toBeOnTheScreen();
 });
 
@@ -53,5 +60,5 @@ test('saving is disabled offline', async () => {
 
     await app.setOffline(true);
 
-    expect(screen.getByRole('button', { name: 'Save new password' })).toBeDisabled();
+    expect(getButton('Save new password')).toBeDisabled();
 });

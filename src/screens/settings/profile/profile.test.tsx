@@ -1,26 +1,14 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { buildScan } from '@test/factories';
-import { fillField, pressButton, pressControl } from '@test/interactions';
+import { fillField, getButton, pressButton, pressControl, selectDate } from '@test/interactions';
 import { renderApp } from '@test/render-app';
 import type { TestAppOptions } from '@test/test-app';
 
 async function renderProfile(options: TestAppOptions = {}) {
     const app = await renderApp({ url: '/settings/account', scans: [buildScan()], ...options });
     await pressButton('Edit profile');
-
-    function getPatches() {
-        return app.api.requests
-            .filter(({ route }) => route === 'PATCH /me')
-            .map(({ body }) => body);
-    }
-
-    return { ...app, getPatches };
-}
-
-async function chooseBirthDate(date: string) {
-    await pressButton(/^Birth date/);
-    fireEvent.changeText(screen.getByPlaceholderText('YYYY-MM-DD'), date);
+    return { ...app, getPatches: () => app.api.getRequestBodies('PATCH /me') };
 }
 
 test('a saved name shows on Account', async () => {
@@ -69,7 +57,7 @@ test('saving keeps a field that another phone changed meanwhile', async () => {
 test.each([
     [{ heightCm: 172.5 }, () => fillField('Height', '172,5')],
     [{ sex: 'male' }, () => pressControl('radio', 'Male')],
-    [{ birthDate: '1985-02-03' }, () => chooseBirthDate('1985-02-03')],
+    [{ birthDate: '1985-02-03' }, () => selectDate('Birth date', '1985-02-03')],
 ])('the correction %j is sent after confirmation', async (expectedPatch, editField) => {
     const app = await renderProfile();
 
@@ -147,5 +135,5 @@ test('saving is disabled offline', async () => {
 
     await app.setOffline(true);
 
-    expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
+    expect(getButton('Save')).toBeDisabled();
 });

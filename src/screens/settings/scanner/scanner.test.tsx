@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildScanner } from '@test/factories';
-import { pressButton } from '@test/interactions';
+import { getButton, pressButton } from '@test/interactions';
 import { renderApp } from '@test/render-app';
 
 const url = '/settings/scanner';
@@ -58,7 +58,7 @@ test('Forget scanner is disabled offline', async () => {
 
     await app.setOffline(true);
 
-    expect(screen.getByRole('button', { name: 'Forget scanner' })).toBeDisabled();
+    expect(getButton('Forget scanner')).toBeDisabled();
 });
 
 test('the status is unknown while the phone is offline', async () => {
@@ -72,7 +72,7 @@ test('the status is unknown while the phone is offline', async () => {
 test('offers setup when no scanner is paired', async () => {
     await renderApp({ url });
 
-    await pressButton('Set up a scanner');
+    await pressButton('Set up scanner');
 
     expect(await screen.findByRole('heading', { name: 'Unbox your scanner' })).toBeOnTheScreen();
 });
@@ -90,5 +90,5 @@ test('offers a retry when the status does not load', async () => {
             api.failRequests('GET /scanner', { status: 429, code: 'rate_limited' }),
     });
 
-    expect(screen.getByRole('button', { name: 'Try again' })).toBeOnTheScreen();
+    expect(getButton('Try again')).toBeOnTheScreen();
 });

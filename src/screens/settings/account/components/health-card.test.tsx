@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { buildScan } from '@test/factories';
 import { FakeHealthStore } from '@test/fakes/health-store';
-import { pressButton } from '@test/interactions';
+import { getButton, pressButton } from '@test/interactions';
 import { renderApp } from '@test/render-app';
 
 type HealthOptions = Partial<FakeHealthStore> & { healthConnected?: boolean };
@@ -34,7 +34,7 @@ test('connecting writes four samples for each scan', async () => {
 test('Health Connect is named, with its three metrics', async () => {
     await renderHealthCard({ provider: 'healthConnect' });
 
-    expect(screen.getByRole('button', { name: 'Connect to Health Connect' })).toBeEnabled();
+    expect(getButton('Connect to Health Connect')).toBeEnabled();
     expect(screen.getByText(/Adds three metrics/)).toBeOnTheScreen();
     expect(screen.queryByText('Waist')).toBeNull();
 });
@@ -150,5 +150,5 @@ test('connecting is disabled offline', async () => {
 
     await setOffline(true);
 
-    expect(screen.getByRole('button', { name: 'Connect to Apple Health' })).toBeDisabled();
+    expect(getButton('Connect to Apple Health')).toBeDisabled();
 });
