@@ -6,6 +6,7 @@ from statura.processing.arrays import FloatArray
 from statura.processing.geometry.sections import Contour
 from statura.processing.measuring.neck import find_neck_contour
 from statura.processing.measuring.segments import Segment, SegmentName
+from statura.processing.mesh import Mesh
 from statura.processing.sites import Site
 
 # A site is the largest contour in a (first, last) range of fractions of the body's height.
@@ -33,10 +34,10 @@ SITE_DISTANCES_H = {
 
 
 def find_site_contours(
-    segments: dict[SegmentName, Segment], height_m: float
+    body: Mesh, segments: dict[SegmentName, Segment], height_m: float
 ) -> dict[Site, Contour]:
     """Return the contour of every site, in the order of Site."""
-    contours = {Site.NECK: find_neck_contour(segments[SegmentName.TRUNK].mesh, height_m)}
+    contours = {Site.NECK: find_neck_contour(body, height_m)}
     for site, (name, range_h) in SITE_LEVELS_H.items():
         levels = sample_range(range_h, height_m)
         distances = np.array([segments[name].axis.get_distance_at_level(level) for level in levels])

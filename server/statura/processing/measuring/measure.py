@@ -41,6 +41,6 @@ def measure_body(mesh: Mesh, height_cm: float | None) -> MeasuredBody:
         mesh=body,
         height_m=height_m,
         segments=segments,
-        contours=find_site_contours(segments, height_m),
+        contours=find_site_contours(body, segments, height_m),
         iliac_crest_cm=iliac_crest.circumference * CENTIMETERS_PER_METER,
     )

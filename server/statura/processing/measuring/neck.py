@@ -14,10 +14,16 @@ from statura.processing.geometry.depth_map import compute_depth_map
 from statura.processing.geometry.sections import Contour, Section, compute_contour, compute_sections
 from statura.processing.mesh import Mesh, Y
 
-NECK_LEVELS_H = np.linspace(0.83, 0.89, 13)
+LOWEST_LEVEL_H = 0.83
+HIGHEST_LEVEL_H = 0.89
+LEVEL_STEP_H = 0.005
+# Above this, a section of the head can be smaller than the neck.
+EYE_LEVEL_H = 0.92
 TILTS_DEGREES = (5, 10, 15, 20, 25)
-# Every plane that is searched crosses the body within these levels.
-SURFACE_LEVELS_H = (0.77, 0.96)
+# A tilted plane crosses the body within this distance of its level.
+SURFACE_MARGIN_H = 0.06
+# Hair can be wider than the neck, so widths behind the axis count less when locating the neck.
+REAR_WIDTH_WEIGHT = 0.5
 DEPTH_SAMPLES_H = np.linspace(-0.2, 0.2, 201)
 # The neck ends where a section narrows to this ratio of its width and then widens by this much.
 MAXIMUM_CONSTRICTION_WIDTH_RATIO = 0.6
@@ -25,22 +31,32 @@ MINIMUM_WIDENING_H = 0.002
 
 
 def find_neck_contour(body: Mesh, height_m: float) -> Contour:
-    levels_h = body.vertices[body.faces[:, 0], Y] / height_m
-    surface = body.select_faces((levels_h > SURFACE_LEVELS_H[0]) & (levels_h < SURFACE_LEVELS_H[1]))
+    levels = list_levels(body.height, height_m)
+    face_levels = body.vertices[body.faces[:, 0], Y]
+    level_distances = np.abs(face_levels - face_levels.clip(levels[0], levels[-1]))
+    surface = body.select_faces(level_distances < SURFACE_MARGIN_H * height_m)
     center = np.average(surface.face_centers, axis=0, weights=surface.face_areas)
     vertical_axis = Axis(center, VERTICAL_AXIS.direction)
-    horizontal_contour = find_smallest_contour(surface, vertical_axis, height_m)
+    horizontal_contour = find_smallest_contour(surface, vertical_axis, levels, height_m)
     axes = [
         Axis(horizontal_contour.centroid, np.array([0, np.cos(tilt), np.sin(tilt)]))
         for tilt in np.radians(TILTS_DEGREES)
     ]
-    contours = [find_smallest_contour(surface, axis, height_m) for axis in axes]
+    contours = [find_smallest_contour(surface, axis, levels, height_m) for axis in axes]
     return min(horizontal_contour, *contours, key=lambda contour: contour.circumference)
 
 
-def find_smallest_contour(mesh: Mesh, axis: Axis, height_m: float) -> Contour:
-    """Search the planes perpendicular to axis that pass above its origin at NECK_LEVELS_H."""
-    distances = (NECK_LEVELS_H * height_m - axis.origin[Y]) * axis.direction[Y]
+def list_levels(mesh_height_m: float, height_m: float) -> FloatArray:
+    """Return the levels to search, extended to include the neck if the two heights differ."""
+    lowest = LOWEST_LEVEL_H * min(height_m, mesh_height_m)
+    highest = min(HIGHEST_LEVEL_H * max(height_m, mesh_height_m), EYE_LEVEL_H * mesh_height_m)
+    step = LEVEL_STEP_H * height_m
+    return np.arange(round(lowest / step), round(highest / step) + 1, dtype=np.float64) * step
+
+
+def find_smallest_contour(mesh: Mesh, axis: Axis, levels: FloatArray, height_m: float) -> Contour:
+    """Search the planes perpendicular to axis that meet the vertical of its origin at levels."""
+    distances = (levels - axis.origin[Y]) * axis.direction[Y]
     sections = compute_sections(mesh, axis, distances)
     depths = DEPTH_SAMPLES_H * height_m
     # With the coordinates swapped, the depth map's thickness is the width at each depth.
@@ -61,8 +77,7 @@ def trim_at_constrictions(
     section: Section, depths: FloatArray, widths: FloatArray, minimum_widening: float
 ) -> Section:
     """Keep the part of section between the constrictions on either side of its widest point."""
-    # Hair can be wider than the neck, but it hangs behind the axis.
-    widest = int(np.where(depths >= 0, widths, 0).argmax())
+    widest = int(np.where(depths >= 0, widths, REAR_WIDTH_WEIGHT * widths).argmax())
     back = depths[widest - find_constriction(widths[widest::-1], minimum_widening)]
     front = depths[widest + find_constriction(widths[widest:], minimum_widening)]
     edge_depths = section.edges[:, :, 1]

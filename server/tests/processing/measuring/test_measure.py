@@ -113,6 +113,15 @@ def test_noise_does_not_inflate_circumferences(measured_body):
     assert np.mean(deltas_cm) == pytest.approx(0, abs=0.2)
 
 
+@pytest.mark.parametrize("profile_height_cm", [156, 188])
+def test_neck_is_found_with_an_inaccurate_profile_height(measured_body, profile_height_cm):
+    body = measure_body(create_body_mesh(limb_asymmetry=0.5), profile_height_cm)
+
+    assert body.circumferences_cm["neck"] == pytest.approx(
+        measured_body.circumferences_cm["neck"], abs=0.2
+    )
+
+
 def test_ponytail_against_the_neck_is_excluded(measured_body):
     mesh = measured_body.mesh
     neck_points = measured_body.contours["neck"].points
