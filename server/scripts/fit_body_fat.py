@@ -1,14 +1,14 @@
-"""Fit the body fat coefficients to an NHANES table and print the cross-validated errors.
+"""Fit the body fat coefficients to the NHANES CSV at DATA_PATH and print cross-validated errors.
 
 docs/body-fat.md describes the method and the table's columns.
 """
 
-import argparse
 import csv
 import json
 from dataclasses import dataclass
 from pathlib import Path
 
+import click
 import numpy as np
 
 from statura.processing.arrays import BoolArray, FloatArray
@@ -110,11 +110,9 @@ def print_errors(sex: str, dataset: Dataset) -> None:
         )
 
 
-def main() -> None:
-    parser = argparse.ArgumentParser(description=__doc__)
-    parser.add_argument("data_path", type=Path, help="CSV file of NHANES adults with DXA results")
-    data_path = parser.parse_args().data_path
-
+@click.command(help=__doc__)
+@click.argument("data_path", type=click.Path(exists=True, dir_okay=False, path_type=Path))
+def fit_body_fat(data_path: Path) -> None:
     coefficients_by_sex = {}
     for sex in ("female", "male"):
         dataset = load_dataset(data_path, sex)
@@ -127,4 +125,4 @@ def main() -> None:
 
 
 if __name__ == "__main__":
-    main()
+    fit_body_fat()

@@ -1,10 +1,10 @@
 """The dev account's past scans, which the simulator's next capture continues."""
 
 from datetime import datetime, time, timedelta
-from typing import Literal
 from zoneinfo import ZoneInfo
 
 from dev.simulator.person import INITIAL_WEIGHT_KG, clamp_weight_kg, create_body_shape
+from statura.bodies.shape_model import BodySex
 from statura.samples.histories import HistoryScan
 
 # (days before now, local time, kg above the platform's weight, tags, note)
@@ -21,7 +21,7 @@ HISTORY_ROWS = (
 
 
 def create_dev_history(
-    sex: Literal["female", "male"], height_cm: float, now: datetime, time_zone: str
+    sex: BodySex, height_cm: float, now: datetime, time_zone: str
 ) -> tuple[HistoryScan, ...]:
     """Return five months of scans, oldest first, that end a few days before now."""
     zone = ZoneInfo(time_zone)

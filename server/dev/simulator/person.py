@@ -1,10 +1,9 @@
 """The simulated person on the platform."""
 
-from typing import Literal
-
 import numpy as np
 
 from statura.bodies.generator import BodyShape
+from statura.bodies.shape_model import BodySex
 
 INITIAL_WEIGHT_KG = 72.0
 PLAUSIBLE_BMI_RANGE = (20.0, 32.0)
@@ -12,9 +11,7 @@ PLAUSIBLE_BMI_RANGE = (20.0, 32.0)
 MUSCLE_RANGE = (0.7, -0.3)
 
 
-def create_body_shape(
-    sex: Literal["female", "male"], height_cm: float, weight_kg: float
-) -> BodyShape:
+def create_body_shape(sex: BodySex, height_cm: float, weight_kg: float) -> BodyShape:
     bmi = weight_kg / (height_cm / 100) ** 2
     return BodyShape(
         sex=sex,

@@ -11,12 +11,23 @@ from statura.processing.outputs.rasterizer import Fragments
 from statura.processing.outputs.rendering import create_channel
 
 BAND_COLOR = "#404040"
-# The grey level of the clay that maps to the full garment color.
-HIGHLIGHT_GREY_LEVEL = 200
+# The gray level of the clay that maps to the full garment color.
+HIGHLIGHT_GRAY_LEVEL = 200
 TORSO_HALF_WIDTH = 0.15
 SHORTS_RANGE = {"female": (0.42, 0.6), "male": (0.405, 0.572)}
-TOP_BOTTOM = 0.672
+TOP_HEM_LEVEL = 0.672
 BAND_HEIGHT = 0.016
+# Each garment edge is a parabola in x, the distance from the midline.
+WAISTLINE_CURVATURE = 0.9
+SHORTS_HEM_CURVATURE = 2.2
+SHORTS_HEM_CENTER_X = 0.05
+TOP_HEM_CURVATURE = 0.6
+TOP_HALF_WIDTH = 0.102
+SHOULDER_LEVEL = 0.85
+NECKLINE_CENTER = (0.0, SHOULDER_LEVEL)
+NECKLINE_RADII = (0.052, 0.08)
+ARMHOLE_CENTER = (0.125, 0.83)
+ARMHOLE_RADII = (0.056, 0.1)
 
 
 def draw_clothing(
@@ -28,8 +39,8 @@ def draw_clothing(
     y = fragments.interpolate_attribute(relative_vertices[:, 1]).astype(np.float64)
 
     shorts_bottom, shorts_top = SHORTS_RANGE[shape.sex]
-    waistline = shorts_top + 0.9 * x**2
-    hemline = shorts_bottom + 2.2 * (x - 0.05) ** 2
+    waistline = shorts_top + WAISTLINE_CURVATURE * x**2
+    hemline = shorts_bottom + SHORTS_HEM_CURVATURE * (x - SHORTS_HEM_CENTER_X) ** 2
     is_fabric = (x < TORSO_HALF_WIDTH) & (y > hemline) & (y < waistline)
     is_band = is_fabric & (y > waistline - BAND_HEIGHT)
     if shape.sex == "female":
@@ -39,19 +50,19 @@ def draw_clothing(
 
     shading = image.convert("L")
     for color, is_selected in ((ACCENT_COLOR, is_fabric), (BAND_COLOR, is_band)):
-        tinted_image = ImageOps.colorize(shading, "black", color, whitepoint=HIGHLIGHT_GREY_LEVEL)
+        tinted_image = ImageOps.colorize(shading, "black", color, whitepoint=HIGHLIGHT_GRAY_LEVEL)
         image.paste(tinted_image, mask=create_channel(fragments, is_selected.astype(np.float32)))
 
 
 def _compute_top_hemline(x: FloatArray) -> FloatArray:
-    return TOP_BOTTOM + 0.6 * x**2
+    return TOP_HEM_LEVEL + TOP_HEM_CURVATURE * x**2
 
 
 def _select_top(x: FloatArray, y: FloatArray) -> BoolArray:
     """Return which points the sports top covers. x is the distance from the midline."""
-    is_neckline = _select_ellipse(x, y, center=(0.0, 0.85), radii=(0.052, 0.08))
-    is_armhole = _select_ellipse(x, y, center=(0.125, 0.83), radii=(0.056, 0.1))
-    is_torso = (x < 0.102) & (y > _compute_top_hemline(x)) & (y < 0.85)
+    is_neckline = _select_ellipse(x, y, NECKLINE_CENTER, NECKLINE_RADII)
+    is_armhole = _select_ellipse(x, y, ARMHOLE_CENTER, ARMHOLE_RADII)
+    is_torso = (x < TOP_HALF_WIDTH) & (y > _compute_top_hemline(x)) & (y < SHOULDER_LEVEL)
     return is_torso & ~is_neckline & ~is_armhole
 
 

@@ -19,10 +19,10 @@ def draw_contour(
 ) -> None:
     """Stroke the parts of contour that the body does not hide."""
     drawing = ImageDraw.Draw(image)
-    depth_tolerance_px = DEPTH_TOLERANCE_M * camera.pixels_per_metre
+    depth_tolerance_px = DEPTH_TOLERANCE_M * camera.pixels_per_meter
     for x, y, depth in camera.project_points(_resample_contour(contour)).tolist():
         if depth + depth_tolerance_px >= fragments.depth_buffer[int(y), int(x)]:
-            drawing.circle((x, y), STROKE_RADIUS_M * camera.pixels_per_metre, fill=ACCENT_COLOR)
+            drawing.circle((x, y), STROKE_RADIUS_M * camera.pixels_per_meter, fill=ACCENT_COLOR)
 
 
 def locate_contour_ends(contour: FloatArray, camera: Camera) -> dict[str, dict[str, float]]:

@@ -14,18 +14,18 @@ SENSOR_NOISE_STANDARD_DEVIATION_M = 0.0002
 
 
 def create_capture_file(shape: BodyShape, seed: int) -> bytes:
-    """Return a binary PLY of shape, in metres. seed sets the pose, offset and sensor noise."""
-    random = np.random.default_rng(seed)
-    body = generate_clothed_body(shape, _sample_pose(random))
-    platform_offset_m = random.uniform(-1, 1, size=3) * [1, 0, 1] * MAXIMUM_PLATFORM_OFFSET_M
-    noise_m = random.normal(0, SENSOR_NOISE_STANDARD_DEVIATION_M, size=body.vertices.shape)
+    """Return a binary PLY of shape, in meters. seed sets the pose, offset and sensor noise."""
+    rng = np.random.default_rng(seed)
+    body = generate_clothed_body(shape, _sample_pose(rng))
+    platform_offset_m = rng.uniform(-1, 1, size=3) * [1, 0, 1] * MAXIMUM_PLATFORM_OFFSET_M
+    noise_m = rng.normal(0, SENSOR_NOISE_STANDARD_DEVIATION_M, size=body.vertices.shape)
     mesh = Trimesh(body.vertices + platform_offset_m + noise_m, body.faces, process=False)
     return bytes(export_ply(mesh))
 
 
-def _sample_pose(random: np.random.Generator) -> Pose:
-    left_degrees, right_degrees = random.uniform(-1, 1, size=2) * MAXIMUM_ARM_DEVIATION_DEGREES
-    stance_ratio = random.uniform(-1, 1) * MAXIMUM_STANCE_DEVIATION_RATIO
+def _sample_pose(rng: np.random.Generator) -> Pose:
+    left_degrees, right_degrees = rng.uniform(-1, 1, size=2) * MAXIMUM_ARM_DEVIATION_DEGREES
+    stance_ratio = rng.uniform(-1, 1) * MAXIMUM_STANCE_DEVIATION_RATIO
     return Pose(
         left_arm_angle_degrees=REST_POSE.left_arm_angle_degrees + left_degrees,
         right_arm_angle_degrees=REST_POSE.right_arm_angle_degrees + right_degrees,

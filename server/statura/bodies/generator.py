@@ -1,12 +1,13 @@
-"""Generates a watertight adult body in the standard frame (metres, Y up, facing +Z)."""
+"""Generates a watertight adult body in the standard frame (meters, Y up, facing +Z)."""
 
+import math
 from dataclasses import dataclass
-from typing import Literal
 
 import numpy as np
 from numpy.typing import NDArray
 
-from statura.bodies.shape_model import ShapeModel, load_shape_model
+from statura.bodies.shape_model import BodySex, ShapeModel, load_shape_model
+from statura.processing.arrays import FloatArray, IntArray
 
 REST_ARM_ANGLE_DEGREES = 30.0
 HEIGHT_PER_BLEND_UNIT_M = 0.15
@@ -18,7 +19,7 @@ VOLUME_ITERATION_COUNT = 4
 class BodyShape:
     """A person's build. Fields after weight_kg range from -1 to 1, except age (0 to 1)."""
 
-    sex: Literal["female", "male"]
+    sex: BodySex
     height_cm: float
     weight_kg: float
     muscle: float = 0.0
@@ -42,8 +43,8 @@ class Pose:
 
 @dataclass(frozen=True)
 class Body:
-    vertices: NDArray[np.float64]
-    faces: NDArray[np.int64]
+    vertices: FloatArray
+    faces: IntArray
     vertex_parts: NDArray[np.str_]
 
 
@@ -74,7 +75,7 @@ def generate_body(shape: BodyShape, pose: Pose = REST_POSE) -> Body:
     return Body(vertices, model.faces.copy(), model.vertex_parts.copy())
 
 
-def _apply_blends(model: ShapeModel, shape: BodyShape) -> NDArray[np.float64]:
+def _apply_blends(model: ShapeModel, shape: BodyShape) -> FloatArray:
     blend_weights = {
         "height": (shape.height_cm / 100 - model.reference_height_m) / HEIGHT_PER_BLEND_UNIT_M,
         "abdomen": shape.abdomen,
@@ -93,15 +94,15 @@ def _apply_blends(model: ShapeModel, shape: BodyShape) -> NDArray[np.float64]:
     return points
 
 
-def _interpolate_keyframes(
-    keyframes: NDArray[np.float64], knots: NDArray[np.float64], value: float
-) -> NDArray[np.float64]:
+def _interpolate_keyframes(keyframes: FloatArray, knots: FloatArray, value: float) -> FloatArray:
     """Interpolate linearly along axis 0 of keyframes, with value clamped to knots."""
-    knot_weights = np.array([np.interp(value, knots, row) for row in np.eye(len(knots))])
-    return np.tensordot(knot_weights, keyframes, axes=1)
+    position = float(np.interp(value, knots, np.arange(len(knots))))
+    lower_index, upper_index = math.floor(position), math.ceil(position)
+    fraction = position - lower_index
+    return np.asarray((1 - fraction) * keyframes[lower_index] + fraction * keyframes[upper_index])
 
 
-def _apply_pose(model: ShapeModel, points: NDArray[np.float64], pose: Pose) -> NDArray[np.float64]:
+def _apply_pose(model: ShapeModel, points: FloatArray, pose: Pose) -> FloatArray:
     ankle_offset_m = pose.ankle_separation_ratio * model.reference_height_m / 2
     for side, side_sign, arm_angle_degrees in (
         ("left", 1, pose.left_arm_angle_degrees),
@@ -123,13 +124,11 @@ def _apply_pose(model: ShapeModel, points: NDArray[np.float64], pose: Pose) -> N
     return points
 
 
-def _rotate_about_z_axis(
-    points: NDArray[np.float64], point_radians: NDArray[np.float64]
-) -> NDArray[np.float64]:
+def _rotate_about_z_axis(points: FloatArray, point_radians: FloatArray) -> FloatArray:
     x, y, z = points.T
     cosines, sines = np.cos(point_radians), np.sin(point_radians)
     return np.column_stack([x * cosines - y * sines, x * sines + y * cosines, z])
 
 
-def _compute_volume_m3(vertices: NDArray[np.float64], faces: NDArray[np.int64]) -> float:
+def _compute_volume_m3(vertices: FloatArray, faces: IntArray) -> float:
     return float(np.linalg.det(vertices[faces]).sum() / 6)

@@ -8,33 +8,39 @@ from typing import Literal
 import numpy as np
 from numpy.typing import NDArray
 
+from statura.processing.arrays import FloatArray, IntArray
+
+BodySex = Literal["female", "male"]
+
+SKIN_WEIGHT_SCALE = 255
+
 
 @dataclass(frozen=True)
 class ShapeModel:
-    """The arrays of one sex, in metres. Point arrays list the vertices, then the joints."""
+    """The arrays of one sex, in meters. Point arrays list the vertices, then the joints."""
 
-    faces: NDArray[np.int64]
+    faces: IntArray
     vertex_count: int
     reference_height_m: float
-    base_points: NDArray[np.float64]
-    bmi_knots: NDArray[np.float64]
-    muscle_knots: NDArray[np.float64]
-    keyframe_deltas: NDArray[np.float64]
-    blend_deltas: dict[str, NDArray[np.float64]]
+    base_points: FloatArray
+    bmi_knots: FloatArray
+    muscle_knots: FloatArray
+    keyframe_deltas: FloatArray
+    blend_deltas: dict[str, FloatArray]
     joint_indices: dict[str, int]
-    skin_weights: dict[str, NDArray[np.float64]]
+    skin_weights: dict[str, FloatArray]
     vertex_parts: NDArray[np.str_]
 
 
 @cache
-def load_shape_model(sex: Literal["female", "male"]) -> ShapeModel:
+def load_shape_model(sex: BodySex) -> ShapeModel:
     data_file = files("statura.bodies") / "body_shapes.npz"
     with data_file.open("rb") as stream, np.load(stream) as arrays:
         sex_index = arrays["sexes"].tolist().index(sex)
         vertex_count = int(arrays["vertex_count"])
         delta_scale_m = float(arrays["delta_scale_m"])
         blend_deltas = arrays["blend_deltas"][sex_index] * delta_scale_m
-        skin_weights = arrays["skin_weights"] / 255
+        skin_weights = arrays["skin_weights"] / SKIN_WEIGHT_SCALE
         joint_names = arrays["joint_names"].tolist()
         return ShapeModel(
             faces=arrays["faces"].astype(np.int64),

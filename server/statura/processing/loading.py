@@ -1,7 +1,7 @@
 """Decode a mesh file into vertices and triangles. Colors, textures and materials are discarded."""
 
 from enum import StrEnum
-from pathlib import Path
+from pathlib import Path, PurePath
 
 import numpy as np
 
@@ -20,6 +20,12 @@ class MeshFormat(StrEnum):
     OBJ = "obj"
     STL = "stl"
     GLB = "glb"
+
+
+def find_mesh_format(path: PurePath) -> MeshFormat | None:
+    """Return the format that the extension of path names, in either case."""
+    extension = path.suffix.removeprefix(".").lower()
+    return MeshFormat(extension) if extension in list(MeshFormat) else None
 
 
 def load_mesh(mesh_bytes: bytes, mesh_format: MeshFormat) -> Mesh:
@@ -44,7 +50,7 @@ def load_mesh(mesh_bytes: bytes, mesh_format: MeshFormat) -> Mesh:
 
 def load_mesh_file(path: Path) -> Mesh:
     """Load the file at path in the format that its extension names."""
-    mesh_format = MeshFormat.__members__.get(path.suffix.removeprefix(".").upper())
+    mesh_format = find_mesh_format(path)
     if mesh_format is None:
         raise MeshRejectedError(
             RejectionReason.CORRUPT_FILE,

@@ -2,10 +2,12 @@
 
 from dataclasses import dataclass, replace
 from datetime import date, datetime
-from typing import Literal, NamedTuple
+from typing import NamedTuple
 from zoneinfo import ZoneInfo
 
 from statura.bodies.generator import BodyShape
+from statura.bodies.shape_model import BodySex
+from statura.samples.enums import SampleGoal
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -27,11 +29,11 @@ class SampleHistory:
     id: str
     display_name: str
     birth_date: date
-    goal: Literal["losing_fat", "building_muscle", "getting_back_in_shape"]
+    goal: SampleGoal
     scans: tuple[HistoryScan, ...]
 
     @property
-    def sex(self) -> Literal["female", "male"]:
+    def sex(self) -> BodySex:
         return self.scans[0].shape.sex
 
     @property
@@ -124,7 +126,9 @@ _VICTOR_SCANS = _create_scans(
 )
 
 SAMPLE_HISTORIES = (
-    SampleHistory("maya", "Maya", date(1993, 2, 9), "losing_fat", _MAYA_SCANS),
-    SampleHistory("jonas", "Jonas", date(1999, 11, 2), "building_muscle", _JONAS_SCANS),
-    SampleHistory("victor", "Victor", date(1973, 12, 28), "getting_back_in_shape", _VICTOR_SCANS),
+    SampleHistory("maya", "Maya", date(1993, 2, 9), SampleGoal.LOSING_FAT, _MAYA_SCANS),
+    SampleHistory("jonas", "Jonas", date(1999, 11, 2), SampleGoal.BUILDING_MUSCLE, _JONAS_SCANS),
+    SampleHistory(
+        "victor", "Victor", date(1973, 12, 28), SampleGoal.GETTING_BACK_IN_SHAPE, _VICTOR_SCANS
+    ),
 )

@@ -14,7 +14,6 @@ from statura.bodies.capture import create_capture_file
 from statura.extensions import db
 from statura.processing.loading import MeshFormat
 from statura.processing.pipeline import process_mesh
-from statura.samples.enums import SampleGoal
 from statura.samples.histories import HistoryScan, SampleHistory
 from statura.samples.models import SampleProfile
 from statura.scans.enums import ScanState
@@ -30,9 +29,7 @@ def load_samples(histories: Sequence[SampleHistory]) -> None:
         user = _get_or_create_user(history)
         load_history(user, history.scans, {"is_sample": True})
         db.session.merge(
-            SampleProfile(
-                id=history.id, user_id=user.id, goal=SampleGoal(history.goal), sort_index=sort_index
-            )
+            SampleProfile(id=history.id, user_id=user.id, goal=history.goal, sort_index=sort_index)
         )
         db.session.commit()
 

@@ -9,7 +9,7 @@ from pydantic_core import PydanticCustomError
 from werkzeug.datastructures import FileStorage
 
 from statura.errors import ErrorCode
-from statura.processing.loading import MAXIMUM_FILE_BYTES, MeshFormat
+from statura.processing.loading import MAXIMUM_FILE_BYTES, MeshFormat, find_mesh_format
 
 
 @dataclass(frozen=True)
@@ -21,14 +21,14 @@ class MeshUpload:
 def _parse_mesh_upload(file: object) -> MeshUpload:
     if not isinstance(file, FileStorage):
         raise PydanticCustomError(ErrorCode.INVALID_VALUE, "is not a file part")
-    extension = PurePosixPath(file.filename or "").suffix.removeprefix(".").lower()
-    if extension not in list(MeshFormat):
+    mesh_format = find_mesh_format(PurePosixPath(file.filename or ""))
+    if mesh_format is None:
         raise PydanticCustomError(
             ErrorCode.UNSUPPORTED_FORMAT,
             "has a filename whose extension is not one of {formats}",
             {"formats": ", ".join(MeshFormat)},
         )
-    return MeshUpload(file.stream, MeshFormat(extension))
+    return MeshUpload(file.stream, mesh_format)
 
 
 MeshFile = Annotated[

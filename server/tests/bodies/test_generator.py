@@ -21,7 +21,7 @@ def test_body_spans_floor_to_requested_height():
     ("sex", "height_cm", "weight_kg"),
     [("female", 150, 45), ("female", 166, 110), ("male", 175, 70), ("male", 205, 130)],
 )
-def test_volume_in_litres_equals_weight_in_kilograms(sex, height_cm, weight_kg):
+def test_volume_in_liters_equals_weight_in_kilograms(sex, height_cm, weight_kg):
     body = generate_body(BodyShape(sex=sex, height_cm=height_cm, weight_kg=weight_kg, hips=0.5))
 
     assert Trimesh(body.vertices, body.faces).volume * 1000 == pytest.approx(weight_kg, abs=0.1)

@@ -73,8 +73,7 @@ class RecordReader:
             records = np.frombuffer(self._body, record_type, count, self._offset)
             for item in element.properties:
                 if item.length_type is not None:
-                    lengths = records[item.length_name]
-                    records = records[: (lengths != lengths[0]).argmax() or len(records)]
+                    records = records[: count_leading_equal_values(records[item.length_name])]
             self._offset += records.nbytes
             remaining_count -= len(records)
             yield records
@@ -92,6 +91,11 @@ class RecordReader:
             fields.append((item.name, item.value_type, (length,)))
             offset += length * item.value_type.itemsize
         return np.dtype(fields)
+
+
+def count_leading_equal_values(values: NDArray[np.generic]) -> int:
+    is_different = values != values[0]
+    return int(is_different.argmax()) if is_different.any() else len(values)
 
 
 def read_ply(file_bytes: bytes) -> Mesh:
@@ -119,6 +123,7 @@ def read_ply(file_bytes: bytes) -> Mesh:
             check_count(
                 "other records before its geometry", skipped_count, MAXIMUM_SKIPPED_RECORD_COUNT
             )
+            # Consuming the batches advances the reader past the element.
             list(batches)
         if len(vertices) > 0 and len(faces) > 0:
             break
@@ -136,10 +141,10 @@ def parse_header(header: str) -> tuple[str, list[Element]]:
             case ["element", name, count]:
                 elements.append(Element(name, int(count)))
             case ["property", "list", length_type, value_type, name] if elements:
-                types = get_type(value_type, encoding), get_type(length_type, encoding)
+                types = parse_type(value_type, encoding), parse_type(length_type, encoding)
                 elements[-1].properties.append(Property(name, *types))
             case ["property", value_type, name] if elements:
-                elements[-1].properties.append(Property(name, get_type(value_type, encoding)))
+                elements[-1].properties.append(Property(name, parse_type(value_type, encoding)))
             case ["element" | "property", *_]:
                 raise ValueError(f"malformed header line {line!r}")
     return encoding, [item for item in elements if item.record_count > 0 and item.properties]
@@ -156,7 +161,7 @@ def check_elements(elements: list[Element]) -> None:
     check_count("vertices", counts.get("vertex", 0), MAXIMUM_VERTEX_COUNT)
 
 
-def get_type(type_name: str, encoding: str) -> np.dtype[np.generic]:
+def parse_type(type_name: str, encoding: str) -> np.dtype[np.generic]:
     if encoding == "ascii":
         return np.dtype(np.float64)
     if encoding not in BYTE_ORDERS or type_name not in TYPE_CODES:

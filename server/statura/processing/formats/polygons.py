@@ -2,9 +2,8 @@
 
 import numpy as np
 
-from statura.processing.arrays import IntArray
+from statura.processing.arrays import IntArray, expand_ranges
 from statura.processing.errors import MeshRejectedError, RejectionReason
-from statura.processing.geometry.sections import expand_ranges
 
 MAXIMUM_TRIANGLE_COUNT = 2_000_000
 # More than any scan within the triangle limit has, even with three vertices for each triangle.

@@ -10,8 +10,8 @@ from functools import cached_property
 
 import numpy as np
 
-from statura.processing.arrays import BoolArray, FloatArray
-from statura.processing.geometry.sections import Section, expand_ranges
+from statura.processing.arrays import BoolArray, FloatArray, expand_ranges
+from statura.processing.geometry.sections import Section
 
 
 @dataclass(frozen=True)

@@ -4,7 +4,7 @@ from dataclasses import dataclass
 
 import numpy as np
 
-from statura.processing.arrays import FloatArray, IntArray
+from statura.processing.arrays import FloatArray, expand_ranges
 from statura.processing.geometry.axis import Axis
 from statura.processing.geometry.clipping import interpolate_crossings, rotate_to_isolated_corner
 from statura.processing.mesh import Mesh
@@ -82,11 +82,3 @@ def compute_contour(section: Section) -> Contour | None:
         circumference=float(side_lengths.sum()),
         centroid=origin + centroid @ basis,
     )
-
-
-def expand_ranges(starts: IntArray, stops: IntArray) -> tuple[IntArray, IntArray]:
-    """Return (range index, value) for every value of every range(start, stop)."""
-    counts = stops - starts
-    range_indices = np.repeat(np.arange(len(counts)), counts)
-    values = np.arange(len(range_indices)) + (stops - np.cumsum(counts))[range_indices]
-    return range_indices, values

@@ -23,7 +23,7 @@ class Camera:
     pitch_degrees: float = 0.0
 
     @property
-    def pixels_per_metre(self) -> float:
+    def pixels_per_meter(self) -> float:
         return self.height_px / self.frame_height_m
 
     def rotate_vectors(self, vectors: FloatArray) -> FloatArray:
@@ -33,6 +33,6 @@ class Camera:
 
     def project_points(self, points: FloatArray) -> FloatArray:
         """Return points in pixels: x right, y down, z toward the camera."""
-        floor_row = self.height_px - self.floor_margin_m * self.pixels_per_metre
-        offsets_px = self.rotate_vectors(points) * [1, -1, 1] * self.pixels_per_metre
+        floor_row = self.height_px - self.floor_margin_m * self.pixels_per_meter
+        offsets_px = self.rotate_vectors(points) * [1, -1, 1] * self.pixels_per_meter
         return np.add(offsets_px, [self.width_px / 2, floor_row, 0])

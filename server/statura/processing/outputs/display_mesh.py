@@ -10,7 +10,7 @@ from statura.processing.mesh import Mesh
 from statura.processing.outputs.occlusion import compute_ambient_visibility
 
 OCCLUDER_TRIANGLE_COUNT = 3_000
-# fast_simplification's error thresholds are absolute. In metres its first pass collapses edges
+# fast_simplification's error thresholds are absolute. In meters its first pass collapses edges
 # almost regardless of curvature, which leaves visible facets.
 DECIMATION_SCALE = 10
 VISIBILITY_SMOOTHING_PASS_COUNT = 4

@@ -5,10 +5,10 @@ from dataclasses import dataclass
 import numpy as np
 from numpy.typing import NDArray
 
-from statura.processing.arrays import FloatArray, IntArray
-from statura.processing.geometry.sections import expand_ranges
+from statura.processing.arrays import FloatArray, IntArray, expand_ranges
 
 MINIMUM_TRIANGLE_AREA_PX2 = 1e-6
+PIXEL_CENTER_OFFSET = 0.5
 
 
 @dataclass(frozen=True)
@@ -40,8 +40,10 @@ def rasterize_triangles(
 
     # Barycentric weights and depth are linear in x, so each span needs a start value and a step.
     weight_steps, row_steps = _compute_weight_gradients(corner_x, corner_y).take(span_faces, axis=2)
-    start_weights = weight_steps * (first_columns + 0.5 - corner_x[0].take(span_faces))
-    start_weights += row_steps * (span_rows + 0.5 - corner_y[0].take(span_faces))
+    start_weights = weight_steps * (
+        first_columns + PIXEL_CENTER_OFFSET - corner_x[0].take(span_faces)
+    )
+    start_weights += row_steps * (span_rows + PIXEL_CENTER_OFFSET - corner_y[0].take(span_faces))
     start_weights[0] += 1
     corner_depths = corner_z.take(span_faces, axis=1)
     start_depths = (start_weights * corner_depths).sum(axis=0)
@@ -89,7 +91,7 @@ def _compute_spans(
     end_rows = _find_first_pixels(corner_y[2], height_px)
     face_indices, rows = expand_ranges(first_rows, end_rows)
 
-    row_centers = rows.astype(np.float64) + 0.5
+    row_centers = rows.astype(np.float64) + PIXEL_CENTER_OFFSET
     top, middle, bottom = np.stack([corner_x, corner_y], axis=1).take(face_indices, axis=2)
     is_upper_part = row_centers < middle[1]
     long_edge_x = _intersect_edges(top, bottom, row_centers)
@@ -103,7 +105,7 @@ def _compute_spans(
 
 def _find_first_pixels(coordinates: FloatArray, pixel_count: int) -> IntArray:
     """Return the index of the first pixel whose center is at or after each of coordinates."""
-    return np.ceil(coordinates - 0.5).clip(0, pixel_count).astype(np.int64)
+    return np.ceil(coordinates - PIXEL_CENTER_OFFSET).clip(0, pixel_count).astype(np.int64)
 
 
 def _intersect_edges(starts: FloatArray, ends: FloatArray, y: FloatArray) -> FloatArray:

@@ -1,4 +1,4 @@
-"""Renders a display mesh as matte grey clay on a transparent background."""
+"""Renders a display mesh as matte gray clay on a transparent background."""
 
 from dataclasses import replace
 from io import BytesIO
@@ -50,7 +50,7 @@ def rasterize_mesh(mesh: DisplayMesh, camera: Camera) -> Fragments:
 
 
 def shade_fragments(mesh: DisplayMesh, camera: Camera, fragments: Fragments) -> Image.Image:
-    """Return an aliased greyscale image with alpha."""
+    """Return an aliased grayscale image with alpha."""
     view_normals = camera.rotate_vectors(mesh.normals)
     normals = np.stack([fragments.interpolate_attribute(axis) for axis in view_normals.T])
     visibility = fragments.interpolate_attribute(mesh.ambient_visibility).clip(0, 1)
@@ -61,9 +61,9 @@ def shade_fragments(mesh: DisplayMesh, camera: Camera, fragments: Fragments) -> 
     direct_light = KEY_INTENSITY * key + FILL_INTENSITY * fill + RIM_INTENSITY * rim
     luminance = AMBIENT_INTENSITY * np.sqrt(visibility) + direct_light * visibility
 
-    grey_channel = create_channel(fragments, luminance ** (1 / DISPLAY_GAMMA))
+    gray_channel = create_channel(fragments, luminance ** (1 / DISPLAY_GAMMA))
     alpha_channel = create_channel(fragments, np.ones_like(luminance))
-    return Image.merge("LA", [grey_channel, alpha_channel])
+    return Image.merge("LA", [gray_channel, alpha_channel])
 
 
 def create_channel(fragments: Fragments, values: NDArray[np.floating]) -> Image.Image:
@@ -78,8 +78,8 @@ def render_floor_shadow(mesh: DisplayMesh, camera: Camera) -> Image.Image:
     feet = mesh.vertices[mesh.vertices[:, 1] <= mesh.vertices[:, 1].min() + FOOT_HEIGHT_M]
     footprint = camera.project_points(feet * [1, 0, 1])
     center_x, center_y, _ = (footprint.min(axis=0) + footprint.max(axis=0)) / 2
-    half_width_px = np.ptp(footprint[:, 0]) / 2 + SHADOW_MARGIN_M * camera.pixels_per_metre
-    half_height_px = SHADOW_HALF_HEIGHT_M * camera.pixels_per_metre
+    half_width_px = np.ptp(footprint[:, 0]) / 2 + SHADOW_MARGIN_M * camera.pixels_per_meter
+    half_height_px = SHADOW_HALF_HEIGHT_M * camera.pixels_per_meter
 
     x = np.linspace(-1, 1, round(2 * half_width_px))
     y = np.linspace(-1, 1, round(2 * half_height_px))[:, None]

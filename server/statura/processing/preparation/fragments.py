@@ -54,12 +54,15 @@ def find_touching_labels(components: dict[int, FloatArray], main_label: int) -> 
         for label, points in components.items()
     }
     touching_labels = [main_label]
-    # Breadth-first search: the list grows while it is iterated.
-    for current_label in touching_labels:
-        touching_labels.extend(
+    pending_labels = [main_label]
+    while pending_labels:
+        current_tree = trees[pending_labels.pop()]
+        neighbor_labels = [
             label
             for label, tree in trees.items()
             if label not in touching_labels
-            and tree.count_neighbors(trees[current_label], maximum_distance) > 0
-        )
+            and tree.count_neighbors(current_tree, maximum_distance) > 0
+        ]
+        touching_labels += neighbor_labels
+        pending_labels += neighbor_labels
     return touching_labels

@@ -3,7 +3,7 @@
 import numpy as np
 from scipy.spatial.transform import Rotation
 
-from statura.processing.arrays import BoolArray, FloatArray
+from statura.processing.arrays import BoolArray, FloatArray, compute_weighted_median
 from statura.processing.mesh import Mesh, X, Y, Z
 
 # Bands are (lower, upper) fractions of the mesh's extent along the up axis.
@@ -84,7 +84,3 @@ def select_band(mesh: Mesh, axis_index: int, band: tuple[float, float]) -> BoolA
     lower, upper = coordinates.min() + np.ptp(coordinates) * np.array(band)
     centers = mesh.face_centers[:, axis_index]
     return np.asarray((centers >= lower) & (centers < upper))
-
-
-def compute_weighted_median(values: FloatArray, weights: FloatArray) -> float:
-    return float(np.quantile(values, 0.5, weights=weights, method="inverted_cdf"))

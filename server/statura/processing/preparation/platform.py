@@ -3,12 +3,12 @@
 import numpy as np
 from scipy.spatial.transform import Rotation
 
-from statura.processing.arrays import BoolArray
+from statura.processing.arrays import BoolArray, compute_weighted_median
 from statura.processing.geometry.clipping import clip_mesh
 from statura.processing.geometry.topology import weld_vertices
 from statura.processing.mesh import Mesh, Y
 from statura.processing.preparation.fragments import remove_fragments
-from statura.processing.preparation.orientation import compute_weighted_median, select_band
+from statura.processing.preparation.orientation import select_band
 
 # The suffix _H marks a fraction of the mesh's height, and _H2 a fraction of its square.
 PLATFORM_BAND_H = (-0.01, 0.25)
@@ -17,6 +17,8 @@ HORIZONTAL_NORMAL_COMPONENT = 0.9
 MINIMUM_PLATFORM_AREA_H2 = 0.02
 # Covers the noise and tread of the platform's top.
 SURFACE_THICKNESS_H = 0.006
+# A vertex this close to the cutting plane is on the rim of a sole.
+CUT_TOLERANCE_H = 0.00006
 
 
 def remove_platform(mesh: Mesh) -> Mesh:
@@ -33,7 +35,8 @@ def remove_platform(mesh: Mesh) -> Mesh:
     cut_level = top_level + thickness
     body = weld_vertices(clip_mesh(leveled_mesh, leveled_mesh.vertices[:, Y] - cut_level))
     vertices = body.vertices.copy()
-    vertices[vertices[:, Y] < cut_level + thickness / 100, Y] = top_level
+    is_on_cut = vertices[:, Y] < cut_level + CUT_TOLERANCE_H * mesh.height
+    vertices[is_on_cut, Y] = top_level
     return remove_fragments(Mesh(vertices, body.faces))
 
 

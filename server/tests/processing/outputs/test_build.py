@@ -32,8 +32,12 @@ def decode_alpha(webp_bytes):
     return np.asarray(Image.open(BytesIO(webp_bytes)).getchannel("A"))
 
 
-def test_every_output_file_is_built_and_has_a_media_type(output_files):
-    assert set(output_files) == set(OutputFile) == set(MEDIA_TYPES)
+def test_every_output_file_is_built(output_files):
+    assert set(output_files) == set(OutputFile)
+
+
+def test_every_output_file_has_a_media_type():
+    assert set(MEDIA_TYPES) == set(OutputFile)
 
 
 def test_model_is_at_most_400_kilobytes(output_files):
@@ -50,12 +54,12 @@ def test_model_keeps_the_height_and_volume(output_files):
     ("output_file", "expected_size_px"),
     [(OutputFile.FRONT, (720, 1080)), (OutputFile.THUMBNAIL, (192, 288))],
 )
-def test_image_size(output_files, output_file, expected_size_px):
+def test_image_has_its_fixed_size(output_files, output_file, expected_size_px):
     assert Image.open(BytesIO(output_files[output_file])).size == expected_size_px
 
 
 @pytest.mark.parametrize("output_file", VIEW_FILES)
-def test_view_has_500_pixels_a_metre_and_the_floor_at_row_1060(output_files, output_file):
+def test_view_has_500_pixels_per_meter_and_the_floor_at_row_1060(output_files, output_file):
     rows, _ = np.nonzero(decode_alpha(output_files[output_file]) > 127)
 
     assert (rows.min(), rows.max() + 1) == pytest.approx((160, 1060), abs=1)
@@ -84,10 +88,13 @@ def test_toes_point_toward_the_named_side(output_files, output_file, expected_si
     assert np.sign(sole_center - ankle_center) == expected_sign
 
 
+def test_contour_file_has_its_format_version(output_files):
+    assert json.loads(output_files[OutputFile.CONTOURS])["formatVersion"] == 1
+
+
 def test_contour_file_lists_the_sites_in_order(output_files):
     document = json.loads(output_files[OutputFile.CONTOURS])
 
-    assert document["formatVersion"] == 1
     assert [contour["site"] for contour in document["contours"]] == list(Site)
 
 

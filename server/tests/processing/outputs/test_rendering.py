@@ -1,7 +1,7 @@
 import numpy as np
 import pytest
-from trimesh.creation import icosphere
 
+from benchmarks.variations import create_ellipsoid
 from statura.processing.mesh import Mesh, concatenate_meshes
 from statura.processing.outputs.camera import Camera
 from statura.processing.outputs.display_mesh import create_display_mesh
@@ -11,8 +11,7 @@ CAMERA = Camera(width_px=100, height_px=100, frame_height_m=1.0, floor_margin_m=
 
 
 def create_sphere(center):
-    sphere = icosphere(radius=0.3)
-    return Mesh(sphere.vertices + center, sphere.faces)
+    return create_ellipsoid(0.3, center)
 
 
 @pytest.fixture(scope="module")

@@ -63,10 +63,16 @@ def test_smoothing_preserves_the_radius_of_a_sphere():
     assert np.linalg.norm(sphere.vertices, axis=1).mean() == pytest.approx(0.05, abs=0.0003)
 
 
-def test_distant_fragment_is_removed_and_touching_part_is_kept():
-    spheres = [create_ellipsoid(1, 0), *(create_ellipsoid(0.5, [0, y, 0]) for y in (1.5, 5))]
+def test_distant_fragment_is_removed():
+    spheres = [create_ellipsoid(1, 0), create_ellipsoid(0.5, [0, 5, 0])]
 
-    assert remove_fragments(concatenate_meshes(spheres)).height == pytest.approx(3)
+    assert remove_fragments(concatenate_meshes(spheres)).height == pytest.approx(2)
+
+
+def test_chain_of_touching_parts_is_kept():
+    spheres = [create_ellipsoid(1, 0), *(create_ellipsoid(0.5, [0, y, 0]) for y in (1.5, 2.5))]
+
+    assert remove_fragments(concatenate_meshes(spheres)).height == pytest.approx(4)
 
 
 def test_wall_larger_than_the_body_is_removed():
