@@ -74,6 +74,7 @@ export function buildUnfinishedScan(overrides: Partial<Scan> = {}): Scan {
         capturedAt,
         timeZone: 'UTC',
         localDate,
+        localTime: capturedAt.slice(11, 16),
         state,
         capturePhase: state === 'capturing' ? 'countdown' : null,
         phaseElapsedMs: state === 'ready' || state === 'failed' ? null : 0,

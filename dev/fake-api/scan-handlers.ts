@@ -62,13 +62,17 @@ function verifyScannerReady({ scanner }: FakeAccount): void {
 function getCaptureTime(
     capturedAt: string,
     timeZone: string,
-): Pick<Scan, 'capturedAt' | 'timeZone' | 'localDate'> {
+): Pick<Scan, 'capturedAt' | 'timeZone' | 'localDate' | 'localTime'> {
     if (Date.parse(capturedAt) > Date.now()) {
         throw new ResponseError(422, 'date_in_future', { capturedAt: 'date_in_future' });
     }
-    // The Swedish date format is YYYY-MM-DD.
+    // The Swedish formats are YYYY-MM-DD and HH:MM.
     const localDate = new Date(capturedAt).toLocaleDateString('sv', { timeZone });
-    return { capturedAt, timeZone, localDate };
+    const localTime = new Date(capturedAt).toLocaleTimeString('sv', {
+        timeZone,
+        timeStyle: 'short',
+    });
+    return { capturedAt, timeZone, localDate, localTime };
 }
 
 /** A repeated id returns the existing scan. */

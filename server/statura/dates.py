@@ -14,6 +14,10 @@ def get_local_date(instant: datetime, time_zone: str) -> date:
     return instant.astimezone(ZoneInfo(time_zone)).date()
 
 
+def format_local_time(instant: datetime, time_zone: str) -> str:
+    return f"{instant.astimezone(ZoneInfo(time_zone)):%H:%M}"
+
+
 def compute_age_years(birth_date: date, on_date: date) -> int:
     """Return the number of whole years from birth_date to on_date."""
     is_before_birthday = (on_date.month, on_date.day) < (birth_date.month, birth_date.day)

@@ -1,4 +1,5 @@
 import { buildScan, buildUser } from '@test/factories';
+import version1Records from '@test/fixtures/storage-version-1.json';
 import { renderSessionHook } from '@test/render-session';
 
 import { useUser } from '@/queries/profile';
@@ -7,17 +8,13 @@ import { useScan } from '@/queries/scans';
 import { useSessionMode } from './hooks';
 import { usePreferences } from './preferences';
 
-const VERSION_1_RECORDS = {
-    'v1/session': { userId: 'user-1', sample: null, hasAccountData: true },
-    'v1/preferences': { appearance: 'light', isSpeechMuted: true, setupStep: null, units: null },
-    'v1/account/user-1/edits': {
-        edits: [{ scanId: 'scan-1', field: 'note', value: 'Unsent' }],
-        sequenceNumber: 1,
-    },
-    'v1/cache/query/user/user-1': { queryKey: ['user', 'user-1'], data: buildUser() },
-    'v1/cache/scanList/user-1': { queryKey: ['scans', 'user-1'], revision: 'a1' },
-    'v1/cache/scans/user-1/scan-1': buildScan({ id: 'scan-1', weightKg: 79.5 }),
-};
+// After a release, a failure here calls for a migration. The fixture must not change.
+test.each([
+    ['scan', version1Records['v1/cache/scans/user-1/scan-1'], buildScan()],
+    ['user', version1Records['v1/cache/query/user/user-1'].data, buildUser()],
+])('a %s in format version 1 has the current fields', (_name, storedRecord, currentRecord) => {
+    expect(Object.keys(storedRecord).sort()).toEqual(Object.keys(currentRecord).sort());
+});
 
 test('storage in format version 1 opens without the network', async () => {
     const { result } = await renderSessionHook(
@@ -32,7 +29,7 @@ test('storage in format version 1 opens without the network', async () => {
             prepare({ api, services: { storage } }) {
                 api.isReachable = false;
                 storage.tokenStore.refreshToken = 'stored-token';
-                for (const [key, record] of Object.entries(VERSION_1_RECORDS)) {
+                for (const [key, record] of Object.entries(version1Records)) {
                     storage.keyValueStore.setItem(key, JSON.stringify(record));
                 }
             },

@@ -6,7 +6,7 @@ from sqlalchemy.dialects.postgresql import ARRAY, JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
 from statura.accounts.models import User
-from statura.dates import get_current_time, get_local_date
+from statura.dates import format_local_time, get_current_time, get_local_date
 from statura.extensions import Model
 from statura.processing.loading import MeshFormat
 from statura.processing.outputs.files import OutputFile
@@ -64,6 +64,10 @@ class Scan(Model):
     @property
     def local_date(self) -> date:
         return get_local_date(self.captured_at, self.time_zone)
+
+    @property
+    def local_time(self) -> str:
+        return format_local_time(self.captured_at, self.time_zone)
 
     @property
     def phase_elapsed_ms(self) -> int | None:

@@ -122,6 +122,7 @@ class Scan(ResponseSchema):
     captured_at: datetime
     time_zone: str
     local_date: date = Field(description="The date of capturedAt in timeZone.")
+    local_time: str = Field(description="The time of capturedAt in timeZone, as HH:MM.")
     state: ScanState
     capture_phase: CapturePhase | None
     phase_elapsed_ms: int | None = Field(

@@ -40,7 +40,7 @@ def test_revision_changes_with_each_write_and_not_otherwise(client, other_client
 def test_scan_date_is_its_local_date(create_scan):
     scan = create_scan(capturedAt="2026-06-13T03:30:00Z", timeZone="America/Los_Angeles")
 
-    assert scan["localDate"] == "2026-06-12"
+    assert (scan["localDate"], scan["localTime"]) == ("2026-06-12", "20:30")
 
 
 def test_waist_to_hip_rounds_half_up_in_decimal(create_scan, pipeline):

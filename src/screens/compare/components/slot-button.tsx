@@ -51,7 +51,7 @@ export function SlotButton({ slot, pair, onPress }: SlotButtonProps): ReactNode 
                 </Text>
                 {pair.A.localDate === pair.B.localDate && (
                     <Text variant="footnote" color="secondaryText">
-                        {formatter.formatTime(scan.capturedAt, scan.timeZone)}
+                        {formatter.formatTime(scan.localTime)}
                     </Text>
                 )}
             </View>

@@ -54,11 +54,7 @@ export function ReadyScanDetail({ scan, deletion }: ReadyScanDetailProps): React
         <Screen>
             <NavigationBar
                 title={title}
-                subtitle={
-                    isImportedScan(scan)
-                        ? t('imported')
-                        : formatTime(scan.capturedAt, scan.timeZone)
-                }
+                subtitle={isImportedScan(scan) ? t('imported') : formatTime(scan.localTime)}
                 trailing={
                     isEditable && (
                         <IconButton
