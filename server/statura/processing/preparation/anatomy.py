@@ -29,6 +29,8 @@ FOOT_ROWS = slice(0, 4)
 ANKLE_ROWS = slice(4, 13)
 LOWER_LEG_ROWS = slice(4, 20)
 CALF_ROWS = slice(13, 26)
+KNEE_ROWS = slice(20, 35)
+CHEST_ROWS = slice(65, 80)
 TORSO_ROWS = slice(52, 76)
 SHOULDER_ROWS = slice(74, 86)
 HEAD_ROWS = slice(91, 96)
@@ -37,6 +39,7 @@ MINIMUM_HEAD_TO_NECK_RATIO = 1.1
 MINIMUM_SHOULDER_TO_HEAD_RATIO = 1.6
 MINIMUM_FOOT_TO_ANKLE_RATIO = 1.25
 MINIMUM_CALVES_WIDTH_TO_DEPTH_RATIO = 1.35
+MINIMUM_CHEST_TO_KNEES_RATIO = 1.5
 MAXIMUM_CENTER_OFFSET_H = 0.2
 MAXIMUM_SHOULDER_WIDTH_H = 0.6
 MINIMUM_RAISED_ARM_GAP_H = 0.03
@@ -76,19 +79,23 @@ def check_anatomy(mesh: Mesh) -> None:
 
 def check_edge_length(mesh: Mesh) -> None:
     """Refuse triangles that join distant points at random, in any unit and orientation."""
-    extent = max(np.ptp(coordinates) for coordinates in mesh.vertices.T)
+    extent = compute_extent(mesh)
     if compute_half_edge_lengths(mesh).sum() > MAXIMUM_EDGE_LENGTH_TO_EXTENT_RATIO * extent:
         raise MeshRejectedError(RejectionReason.NOT_A_BODY, "triangles do not form a surface")
 
 
 def check_surface_size(mesh: Mesh) -> None:
     if (
-        np.ptp(mesh.vertices) >= MAXIMUM_EXTENT_H * mesh.height
+        compute_extent(mesh) >= MAXIMUM_EXTENT_H * mesh.height
         or mesh.face_areas.sum() > MAXIMUM_AREA_H2 * mesh.height**2
     ):
         raise MeshRejectedError(
             RejectionReason.NOT_A_BODY, "mesh has far more surface than a body of its height"
         )
+
+
+def compute_extent(mesh: Mesh) -> float:
+    return float(max(np.ptp(coordinates) for coordinates in mesh.vertices.T))
 
 
 def compute_proportions(mesh: Mesh) -> Proportions:
@@ -125,6 +132,7 @@ def find_pose_fault(proportions: Proportions) -> str | None:
 
 def find_missing_part(proportions: Proportions) -> str | None:
     widths, depths = proportions.widths, proportions.depths
+    sizes = widths * depths
     calf_depth = np.median(depths[CALF_ROWS])
     is_present = {
         "feet": has_feet(proportions),
@@ -133,6 +141,7 @@ def find_missing_part(proportions: Proportions) -> str | None:
             np.median(widths[CALF_ROWS]) > MINIMUM_CALVES_WIDTH_TO_DEPTH_RATIO * calf_depth
         ),
         "torso": TORSO_DEPTH_RANGE_H[0] < np.median(depths[TORSO_ROWS]) < TORSO_DEPTH_RANGE_H[1],
+        "chest": sizes[CHEST_ROWS].mean() > MINIMUM_CHEST_TO_KNEES_RATIO * sizes[KNEE_ROWS].mean(),
         "head": np.median(widths[HEAD_ROWS]) < MAXIMUM_HEAD_WIDTH_H,
     }
     return next((part for part in is_present if not is_present[part]), None)

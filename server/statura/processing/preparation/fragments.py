@@ -20,8 +20,8 @@ MAXIMUM_PART_COUNT = 64
 DISTANCE_SAMPLE_COUNT = 20_000
 
 
-def remove_fragments(mesh: Mesh) -> Mesh:
-    """Return the connected components that make up the body, in any unit and orientation."""
+def split_fragments(mesh: Mesh) -> tuple[Mesh, Mesh]:
+    """Return the components that make up the body, and the others, in any unit and orientation."""
     vertex_labels = label_components(len(mesh.vertices), *list_half_edges(mesh))
     face_labels = vertex_labels[mesh.faces[:, 0]]
     x, y, z = np.abs(mesh.area_vectors).T
@@ -41,7 +41,8 @@ def remove_fragments(mesh: Mesh) -> Mesh:
         for label in np.argsort(-oblique_areas)[:MAXIMUM_PART_COUNT]
         if is_candidate[label]
     }
-    return mesh.select_faces(np.isin(face_labels, find_touching_labels(components, main_label)))
+    is_body = np.isin(face_labels, find_touching_labels(components, main_label))
+    return mesh.select_faces(is_body), mesh.select_faces(~is_body)
 
 
 def find_touching_labels(components: dict[int, FloatArray], main_label: int) -> list[int]:

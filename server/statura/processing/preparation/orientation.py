@@ -20,14 +20,14 @@ FORWARD_BAND_PAIRS = (
 )
 
 
-def rotate_upright(mesh: Mesh) -> Mesh:
-    """Turn the coordinate axis along which the body stands, in either direction, into +Y."""
+def compute_upright_rotation(mesh: Mesh) -> FloatArray:
+    """Return the matrix that turns the coordinate axis along which the body stands into +Y."""
     up_index = max((Y, Z, X), key=lambda index: compute_elongation(mesh, index))
     chest_area = mesh.face_areas[select_band(mesh, up_index, CHEST_BAND)].sum()
     knee_area = mesh.face_areas[select_band(mesh, up_index, KNEE_BAND)].sum()
     up = np.eye(3)[up_index] * (1 if chest_area >= knee_area else -1)
     forward = np.eye(3)[(up_index + 1) % 3]
-    return mesh.rotate(np.array([np.cross(up, forward), up, forward]))
+    return np.array([np.cross(up, forward), up, forward])
 
 
 def rotate_to_face_forward(mesh: Mesh) -> Mesh:

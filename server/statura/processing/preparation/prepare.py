@@ -4,14 +4,18 @@ import numpy as np
 
 from statura.processing.geometry.topology import weld_vertices
 from statura.processing.mesh import Mesh
-from statura.processing.preparation.anatomy import check_anatomy, check_edge_length
-from statura.processing.preparation.fragments import remove_fragments
+from statura.processing.preparation.anatomy import (
+    check_anatomy,
+    check_edge_length,
+    check_surface_size,
+)
+from statura.processing.preparation.fragments import split_fragments
 from statura.processing.preparation.orientation import (
+    compute_upright_rotation,
     move_to_origin,
     rotate_to_face_forward,
-    rotate_upright,
 )
-from statura.processing.preparation.platform import remove_platform
+from statura.processing.preparation.platform import align_with_separate_platform, remove_platform
 from statura.processing.preparation.repair import fill_holes, wind_outward
 from statura.processing.preparation.smoothing import smooth_surface
 from statura.processing.preparation.units import check_height, infer_meters_per_unit
@@ -24,11 +28,13 @@ def prepare_body(mesh: Mesh, profile_height_m: float | None) -> Mesh:
     feet on y = 0 and the body's axis on x = z = 0.
     """
     check_edge_length(mesh)
-    mesh = remove_fragments(weld_vertices(mesh))
-    mesh = rotate_upright(mesh)
+    mesh, scenery = split_fragments(weld_vertices(mesh))
+    rotation = compute_upright_rotation(mesh)
+    mesh = align_with_separate_platform(mesh.rotate(rotation), scenery.rotate(rotation))
     mesh = remove_platform(mesh)
     mesh = rotate_to_face_forward(mesh)
     mesh = Mesh(mesh.vertices * infer_meters_per_unit(mesh.height, profile_height_m), mesh.faces)
+    check_surface_size(mesh)
     mesh = wind_outward(mesh)
     mesh = fill_holes(mesh)
     mesh = move_to_origin(mesh)

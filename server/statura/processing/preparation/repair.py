@@ -3,6 +3,7 @@
 import numpy as np
 
 from statura.processing.arrays import BoolArray
+from statura.processing.errors import MeshRejectedError, RejectionReason
 from statura.processing.geometry.topology import (
     group_half_edges,
     label_components,
@@ -12,6 +13,8 @@ from statura.processing.mesh import Mesh
 
 # Root mean square distance of a hole's boundary from its center. A larger hole is missing anatomy.
 MAXIMUM_HOLE_RADIUS_M = 0.2
+# A longer boundary is a network of holes, as in a file that has lost many of its faces.
+MAXIMUM_HOLE_PERIMETER_M = 20
 
 
 def wind_outward(mesh: Mesh) -> Mesh:
@@ -48,6 +51,13 @@ def fill_holes(mesh: Mesh) -> Mesh:
     centers = np.column_stack([np.bincount(holes, values) / edge_counts for values in points.T])
     squared_distances = ((points - centers[holes]) ** 2).sum(axis=1)
     radii = np.sqrt(np.bincount(holes, squared_distances) / edge_counts)
+    perimeters = np.bincount(holes, np.linalg.norm(mesh.vertices[ends] - points, axis=1))
+    if perimeters.max(initial=0) > MAXIMUM_HOLE_PERIMETER_M:
+        raise MeshRejectedError(
+            RejectionReason.INCOMPLETE_BODY,
+            f"a hole has a perimeter of {perimeters.max():.0f} m; "
+            f"maximum is {MAXIMUM_HOLE_PERIMETER_M} m",
+        )
     fans = np.column_stack([ends, starts, len(mesh.vertices) + holes])
     is_kept = np.append(np.ones(len(mesh.faces), dtype=bool), radii[holes] <= MAXIMUM_HOLE_RADIUS_M)
     closed_mesh = Mesh(np.vstack([mesh.vertices, centers]), np.vstack([mesh.faces, fans]))

@@ -34,7 +34,7 @@ def measured_body():
 
 
 def measure_part(mesh, is_part_vertex, contour):
-    """Return the circumference in cm of a part that the generator labels, in the plane of contour."""
+    """Return the circumference in cm of a labelled part, in the plane of contour."""
     faces = mesh.faces[is_part_vertex[mesh.faces].sum(axis=1) >= 2]
     *plane_basis, normal = np.linalg.svd(contour.points - contour.centroid).Vh
     part = trimesh.Trimesh(mesh.vertices, faces, process=False)

@@ -76,6 +76,14 @@ def test_half_body_in_centimeters_is_not_taken_for_a_body_in_inches():
     assert get_rejection_reason(upper_body) == "incomplete_body"
 
 
+def test_body_that_lost_many_faces_is_incomplete():
+    mesh = create_body_mesh()
+
+    perforated_mesh = mesh.select_faces(np.random.default_rng(0).random(len(mesh.faces)) > 0.4)
+
+    assert get_rejection_reason(perforated_mesh) == "incomplete_body"
+
+
 def test_seated_body_is_an_unsupported_pose():
     assert get_rejection_reason(create_seated_body()) == "unsupported_pose"
 

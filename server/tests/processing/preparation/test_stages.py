@@ -3,6 +3,7 @@ import pytest
 
 from benchmarks.variations import (
     add_noise,
+    add_platform,
     create_box,
     create_ellipsoid,
     join_to_floor,
@@ -12,7 +13,7 @@ from benchmarks.variations import (
 )
 from statura.bodies.generator import BodyShape, Pose, generate_body
 from statura.processing.mesh import Mesh, X, Y, Z, concatenate_meshes
-from statura.processing.preparation.fragments import remove_fragments
+from statura.processing.preparation.fragments import split_fragments
 from statura.processing.preparation.platform import remove_platform
 from statura.processing.preparation.prepare import prepare_body
 from statura.processing.preparation.repair import fill_holes, wind_outward
@@ -66,19 +67,25 @@ def test_smoothing_preserves_the_radius_of_a_sphere():
 def test_distant_fragment_is_removed():
     spheres = [create_ellipsoid(1, 0), create_ellipsoid(0.5, [0, 5, 0])]
 
-    assert remove_fragments(concatenate_meshes(spheres)).height == pytest.approx(2)
+    body, _ = split_fragments(concatenate_meshes(spheres))
+
+    assert body.height == pytest.approx(2)
 
 
 def test_chain_of_touching_parts_is_kept():
     spheres = [create_ellipsoid(1, 0), *(create_ellipsoid(0.5, [0, y, 0]) for y in (1.5, 2.5))]
 
-    assert remove_fragments(concatenate_meshes(spheres)).height == pytest.approx(4)
+    body, _ = split_fragments(concatenate_meshes(spheres))
+
+    assert body.height == pytest.approx(4)
 
 
 def test_wall_larger_than_the_body_is_removed():
     scene = concatenate_meshes([create_box([4, 3, 0.1], [0, 1.5, -0.2]), create_body_mesh()])
 
-    assert remove_fragments(scene).height == pytest.approx(1.7)
+    body, _ = split_fragments(scene)
+
+    assert body.height == pytest.approx(1.7)
 
 
 def test_joined_floor_is_removed_without_changing_the_height():
@@ -86,6 +93,15 @@ def test_joined_floor_is_removed_without_changing_the_height():
 
     assert np.ptp(body.vertices[:, Z]) < 0.4
     assert body.height == pytest.approx(1.7, abs=0.001)
+
+
+def test_separate_platform_restores_the_height_of_cropped_feet():
+    mesh = create_body_mesh()
+    cropped_mesh = mesh.select_faces(mesh.face_centers[:, Y] > 0.015)
+
+    body = prepare_body(reposition_mesh(add_platform(cropped_mesh), "yx", [0, 3]), HEIGHT_M)
+
+    assert body.height == pytest.approx(1.7, abs=0.002)
 
 
 def test_prepared_body_is_in_meters_with_its_feet_on_the_floor():
