@@ -38,11 +38,11 @@ export async function renderApp({ url = '/', ...options }: TestAppOptions & { ur
         return renderResult;
     }
 
-    async function relaunch({ url: relaunchUrl = '/' } = {}) {
+    async function relaunchApp({ url: relaunchUrl = '/' } = {}) {
         screen.unmount();
         await launchApp(relaunchUrl);
     }
 
     const { getPathname } = await launchApp(url);
-    return { ...app, getPathname, relaunch };
+    return { ...app, getPathname, relaunchApp };
 }

@@ -25,13 +25,13 @@ export async function renderWithSession(element: ReactNode, options: TestAppOpti
         await app.advanceTime(0);
     }
 
-    async function relaunch() {
+    async function relaunchApp() {
         screen.unmount();
         await launchApp();
     }
 
     await launchApp();
-    return { ...app, relaunch };
+    return { ...app, relaunchApp };
 }
 
 /** result.current is the value of useHook in the last render, and survives a relaunch. */

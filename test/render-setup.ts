@@ -10,7 +10,7 @@ type ScannerScript = Partial<
 export async function renderSetup(url: string, script: ScannerScript = {}) {
     const app = await renderApp({
         url,
-        prepare: ({ services }) => Object.assign(services.scannerLink, script),
+        prepareApp: ({ services }) => Object.assign(services.scannerLink, script),
     });
 
     return { ...app, scannerLink: app.services.scannerLink };

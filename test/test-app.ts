@@ -22,7 +22,7 @@ export interface TestAppOptions {
     /** The fake clock's start, as an ISO instant. */
     now?: string;
     /** Runs before the first launch. */
-    prepare?(app: TestApp): unknown;
+    prepareApp?(app: TestApp): unknown;
 }
 
 export interface TestApp {
@@ -63,7 +63,7 @@ async function advanceTime(api: FakeApi, durationMs: number): Promise<void> {
 
 /** Creates a fake server and a phone whose storage is in the given mode, with no scans cached. */
 export async function createTestApp(options: TestAppOptions): Promise<TestApp> {
-    const { mode = 'account', user, scans, scanner = null, now, prepare } = options;
+    const { mode = 'account', user, scans, scanner = null, now, prepareApp } = options;
     jest.useFakeTimers({ now: now ? Date.parse(now) : Date.now() });
 
     const api = new FakeApi();
@@ -107,6 +107,6 @@ export async function createTestApp(options: TestAppOptions): Promise<TestApp> {
             await app.runAction(() => focusManager.setFocused(true));
         },
     };
-    await prepare?.(app);
+    await prepareApp?.(app);
     return app;
 }

@@ -118,18 +118,18 @@ describe('the cached files of a scan are removed', () => {
         const app = await renderSubject();
         app.account.scans.delete('march');
 
-        await app.relaunch();
+        await app.relaunchApp();
 
         expect(listCachedModels(app)).toEqual(['february_1_model.glb', 'january_1_model.glb']);
     });
 });
 
 test('a deleted scan is absent after an offline relaunch', async () => {
-    const { result, runAction, setOffline, relaunch } = await renderSubject();
+    const { result, runAction, setOffline, relaunchApp } = await renderSubject();
     await runAction(() => result.current.deleteScan('march'));
     await setOffline(true);
 
-    await relaunch();
+    await relaunchApp();
 
     expect(result.current.scanIds).toEqual(['february', 'january']);
 });
@@ -168,9 +168,9 @@ describe('a list response that predates a change', () => {
 });
 
 test('a stale user response does not undo a new baseline', async () => {
-    const { result, api, runAction, relaunch } = await renderSubject();
+    const { result, api, runAction, relaunchApp } = await renderSubject();
     const releaseResponses = api.holdResponses('GET /me');
-    await relaunch();
+    await relaunchApp();
     await runAction(() => result.current.setBaseline('march'));
 
     await runAction(releaseResponses);

@@ -100,7 +100,7 @@ test.each([
     app.api.completeScan('private-scan');
     const requestCount = app.api.countRequests(route);
     const releaseResponses = app.api.holdResponses(route);
-    await app.relaunch();
+    await app.relaunchApp();
     await app.runAction(() => app.result.current.exportCsv());
     await app.runAction(() => app.result.current.setTags(['private edit']));
     expect(app.api.countRequests(route)).toBeGreaterThan(requestCount);
@@ -109,7 +109,7 @@ test.each([
     await app.runAction(releaseResponses);
 
     expect(serializeAppData(app)).not.toMatch(FIRST_ACCOUNT_PATTERN);
-    await app.relaunch();
+    await app.relaunchApp();
     expect(app.result.current.shownData).toMatchObject([{ name: 'Sam' }, [{ id: 'sam-1' }], []]);
 });
 
@@ -127,11 +127,11 @@ test('a file that is being written during log-out is erased', async () => {
 test('a token that is being written during log-out is not used by the next account', async () => {
     const app = await renderFirstAccount();
     const releaseWrite = holdNextCall(app.services.storage.tokenStore, 'setRefreshToken');
-    await app.relaunch();
+    await app.relaunchApp();
     await switchAccount(app);
 
     await app.runAction(releaseWrite);
-    await app.relaunch();
+    await app.relaunchApp();
 
     expect(app.result.current.shownData[0].name).toBe('Sam');
 });
@@ -141,7 +141,7 @@ test('the next launch completes an interrupted log-out', async () => {
     holdNextCall(app.services.fileCache, 'deleteAllFiles');
     await app.runAction(() => app.result.current.logOut());
 
-    await app.relaunch();
+    await app.relaunchApp();
 
     expect(serializeAppData(app)).not.toMatch(FIRST_ACCOUNT_PATTERN);
 });
@@ -161,8 +161,8 @@ describe('when the session expires with an unsent edit', () => {
     });
 
     test('the account’s next log-in sends the edit', async () => {
-        const { result, api, runAction, relaunch } = await expireSession();
-        await relaunch();
+        const { result, api, runAction, relaunchApp } = await expireSession();
+        await relaunchApp();
 
         await runAction(() => result.current.logIn({ email: TEST_EMAIL, password: TEST_PASSWORD }));
 

@@ -21,18 +21,18 @@ function useSubject() {
     };
 }
 
-function renderSubject(prepare) {
+function renderSubject(prepareApp) {
     const scans = [buildScan({ id: 'scan-1', weightKg: 79.5 })];
-    return renderSessionHook(useSubject, { scans, scanner: buildScanner(), prepare });
+    return renderSessionHook(useSubject, { scans, scanner: buildScanner(), prepareApp });
 }
 
 test('a cold start after a week offline shows the user, scans and model', async () => {
     const app = await renderSubject(({ api }) => api.setFile('model.glb', 'glTF'));
     await app.setOffline(true);
-    await app.relaunch();
+    await app.relaunchApp();
 
     jest.setSystemTime(Date.now() + WEEK_MS);
-    await app.relaunch();
+    await app.relaunchApp();
 
     expect(app.result.current).toMatchObject({
         isOffline: true,
@@ -43,19 +43,19 @@ test('a cold start after a week offline shows the user, scans and model', async 
 });
 
 test('the first render of a launch has the cached scans', async () => {
-    const { result, relaunch } = await renderSubject();
+    const { result, relaunchApp } = await renderSubject();
     const renderCount = result.values.length;
 
-    await relaunch();
+    await relaunchApp();
 
     expect(result.values[renderCount].weightKg).toBe(79.5);
 });
 
 test('the scanner’s status is not restored', async () => {
-    const { result, setOffline, relaunch } = await renderSubject();
+    const { result, setOffline, relaunchApp } = await renderSubject();
     await setOffline(true);
 
-    await relaunch();
+    await relaunchApp();
 
     expect(result.current.scanner).toBeUndefined();
 });
@@ -64,7 +64,7 @@ test('a sample that was opened can be viewed offline', async () => {
     const app = await renderSessionHook(useSubject, { mode: 'sample' });
     await app.setOffline(true);
 
-    await app.relaunch();
+    await app.relaunchApp();
 
     expect(app.result.current.weightKg).toBe(70);
 });

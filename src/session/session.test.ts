@@ -57,31 +57,31 @@ test.each([
 test('the session survives repeated relaunches', async () => {
     const { result, ...app } = await renderSessionHook(useSubject, { mode: 'signedOut' });
     await app.runAction(() => result.current.logIn(CREDENTIALS));
-    await app.relaunch();
+    await app.relaunchApp();
     app.account.user.name = 'Renamed on another phone';
 
-    await app.relaunch();
+    await app.relaunchApp();
 
     expect(result.current).toMatchObject({ mode: 'account', name: 'Renamed on another phone' });
 });
 
 test('a refused refresh signs out and reports the expiry', async () => {
-    const { result, api, relaunch } = await renderSessionHook(useSubject);
+    const { result, api, relaunchApp } = await renderSessionHook(useSubject);
     api.revokeSessions();
 
-    await relaunch();
+    await relaunchApp();
 
     expect(result.current).toMatchObject({ mode: 'signedOut', isSessionExpired: true });
 });
 
 test('a timed-out refresh that arrives after its retry logs nobody out', async () => {
-    const { result, api, relaunch, advanceTime } = await renderSessionHook(useSubject);
+    const { result, api, relaunchApp, advanceTime } = await renderSessionHook(useSubject);
     api.delayNextRequest('POST /auth/refresh');
-    await relaunch();
+    await relaunchApp();
     await advanceTime(5000);
 
     api.deliverDelayedRequests();
-    await relaunch();
+    await relaunchApp();
 
     expect(result.current.mode).toBe('account');
 });
@@ -144,7 +144,7 @@ describe.each(['account', 'signedOut'])('sample mode, entered from %s', (mode) =
 });
 
 describe('units, in a region that uses imperial units', () => {
-    function prepare({ services }) {
+    function prepareApp({ services }) {
         services.device.region.units = 'imperial';
     }
 
@@ -153,26 +153,26 @@ describe('units, in a region that uses imperial units', () => {
         ['account', 'metric'],
     ])('in %s mode are %s', async (mode, expectedUnits) => {
         const user = { units: 'metric' };
-        const { result } = await renderSessionHook(useSubject, { mode, user, prepare });
+        const { result } = await renderSessionHook(useSubject, { mode, user, prepareApp });
 
         expect(result.current.units).toBe(expectedUnits);
     });
 
     test('keep a choice made without an account', async () => {
-        const app = await renderSessionHook(useSubject, { mode: 'sample', prepare });
+        const app = await renderSessionHook(useSubject, { mode: 'sample', prepareApp });
         await app.runAction(() => app.result.current.setUnits('metric'));
 
-        await app.relaunch();
+        await app.relaunchApp();
 
         expect(app.result.current.units).toBe('metric');
     });
 });
 
 test('preferences survive a relaunch', async () => {
-    const { result, runAction, relaunch } = await renderSessionHook(useSubject);
+    const { result, runAction, relaunchApp } = await renderSessionHook(useSubject);
     await runAction(() => result.current.preferences.setAppearance('light'));
 
-    await relaunch();
+    await relaunchApp();
 
     expect(result.current.preferences.appearance).toBe('light');
 });

@@ -26,7 +26,7 @@ test('storage in format version 1 opens without the network', async () => {
         }),
         {
             mode: 'signedOut',
-            prepare({ api, services: { storage } }) {
+            prepareApp({ api, services: { storage } }) {
                 api.isReachable = false;
                 storage.tokenStore.refreshToken = 'stored-token';
                 for (const [key, record] of Object.entries(version1Records)) {

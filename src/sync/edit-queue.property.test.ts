@@ -69,7 +69,7 @@ function createStepRunners({ result, api, ...app }, expectedScans) {
         failRequest: (route, status) => api.failRequests(route, { status, count: 1 }),
         expireAccessTokens: () => api.expireAccessTokens(),
         refetchScans: () => app.runAction(() => result.current.refetch()),
-        relaunchApp: app.relaunch,
+        relaunchApp: app.relaunchApp,
     };
 }
 

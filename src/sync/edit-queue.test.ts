@@ -38,11 +38,11 @@ test('typing sends one request, with only the note', async () => {
 });
 
 test('an offline edit shows as pending, also after a force-quit', async () => {
-    const { result, setOffline, runAction, relaunch } = await renderSubject();
+    const { result, setOffline, runAction, relaunchApp } = await renderSubject();
     await setOffline(true);
     await runAction(() => result.current.setNote('New'));
 
-    await relaunch();
+    await relaunchApp();
 
     expect(result.current).toMatchObject({ scan: { note: 'New' }, isNotePending: true });
 });
@@ -106,10 +106,10 @@ test('a timed-out edit that arrives late does not overwrite a newer one', async 
 });
 
 test('an edit is saved after the phone’s clock is set back', async () => {
-    const { result, api, runAction, relaunch } = await renderSubject();
+    const { result, api, runAction, relaunchApp } = await renderSubject();
     await runAction(() => result.current.setTags(['older']));
     jest.setSystemTime(Date.now() - 3_600_000);
-    await relaunch();
+    await relaunchApp();
 
     await runAction(() => result.current.setTags(['newer']));
 
@@ -117,11 +117,11 @@ test('an edit is saved after the phone’s clock is set back', async () => {
 });
 
 test('an edit is saved after a power failure lost the last write to storage', async () => {
-    const { result, api, services, runAction, relaunch } = await renderSubject();
+    const { result, api, services, runAction, relaunchApp } = await renderSubject();
     await runAction(() => result.current.setTags(['oldest']));
     await runAction(() => result.current.setTags(['older']));
     services.storage.keyValueStore.removeItem('v1/account/user-1/edits');
-    await relaunch();
+    await relaunchApp();
 
     await runAction(() => result.current.setTags(['newer']));
 

@@ -51,7 +51,7 @@ describe('samples', () => {
         await app.connectHealth();
 
         healthStore.maximumWriteCount = Infinity;
-        await app.relaunch();
+        await app.relaunchApp();
 
         expect(healthStore.samples.size).toBe(Platform.select({ ios: 12, android: 9 }));
     });
@@ -66,9 +66,9 @@ describe('samples', () => {
     });
 
     test('are written once', async () => {
-        const { healthStore, relaunch } = await renderConnected(THREE_SCANS);
+        const { healthStore, relaunchApp } = await renderConnected(THREE_SCANS);
 
-        await relaunch();
+        await relaunchApp();
 
         expect(healthStore.writeCount).toBe(Platform.select({ ios: 12, android: 9 }));
     });
@@ -124,7 +124,7 @@ describe('samples', () => {
 describe('status', () => {
     test('is unavailable on a phone without a health store', async () => {
         const { result } = await renderSubject({
-            prepare: ({ services }) => (services.healthStore.isInstalled = false),
+            prepareApp: ({ services }) => (services.healthStore.isInstalled = false),
         });
 
         expect(result.current.status).toBe('unavailable');

@@ -36,10 +36,10 @@ test('a finished upload adds its scan', async () => {
 });
 
 test('a finished upload is not offered again after a relaunch', async () => {
-    const { result, runAction, relaunch } = await renderSubject();
+    const { result, runAction, relaunchApp } = await renderSubject();
     await runAction(() => result.current.startImport(INPUT));
 
-    await relaunch();
+    await relaunchApp();
 
     expect(result.current.upload).toBeNull();
 });
@@ -99,7 +99,7 @@ test('a cancelled upload reports no failure', async () => {
 
 test.each([
     ['discarding the import', ({ result, runAction }) => runAction(result.current.clearImport)],
-    ['a relaunch', ({ relaunch }) => relaunch()],
+    ['a relaunch', ({ relaunchApp }) => relaunchApp()],
 ])('%s deletes the copy of the picked file', async (_name, runStep) => {
     const app = await renderSubject();
     await app.runAction(() => app.result.current.startImport(INPUT));

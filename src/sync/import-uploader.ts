@@ -21,7 +21,7 @@ export interface ImportInput {
     localDate: string;
 }
 
-export interface ImportUpload {
+interface ImportUpload {
     scanId: string;
     input: ImportInput;
     status: 'uploading' | 'uploaded' | 'failed';

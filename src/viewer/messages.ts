@@ -5,7 +5,7 @@ import type { Contour } from '@/queries/contours';
 import type { Camera, ViewportPoint } from './camera';
 
 /** Colors a body by the difference between its surface.json and that of another scan. */
-export interface ChangeMapContent {
+interface ChangeMapContent {
     surfaceBase64: string;
     referenceSurfaceBase64: string;
     /** The change that gets the most saturated color. */

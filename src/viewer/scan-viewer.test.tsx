@@ -57,7 +57,7 @@ describe('loading', () => {
 
     test('a failed download can be retried', async () => {
         const { app, viewer } = await renderViewer({
-            prepare: ({ api }) =>
+            prepareApp: ({ api }) =>
                 api.failRequests(FILE_ROUTE, { status: 429, code: 'rate_limited' }),
         });
         expect(screen.getByText('This view didn’t download')).toBeOnTheScreen();
@@ -71,7 +71,7 @@ describe('loading', () => {
 
     test('an uncached model says so offline and loads on reconnect', async () => {
         const { app, viewer } = await renderViewer({
-            prepare: ({ api }) => (api.isReachable = false),
+            prepareApp: ({ api }) => (api.isReachable = false),
         });
         expect(screen.getByText('Not on this phone yet')).toBeOnTheScreen();
 

@@ -101,7 +101,7 @@ test('a network failure keeps the typed values', async () => {
 
 test('an imperial region asks for feet and inches', async () => {
     await renderSignUp({
-        prepare: ({ services }) => {
+        prepareApp: ({ services }) => {
             services.device.region = { ...services.device.region, units: 'imperial' };
         },
     });

@@ -25,14 +25,14 @@ function renderCompare(options = {}) {
 
 describe('states', () => {
     test('shows a skeleton while the scans load', async () => {
-        await renderCompare({ prepare: ({ api }) => api.holdResponses('GET /scans') });
+        await renderCompare({ prepareApp: ({ api }) => api.holdResponses('GET /scans') });
 
         expect(screen.getByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen();
     });
 
     test('a failed load can be retried', async () => {
         const app = await renderCompare({
-            prepare: ({ api }) =>
+            prepareApp: ({ api }) =>
                 api.failRequests('GET /scans', { status: 429, code: 'rate_limited' }),
         });
 

@@ -182,7 +182,7 @@ describe('screen reader', () => {
 
 describe('states', () => {
     test('a skeleton shows until the scans arrive', async () => {
-        const app = await renderGraphs({ prepare: ({ api }) => (api.delayMs = 500) });
+        const app = await renderGraphs({ prepareApp: ({ api }) => (api.delayMs = 500) });
         expect(screen.getByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen();
 
         await app.advanceTime(3000);
@@ -191,7 +191,7 @@ describe('states', () => {
     });
 
     test('a failed load shows an error', async () => {
-        await renderGraphs({ prepare: ({ api }) => (api.isReachable = false) });
+        await renderGraphs({ prepareApp: ({ api }) => (api.isReachable = false) });
 
         expect(screen.getByText('That didn’t load')).toBeOnTheScreen();
     });
@@ -213,7 +213,7 @@ describe('states', () => {
         await app.advanceTime(5000);
         await app.setOffline(true);
 
-        await app.relaunch({ url: '/graphs' });
+        await app.relaunchApp({ url: '/graphs' });
 
         expect(getChart()).toHaveAccessibleName(/^Weight graph of 5 scans/);
     });

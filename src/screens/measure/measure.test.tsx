@@ -127,7 +127,7 @@ describe('cross-section', () => {
     });
 
     test('a skeleton shows while the contours load', async () => {
-        await renderMeasure({ prepare: ({ api }) => api.holdResponses(FILE_ROUTE) });
+        await renderMeasure({ prepareApp: ({ api }) => api.holdResponses(FILE_ROUTE) });
 
         expect(screen.getByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen();
         expect(getHistory('Waist')).toBeOnTheScreen();
@@ -135,7 +135,7 @@ describe('cross-section', () => {
 
     test('a failed download can be retried', async () => {
         const app = await renderMeasure({
-            prepare: ({ api }) => api.failRequests(FILE_ROUTE, NOT_FOUND),
+            prepareApp: ({ api }) => api.failRequests(FILE_ROUTE, NOT_FOUND),
         });
         expect(screen.getByText('The cross-section didn’t load.')).toBeOnTheScreen();
 
@@ -161,14 +161,14 @@ describe('cross-section', () => {
 
 describe('states', () => {
     test('a skeleton shows while the scans load', async () => {
-        await renderMeasure({ prepare: ({ api }) => api.holdResponses('GET /scans') });
+        await renderMeasure({ prepareApp: ({ api }) => api.holdResponses('GET /scans') });
 
         expect(screen.getByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen();
     });
 
     test('a failed load can be retried', async () => {
         const app = await renderMeasure({
-            prepare: ({ api }) => api.failRequests('GET /scans', NOT_FOUND),
+            prepareApp: ({ api }) => api.failRequests('GET /scans', NOT_FOUND),
         });
 
         app.api.clearFailures();
@@ -206,7 +206,7 @@ describe('states', () => {
         await app.advanceTime(5000);
         await app.setOffline(true);
 
-        await app.relaunch({ url: '/measure' });
+        await app.relaunchApp({ url: '/measure' });
 
         expect(getButton('Waist, 80.0 cm, −20.0 since baseline')).toBeOnTheScreen();
         expect(getCrossSection()).toBeOnTheScreen();

@@ -93,7 +93,7 @@ describe('log out', () => {
         const app = await renderApp({ url: '/scan/scan-1', scans: [buildScan({ id: 'scan-1' })] });
         await app.setOffline(true);
         await fillField('Notes', 'After the holidays');
-        await app.relaunch({ url });
+        await app.relaunchApp({ url });
 
         await pressButton('Log out');
 

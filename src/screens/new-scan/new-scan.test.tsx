@@ -14,7 +14,7 @@ function getStartButton() {
 }
 
 test('shows the pose reminder while the scanner status loads', async () => {
-    await renderPreCheck({ prepare: ({ api }) => api.holdResponses('GET /scanner') });
+    await renderPreCheck({ prepareApp: ({ api }) => api.holdResponses('GET /scanner') });
 
     expect(screen.getByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen();
     expect(screen.getByText('Tight clothes')).toBeOnTheScreen();
@@ -22,7 +22,7 @@ test('shows the pose reminder while the scanner status loads', async () => {
 
 test('retries a failed status request', async () => {
     const app = await renderPreCheck({
-        prepare: ({ api }) =>
+        prepareApp: ({ api }) =>
             api.failRequests('GET /scanner', { status: 429, code: 'rate_limited' }),
     });
 

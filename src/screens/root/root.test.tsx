@@ -26,7 +26,7 @@ test('Welcome explains a session that the server ended', async () => {
     const app = await renderApp();
     app.api.revokeSessions();
 
-    await app.relaunch();
+    await app.relaunchApp();
 
     expect(screen.getByRole('alert')).toHaveTextContent(/Your session has ended/);
 });
@@ -35,7 +35,7 @@ test('a retry opens the app after storage failed to open', async () => {
     const app = await renderApp();
     jest.spyOn(console, 'error').mockImplementationOnce(() => {});
     jest.spyOn(app.services, 'openStorage').mockRejectedValueOnce(new Error('keychain is locked'));
-    await app.relaunch();
+    await app.relaunchApp();
 
     await pressButton('Try again');
 

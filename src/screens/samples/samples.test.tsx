@@ -46,7 +46,7 @@ test('the picker shows a skeleton while loading', async () => {
     await renderApp({
         mode: 'signedOut',
         url: '/samples',
-        prepare: ({ api }) => api.holdResponses('GET /samples'),
+        prepareApp: ({ api }) => api.holdResponses('GET /samples'),
     });
 
     expect(screen.getByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen();
@@ -56,7 +56,7 @@ test('a retry after a failure lists the three samples', async () => {
     await renderApp({
         mode: 'signedOut',
         url: '/samples',
-        prepare: ({ api }) =>
+        prepareApp: ({ api }) =>
             api.failRequests('GET /samples', { status: 429, code: 'rate_limited', count: 1 }),
     });
 

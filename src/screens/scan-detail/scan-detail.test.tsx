@@ -13,7 +13,7 @@ const baseline = buildScan({
 });
 
 test('shows a skeleton while the scan loads', async () => {
-    await renderScanDetail({}, { prepare: ({ api }) => api.holdResponses('GET /scans') });
+    await renderScanDetail({}, { prepareApp: ({ api }) => api.holdResponses('GET /scans') });
 
     expect(screen.getByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen();
 });

@@ -99,7 +99,7 @@ test('ends on Scan detail', async () => {
 describe('running upload', () => {
     function startUpload() {
         return submitImport('72', {
-            prepare: ({ api }) => api.holdResponses('POST /scans/import'),
+            prepareApp: ({ api }) => api.holdResponses('POST /scans/import'),
         });
     }
 
@@ -120,9 +120,9 @@ describe('running upload', () => {
 
     test('is offered again after a force-quit, with the typed values', async () => {
         const app = await submitImport('72,5', {
-            prepare: ({ api }) => api.holdResponses('GET /me'),
+            prepareApp: ({ api }) => api.holdResponses('GET /me'),
         });
-        await app.relaunch();
+        await app.relaunchApp();
 
         await pressButton(/Import didn’t finish/);
 
@@ -144,7 +144,7 @@ describe('running upload', () => {
 describe('failed upload', () => {
     test('returns to the form with the cause and the typed values', async () => {
         await submitImport('72,5', {
-            prepare: ({ api }) =>
+            prepareApp: ({ api }) =>
                 api.failRequests('POST /scans/import', { status: 413, code: 'file_too_large' }),
         });
 
@@ -155,7 +155,7 @@ describe('failed upload', () => {
 
     test('can be sent again', async () => {
         await submitImport('72', {
-            prepare: ({ api }) =>
+            prepareApp: ({ api }) =>
                 api.failRequests('POST /scans/import', {
                     status: 429,
                     code: 'rate_limited',

@@ -24,7 +24,7 @@ const ESTIMATE_STEP_SECONDS = 5;
 const ASSUMED_UPLOAD_BYTES_PER_MS = 1_000;
 
 /** The time until the results. `upperBound` and `timeout` count minutes until a limit. */
-export interface Estimate {
+interface Estimate {
     kind: 'seconds' | 'minutes' | 'upperBound' | 'timeout';
     count: number;
 }

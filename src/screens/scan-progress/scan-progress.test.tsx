@@ -74,7 +74,7 @@ test('a relaunch offline shows the last known stage', async () => {
     await app.advanceTime(2000);
     await app.setOffline(true);
 
-    await app.relaunch();
+    await app.relaunchApp();
     await pressButton(/Processing…/);
 
     expect(screen.getByRole('heading', { name: 'Building your model' })).toBeOnTheScreen();

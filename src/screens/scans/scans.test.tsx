@@ -15,7 +15,7 @@ function getRows() {
 }
 
 test('shows a skeleton while the scans load', async () => {
-    await renderApp({ prepare: ({ api }) => api.holdResponses('GET /scans') });
+    await renderApp({ prepareApp: ({ api }) => api.holdResponses('GET /scans') });
 
     expect(screen.getByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen();
 });
@@ -23,7 +23,8 @@ test('shows a skeleton while the scans load', async () => {
 test('retries a failed load', async () => {
     const app = await renderApp({
         scans: [buildScan()],
-        prepare: ({ api }) => api.failRequests('GET /scans', { status: 429, code: 'rate_limited' }),
+        prepareApp: ({ api }) =>
+            api.failRequests('GET /scans', { status: 429, code: 'rate_limited' }),
     });
 
     app.api.clearFailures();

@@ -23,7 +23,7 @@ test('a completed setup leads to the first-scan tutorial', async () => {
 test('a completed setup starts from the first step next time', async () => {
     const app = await completeSetup();
 
-    await app.relaunch({ url: '/setup' });
+    await app.relaunchApp({ url: '/setup' });
 
     expect(screen.getByText('Step 1 of 5')).toBeOnTheScreen();
 });
@@ -50,7 +50,7 @@ test('a skipped setup resumes at its step after a relaunch', async () => {
     await pressButton('Next');
     await pressButton('Skip setup for now');
 
-    await app.relaunch({ url: '/setup' });
+    await app.relaunchApp({ url: '/setup' });
 
     expect(screen.getByRole('heading', { name: 'Find a flat spot' })).toBeOnTheScreen();
 });

@@ -27,7 +27,7 @@ test('the first scan cannot start offline', async () => {
 describe('after a skipped setup', () => {
     async function skipSetup() {
         const app = await renderApp({ url: '/setup' });
-        await app.relaunch();
+        await app.relaunchApp();
         return app;
     }
 
@@ -43,7 +43,7 @@ describe('after a skipped setup', () => {
         const app = await skipSetup();
 
         await pressButton('Dismiss setup reminder');
-        await app.relaunch();
+        await app.relaunchApp();
 
         expect(screen.queryByText('Finish scanner setup')).toBeNull();
     });

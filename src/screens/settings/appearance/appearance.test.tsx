@@ -25,7 +25,7 @@ test('the choice persists across a relaunch', async () => {
     const app = await renderApp({ url });
 
     await pressControl('radio', 'System');
-    await app.relaunch({ url });
+    await app.relaunchApp({ url });
 
     expect(screen.getByRole('radio', { name: 'System' })).toBeChecked();
 });

@@ -16,7 +16,7 @@ async function renderFilledForm(
     const app = await renderApp({
         url: '/more',
         mode,
-        prepare: ({ services }) => Object.assign(services.mailComposer, mailComposer),
+        prepareApp: ({ services }) => Object.assign(services.mailComposer, mailComposer),
     });
     await pressButton('Contact us');
     await fillField('Subject', subject);

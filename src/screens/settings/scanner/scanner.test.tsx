@@ -78,7 +78,7 @@ test('offers setup when no scanner is paired', async () => {
 });
 
 test('shows a skeleton while the status loads', async () => {
-    await renderApp({ url, prepare: ({ api }) => api.holdResponses('GET /scanner') });
+    await renderApp({ url, prepareApp: ({ api }) => api.holdResponses('GET /scanner') });
 
     expect(screen.getByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen();
 });
@@ -86,7 +86,7 @@ test('shows a skeleton while the status loads', async () => {
 test('offers a retry when the status does not load', async () => {
     await renderApp({
         url,
-        prepare: ({ api }) =>
+        prepareApp: ({ api }) =>
             api.failRequests('GET /scanner', { status: 429, code: 'rate_limited' }),
     });
 

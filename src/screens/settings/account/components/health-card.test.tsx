@@ -17,7 +17,7 @@ async function renderHealthCard({
         url: '/settings/account',
         user: { healthConnected },
         scans: [buildScan({ localDate: '2026-01-05' }), buildScan({ localDate: '2026-02-05' })],
-        prepare: ({ services }) => Object.assign(services, { healthStore }),
+        prepareApp: ({ services }) => Object.assign(services, { healthStore }),
     });
     return { ...app, healthStore };
 }
