@@ -4,13 +4,13 @@ import shutil
 import sys
 from urllib.parse import urlsplit
 
-from redis import Redis, RedisError
+from redis import RedisError
 from sqlalchemy import Connection, NullPool, create_engine, make_url, text
 from sqlalchemy.exc import DBAPIError
 
 from dev.settings import DevSettings
-from statura.extensions import REDIS_OPTIONS
 from statura.migrations.commands import upgrade_database
+from statura.redis_connection import ping_redis
 
 
 def prepare_services(settings: DevSettings, *, reset: bool) -> None:
@@ -21,8 +21,7 @@ def prepare_services(settings: DevSettings, *, reset: bool) -> None:
     except DBAPIError as error:
         sys.exit(_describe_failure("PostgreSQL", "DATABASE_URL", settings.database_url, error.orig))
     try:
-        with Redis.from_url(settings.redis_url, **REDIS_OPTIONS) as redis:
-            redis.ping()
+        ping_redis(settings.redis_url)
     except RedisError as error:
         sys.exit(_describe_failure("Redis", "REDIS_URL", settings.redis_url, error))
     upgrade_database(settings.database_url)

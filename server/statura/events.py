@@ -10,7 +10,8 @@ from sqlalchemy import select
 from statura.accounts.authentication import authenticate_token, get_current_session
 from statura.accounts.models import UserSession
 from statura.errors import UnauthorizedError
-from statura.extensions import REDIS_OPTIONS, db
+from statura.extensions import db
+from statura.redis_connection import REDIS_OPTIONS
 
 MAXIMUM_PACKET_BYTES = 4096
 

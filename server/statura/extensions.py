@@ -1,5 +1,6 @@
 """The database session, and the objects that create_app attaches to the application."""
 
+from collections.abc import Mapping
 from datetime import datetime
 from enum import StrEnum
 from typing import ClassVar
@@ -12,8 +13,6 @@ from sqlalchemy.orm import DeclarativeBase
 
 from statura.settings import Settings
 from statura.storage.interface import Storage
-
-REDIS_OPTIONS = {"socket_connect_timeout": 1, "socket_timeout": 1}
 
 
 class Model(DeclarativeBase):
@@ -36,6 +35,13 @@ class Model(DeclarativeBase):
             values_callable=lambda members: [member.value for member in members],
         ),
     }
+
+    def update_columns(self, values: Mapping[str, object]) -> set[str]:
+        """Assign `values` by column name, and return the names whose value changed."""
+        changed_names = {name for name, value in values.items() if value != getattr(self, name)}
+        for name in changed_names:
+            setattr(self, name, values[name])
+        return changed_names
 
 
 db = SQLAlchemy(metadata=Model.metadata, session_options={"expire_on_commit": False})

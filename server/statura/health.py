@@ -4,10 +4,11 @@ import logging
 from typing import Literal
 
 from flask import Response
-from redis import Redis, RedisError
+from redis import RedisError
 from sqlalchemy import select
 
-from statura.extensions import REDIS_OPTIONS, db, get_settings
+from statura.extensions import db, get_settings
+from statura.redis_connection import ping_redis
 from statura.web.blueprints import Blueprint
 from statura.web.schemas import ResponseSchema
 
@@ -24,8 +25,7 @@ def get_health() -> Response:
     """Return 503 without PostgreSQL, and `degraded` without Redis, which only delays processing."""
     db.session.execute(select(1))
     try:
-        with Redis.from_url(get_settings().redis_url, **REDIS_OPTIONS) as redis:
-            redis.ping()
+        ping_redis(get_settings().redis_url)
     except RedisError as error:
         logger.warning("Redis is unreachable: %s", error)
         return Health(status="degraded").to_response()

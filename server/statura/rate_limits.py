@@ -10,7 +10,7 @@ from pydantic import TypeAdapter, ValidationError
 
 from statura.accounts.authentication import get_current_user
 from statura.accounts.schemas import Email
-from statura.extensions import REDIS_OPTIONS
+from statura.redis_connection import REDIS_OPTIONS
 
 EMAIL_ADAPTER: TypeAdapter[str] = TypeAdapter(Email)
 

@@ -4,7 +4,7 @@ from celery import Celery, Task
 from flask import Flask
 from kombu import Queue
 
-from statura.extensions import REDIS_OPTIONS
+from statura.redis_connection import REDIS_OPTIONS
 
 PROCESSING_TASK = "statura.scans.tasks.process_next_scan"
 # The soft limit raises an exception in the task. The hard limit kills a process stuck in C code.
@@ -47,7 +47,7 @@ def create_celery(app: Flask) -> Celery:
             # A request that publishes must not wait for an unreachable broker.
             "max_retries": 0,
             # PostgreSQL records pending jobs, so Redis need not track unacknowledged messages.
-            # When it does, an outage crashes a busy worker or leaves its slots occupied for good.
+            # When it does, an outage crashes a busy worker or leaks its slots.
             "ack_emulation": False,
         },
         task_publish_retry_policy={"max_retries": 1, "interval_start": 0, "interval_step": 0},

@@ -1,4 +1,4 @@
-"""The API's record of its own availability, which tells a silent scanner from a server outage."""
+"""The API's availability record, which distinguishes an offline scanner from a server outage."""
 
 import logging
 import time

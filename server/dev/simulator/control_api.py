@@ -1,4 +1,4 @@
-"""A local HTTP API that replaces the scanners' Bluetooth radios and sets their switches."""
+"""A local HTTP API that replaces the scanners' Bluetooth radios and changes their settings."""
 
 import logging
 import secrets

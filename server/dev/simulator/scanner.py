@@ -32,7 +32,7 @@ WEIGHT_CHANGES_KG = (-0.4, -0.3, -0.2, -0.1, 0.1, 0.2)
 
 
 class ScannerSettings(BaseModel):
-    """The switches of the control API."""
+    """The values that the control API can change."""
 
     model_config = ConfigDict(
         alias_generator=to_camel, serialize_by_alias=True, extra="forbid", strict=True

@@ -46,21 +46,15 @@ def log_in(email: str, password: str) -> TokenPair:
 def update_user(user_id: UUID, patch: UserPatch) -> User:
     """Apply `patch`, and recompute past scans when it corrects one of their inputs."""
     user = lock_user(user_id)
-    changes = {
-        name: value
-        for name, value in patch.model_dump(exclude_unset=True).items()
-        if value != getattr(user, name)
-    }
-    for name, value in changes.items():
-        setattr(user, name, value)
+    changed_names = user.update_columns(patch.model_dump(exclude_unset=True))
 
     # Height positions the sites on the mesh. Sex and birth date affect only derived values.
-    if "height_cm" in changes:
+    if "height_cm" in changed_names:
         jobs.schedule_recomputation(user.id)
-    elif changes.keys() & {"sex", "birth_date"}:
+    elif changed_names & {"sex", "birth_date"}:
         metrics.update_all_metrics(user)
     db.session.commit()
-    if "height_cm" in changes:
+    if "height_cm" in changed_names:
         jobs.enqueue_processing(user.id)
     return user
 

@@ -20,7 +20,7 @@ from statura.scans.enums import ScanState
 from statura.scans.job_runner import apply_result, stage_output_files
 from statura.scans.models import MESH_OBJECT_NAME, Scan
 from statura.scans.states import ColumnValues
-from statura.storage.operations import keep_objects, stage_objects
+from statura.storage.operations import cancel_purge, stage_objects
 
 
 def load_samples(histories: Sequence[SampleHistory]) -> None:
@@ -81,6 +81,6 @@ def _load_scan(user: User, history_scan: HistoryScan, values: ColumnValues) -> N
     )
     db.session.add(scan)
     db.session.flush()
-    keep_objects(mesh_prefix)
+    cancel_purge(mesh_prefix)
     apply_result(scan, user, processed_mesh, files_prefix)
     db.session.commit()

@@ -13,7 +13,7 @@ from statura.scanners.models import Scanner
 from statura.scans import jobs, queries, states
 from statura.scans.enums import CapturePhase, FailureReason
 from statura.scans.models import IS_ACTIVE_CAPTURE, MESH_OBJECT_NAME, Scan
-from statura.storage.operations import keep_objects, schedule_purge, stage_objects
+from statura.storage.operations import cancel_purge, schedule_purge, stage_objects
 from statura.web.uploads import MeshUpload
 
 
@@ -82,7 +82,7 @@ def store_capture(
         is_attempt = states.match_attempt(scan_id, attempt_number)
         is_own_scan = Scan.scanner_id == scanner_id
         if states.transition_scans(values, is_attempt, is_own_scan, IS_ACTIVE_CAPTURE):
-            keep_objects(mesh_prefix)
+            cancel_purge(mesh_prefix)
             states.commit_scans(scan)
             jobs.enqueue_processing(scan.user_id)
             return

@@ -11,7 +11,7 @@ from statura.scans.enums import FailureReason, ScanState
 from statura.scans.models import Scan
 from statura.uptime import has_outage_since
 
-# With the interval of the periodic task, the user learns of a silent scanner within a minute.
+# With the interval of the periodic task, the user learns of an offline scanner within a minute.
 CAPTURE_HEARTBEAT_TIMEOUT = timedelta(seconds=45)
 
 
@@ -20,18 +20,18 @@ def fail_expired_scans(now: datetime) -> None:
 
     A scanner that is uploading keeps its mesh through an outage, so it has until the deadline.
     """
-    offline_scans = _fail_silent_captures(now)
+    offline_scans = _fail_offline_captures(now)
     overdue_scans = states.fail_scans(FailureReason.TIMED_OUT, Scan.deadline_at <= now)
     states.commit_scans(*offline_scans, *overdue_scans)
 
 
-def _fail_silent_captures(now: datetime) -> Sequence[Scan]:
-    silent_since = now - CAPTURE_HEARTBEAT_TIMEOUT
-    if has_outage_since(silent_since, now):
+def _fail_offline_captures(now: datetime) -> Sequence[Scan]:
+    heartbeat_cutoff = now - CAPTURE_HEARTBEAT_TIMEOUT
+    if has_outage_since(heartbeat_cutoff, now):
         return []
-    is_scanner_silent = exists().where(
-        Scanner.id == Scan.scanner_id, Scanner.last_seen_at <= silent_since
+    is_scanner_offline = exists().where(
+        Scanner.id == Scan.scanner_id, Scanner.last_seen_at <= heartbeat_cutoff
     )
     return states.fail_scans(
-        FailureReason.SCANNER_OFFLINE, Scan.state == ScanState.CAPTURING, is_scanner_silent
+        FailureReason.SCANNER_OFFLINE, Scan.state == ScanState.CAPTURING, is_scanner_offline
     )

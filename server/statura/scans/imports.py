@@ -10,7 +10,7 @@ from statura.extensions import db
 from statura.scans import jobs, queries, states
 from statura.scans.models import MESH_OBJECT_NAME, Scan
 from statura.scans.schemas import ScanImport
-from statura.storage.operations import keep_objects, schedule_purge, stage_objects
+from statura.storage.operations import cancel_purge, schedule_purge, stage_objects
 
 
 def import_scan(user: User, request: ScanImport) -> Scan:
@@ -36,7 +36,7 @@ def import_scan(user: User, request: ScanImport) -> Scan:
         **states.get_processing_values(get_current_time()),
     )
     db.session.add(scan)
-    keep_objects(mesh_prefix)
+    cancel_purge(mesh_prefix)
     states.commit_scans(scan)
     jobs.enqueue_processing(user.id)
     return scan

@@ -13,7 +13,7 @@ from statura.processing.pipeline import ProcessedMesh, process_mesh
 from statura.scans import jobs, metrics, states
 from statura.scans.enums import FailureReason, ScanState
 from statura.scans.models import MESH_OBJECT_NAME, Scan
-from statura.storage.operations import keep_objects, schedule_purge, stage_objects
+from statura.storage.operations import cancel_purge, schedule_purge, stage_objects
 
 logger = logging.getLogger(__name__)
 
@@ -22,7 +22,7 @@ MAXIMUM_RUN_COUNT = 5
 
 
 def process_next_scan(user_id: UUID) -> None:
-    """Run one of the user's jobs. The next waits its turn behind other users' messages."""
+    """Run one of the user's jobs. The next is enqueued behind other users' messages."""
     with jobs.try_lock_user_jobs(user_id) as is_locked:
         if not is_locked:
             return
@@ -44,7 +44,7 @@ def stage_output_files(user_id: UUID, processed_mesh: ProcessedMesh) -> str:
 
 def apply_result(scan: Scan, user: User, processed_mesh: ProcessedMesh, files_prefix: str) -> None:
     """Give a ready scan its measurements and staged files. The caller holds the user's lock."""
-    keep_objects(files_prefix)
+    cancel_purge(files_prefix)
     if scan.files_prefix:
         schedule_purge(scan.files_prefix)
     scan.files_prefix = files_prefix
@@ -103,14 +103,14 @@ def _record_failure(job: jobs.Job, reason: FailureReason) -> None:
         db.session.commit()
         return
     # A failed recomputation leaves the scan ready, with its previous circumferences.
-    kept_scans = states.transition_scans(
+    ready_scans = states.transition_scans(
         states.get_finished_values(failure_reason=None),
         job.match_scan(),
         Scan.state == ScanState.READY,
     )
-    for scan in kept_scans:
+    for scan in ready_scans:
         metrics.update_metrics(scan, user)
-    states.commit_scans(*kept_scans, *states.fail_scans(reason, job.match_scan()))
+    states.commit_scans(*ready_scans, *states.fail_scans(reason, job.match_scan()))
 
 
 def _lock_unchanged_user(job: jobs.Job) -> User | None:

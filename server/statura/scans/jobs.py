@@ -1,7 +1,7 @@
 """The queue of meshes to process.
 
 PostgreSQL is the record of pending work: a scan has a job while job_due_at is set. A Celery message
-only names a user whose jobs a worker should look at, so losing or repeating one is harmless.
+only names a user whose jobs a worker should run, so losing or repeating one is harmless.
 """
 
 import logging

@@ -106,16 +106,10 @@ def _correct_import(scan: Scan, user: User, patch: ScanPatch) -> None:
             ErrorCode.SCAN_NOT_IMPORTED,
             "weightKg, capturedAt and timeZone can be corrected only on an import",
         )
-    changes = {
-        name: value
-        for name, value in patch.model_dump(include=IMPORT_FIELDS, exclude_unset=True).items()
-        if value != getattr(scan, name)
-    }
-    for name, value in changes.items():
-        setattr(scan, name, value)
-    if "captured_at" in changes:
+    changed_names = scan.update_columns(patch.model_dump(include=IMPORT_FIELDS, exclude_unset=True))
+    if "captured_at" in changed_names:
         require_adult_at_capture(user, scan.captured_at, scan.time_zone)
-    if changes and scan.state is ScanState.READY:
+    if changed_names and scan.state is ScanState.READY:
         metrics.update_metrics(scan, user)
 
 

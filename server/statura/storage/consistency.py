@@ -35,13 +35,15 @@ def find_inconsistencies() -> Inconsistencies:
     )
 
     stored_prefixes = {match[0] for key in keys if (match := STAGED_PREFIX_PATTERN.match(key))}
-    result = Inconsistencies(stored_prefixes.difference(referenced_prefixes), [], [])
+    orphaned_prefixes = stored_prefixes.difference(referenced_prefixes)
+    scan_ids_without_mesh = []
+    scan_ids_without_files = []
     for scan_id, mesh_prefix, files_prefix in scans:
         if mesh_prefix and f"{mesh_prefix}{MESH_OBJECT_NAME}" not in keys:
-            result.scan_ids_without_mesh.append(scan_id)
+            scan_ids_without_mesh.append(scan_id)
         elif files_prefix and any(f"{files_prefix}{name}" not in keys for name in OutputFile):
-            result.scan_ids_without_files.append(scan_id)
-    return result
+            scan_ids_without_files.append(scan_id)
+    return Inconsistencies(orphaned_prefixes, scan_ids_without_mesh, scan_ids_without_files)
 
 
 def schedule_repairs(inconsistencies: Inconsistencies) -> None:

@@ -30,7 +30,7 @@ def get_user_prefix(user_id: UUID) -> str:
 def stage_objects(user_id: UUID, contents: Mapping[str, IO[bytes]]) -> str:
     """Commit, write `contents` by name under a new prefix, and return the prefix.
 
-    The objects are purged after STAGING_TIMEOUT unless a transaction calls keep_objects.
+    The objects are purged after STAGING_TIMEOUT unless a transaction calls cancel_purge.
     """
     prefix = f"{get_user_prefix(user_id)}{uuid4()}/"
     db.session.add(PendingPurge(prefix=prefix, due_at=get_current_time() + STAGING_TIMEOUT))
@@ -40,7 +40,7 @@ def stage_objects(user_id: UUID, contents: Mapping[str, IO[bytes]]) -> str:
     return prefix
 
 
-def keep_objects(prefix: str) -> None:
+def cancel_purge(prefix: str) -> None:
     """Cancel the purge of a staged prefix, in the transaction that stores a reference to it."""
     kept_prefix = db.session.scalar(
         delete(PendingPurge)

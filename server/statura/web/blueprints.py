@@ -52,6 +52,5 @@ def authenticate_request() -> None:
         blueprint.security.authenticate(authorization.token)
 
 
-def describe_file_response(*media_types: str) -> dict[str, object]:
-    schema = {"schema": {"type": "string", "format": "binary"}}
-    return {"content": dict.fromkeys(media_types, schema)}
+def describe_file_response(media_type: str) -> dict[str, object]:
+    return {"content": {media_type: {"schema": {"type": "string", "format": "binary"}}}}

@@ -1,9 +1,7 @@
 """HTTP clients that act as an app and as a scanner."""
 
-from concurrent.futures import ThreadPoolExecutor
 from contextvars import Context
 from io import BytesIO
-from threading import Barrier
 from uuid import uuid4
 
 from flask.testing import FlaskClient
@@ -23,16 +21,13 @@ def create_bearer_header(token):
     return {"Authorization": f"Bearer {token}"}
 
 
-def run_concurrently(*functions):
-    """Start `functions` at the same moment on their own threads and return their results."""
-    barrier = Barrier(len(functions))
-
-    def run_function(function):
-        barrier.wait()
-        return function()
-
-    with ThreadPoolExecutor(len(functions)) as executor:
-        return list(executor.map(run_function, functions))
+def get_security_scheme(operation):
+    """Return the scheme name of an OpenAPI operation, or None for a public one."""
+    if "security" not in operation:
+        return None
+    [requirement] = operation["security"]
+    [scheme_name] = requirement.keys()
+    return scheme_name
 
 
 class Client(FlaskClient):

@@ -31,13 +31,13 @@ def create_empty_database():
     server_url = make_url(DevSettings().database_url)
     database_urls = []
 
-    def create():
+    def create_unique_database():
         url = server_url.set(database=f"statura_test_{uuid4().hex}")
         database_urls.append(url.render_as_string(hide_password=False))
         create_database(database_urls[-1])
         return database_urls[-1]
 
-    yield create
+    yield create_unique_database
     for database_url in database_urls:
         drop_database(database_url)
 
@@ -132,14 +132,14 @@ def other_client(app):
 def register_device(app):
     serial_numbers = count(1)
 
-    def register():
+    def register_next_device():
         serial = f"TEST-{next(serial_numbers)}"
         result = app.test_cli_runner().invoke(args=["scanners", "register", serial])
         device = DeviceClient(app)
         device.set_token(result.output.strip())
         return device
 
-    return register
+    return register_next_device
 
 
 @pytest.fixture
@@ -161,22 +161,22 @@ def capture_id(client, device):
 def create_scan(client, worker):
     """Return a function that imports and processes a scan, and returns its JSON."""
 
-    def create(**overrides):
+    def import_and_process_scan(**overrides):
         scan_id = client.import_scan(**overrides).json["id"]
         worker.run_queued_tasks()
         return client.get_scan(scan_id)
 
-    return create
+    return import_and_process_scan
 
 
 @pytest.fixture
 def execute_sql(app):
-    def execute(statement, **parameters):
+    def execute_statement(statement, **parameters):
         with app.app_context(), db.engine.begin() as connection:
             result = connection.execute(text(statement), parameters)
             return result.all() if result.returns_rows else None
 
-    return execute
+    return execute_statement
 
 
 @pytest.fixture

@@ -19,6 +19,14 @@ class FakeStorage:
         # Called once during the next write, to interleave another request with it.
         self.on_next_write = None
 
+    def call_on_second_write(self, callback):
+        """Call `callback` when one of several objects has been written."""
+
+        def register_callback():
+            self.on_next_write = callback
+
+        self.on_next_write = register_callback
+
     def write_object(self, key, content):
         self._require_availability()
         callback, self.on_next_write = self.on_next_write, None
@@ -74,7 +82,7 @@ class FakePipeline:
 
 
 class FakeWorker:
-    """Holds published Celery messages and runs them when a test says so."""
+    """Holds published Celery messages and runs them on demand."""
 
     def __init__(self, celery):
         self._celery = celery

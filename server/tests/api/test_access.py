@@ -5,7 +5,7 @@ from io import BytesIO
 import pytest
 
 from statura.openapi import create_api
-from tests.api.clients import PASSWORD
+from tests.api.clients import PASSWORD, get_security_scheme
 
 PUBLIC_OPERATIONS = {
     "POST /auth/signup",
@@ -19,7 +19,7 @@ PUBLIC_OPERATIONS = {
     "GET /health",
 }
 SCHEMES_BY_OPERATION = {
-    f"{method.upper()} {path}": next(iter(operation.get("security", [[None]])[0]))
+    f"{method.upper()} {path}": get_security_scheme(operation)
     for path, operations in create_api().api_doc["paths"].items()
     for method, operation in operations.items()
 }
@@ -64,12 +64,12 @@ def ready_scan_id(client, create_scan):
 
 @pytest.fixture
 def send_as_other_owner(other_client, register_device, ready_scan_id, capture_id):
-    """Return a function that aims an operation at `client`'s scans with another's credential."""
+    """Return a function that sends an operation on `client`'s scans with another's credential."""
     other_device = register_device()
     other_client.pair_scanner(other_device.fetch_claim_token())
     other_device.send_heartbeat()
 
-    def send(operation):
+    def send_request(operation):
         scheme = SCHEMES_BY_OPERATION[operation]
         if scheme == "deviceSecret":
             return send_valid_request(other_device, operation, capture_id)
@@ -77,7 +77,7 @@ def send_as_other_owner(other_client, register_device, ready_scan_id, capture_id
             other_client.set_token(other_client.refresh_token)
         return send_valid_request(other_client, operation, ready_scan_id)
 
-    return send
+    return send_request
 
 
 def test_every_route_is_in_the_openapi_document(app):

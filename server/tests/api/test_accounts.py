@@ -75,11 +75,11 @@ def test_password_matches_in_either_unicode_form(anonymous_client):
 
 
 def test_log_in_does_not_reveal_whether_the_email_exists(client):
-    wrong_password = client.log_in(password="incorrect")
-    unknown_email = client.log_in(email="nobody@example.com")
+    wrong_password_response = client.log_in(password="incorrect")
+    unknown_email_response = client.log_in(email="nobody@example.com")
 
-    assert wrong_password.status_code == unknown_email.status_code == 401
-    assert wrong_password.json == unknown_email.json
+    assert wrong_password_response.status_code == unknown_email_response.status_code == 401
+    assert wrong_password_response.json == unknown_email_response.json
 
 
 def test_log_in_hashes_the_password_of_an_unknown_email(anonymous_client, monkeypatch):

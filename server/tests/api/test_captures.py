@@ -3,10 +3,10 @@ from io import BytesIO
 
 import pytest
 
+from benchmarks.concurrency import run_concurrently
 from statura.bodies.capture import create_capture_file
 from statura.processing.pipeline import process_mesh
 from statura.samples.histories import SAMPLE_HISTORIES
-from tests.api.clients import run_concurrently
 
 
 def test_uploaded_body_is_measured_by_the_real_pipeline(
@@ -55,7 +55,7 @@ def test_capture_needs_a_weight(client, device):
 
 
 def test_one_of_two_concurrent_captures_is_refused(client, device):
-    responses = run_concurrently(client.start_capture, client.start_capture)
+    responses = run_concurrently([client.start_capture, client.start_capture])
 
     assert sorted(response.status_code for response in responses) == [201, 409]
 

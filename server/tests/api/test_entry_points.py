@@ -25,14 +25,29 @@ PRODUCTION_ENVIRONMENT = {
 }
 
 
-@pytest.mark.parametrize("secret_key", ["", "too short"])
-def test_production_needs_a_secret_key_and_prints_no_other_secret(monkeypatch, secret_key):
-    for name, value in (PRODUCTION_ENVIRONMENT | {"SECRET_KEY": secret_key}).items():
+@pytest.fixture
+def production_environment(monkeypatch):
+    for name, value in PRODUCTION_ENVIRONMENT.items():
         monkeypatch.setenv(name, value)
 
-    with pytest.raises(ValidationError, match="secret_key") as error:
+
+@pytest.mark.parametrize("secret_key", ["", "too short"])
+def test_production_needs_a_secret_key(production_environment, monkeypatch, secret_key):
+    monkeypatch.setenv("SECRET_KEY", secret_key)
+
+    with pytest.raises(ValidationError, match="secret_key"):
         ProductionSettings()
 
+
+@pytest.mark.parametrize("secret_key", ["", "too short"])
+def test_settings_error_prints_no_value(production_environment, monkeypatch, secret_key):
+    monkeypatch.setenv("SECRET_KEY", secret_key)
+
+    with pytest.raises(ValidationError) as error:
+        ProductionSettings()
+
+    # pydantic abbreviates a printed value, so a search for the secret alone would miss a leak.
+    assert "input_value" not in str(error.value)
     assert "database-password" not in str(error.value)
 
 

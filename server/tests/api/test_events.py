@@ -29,11 +29,14 @@ def socket(app):
 def receive_events(app, socket):
     """Return a function that lists the events sent to `socket` so far."""
 
-    def receive():
+    def receive_until_sentinel():
         app.extensions["socketio"].emit("sentinel", ignore_queue=True)
-        return list(iter(lambda: json.loads(socket.recv().removeprefix(EVENT)), ["sentinel"]))
+        events = []
+        while (event := json.loads(socket.recv().removeprefix(EVENT))) != ["sentinel"]:
+            events.append(event)
+        return events
 
-    return receive
+    return receive_until_sentinel
 
 
 def authenticate_socket(socket, token):

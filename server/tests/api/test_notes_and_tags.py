@@ -34,8 +34,12 @@ def test_tag_is_removable_from_a_scan_with_no_note(patch_scan):
     assert patch_scan(tags=[])["tags"] == []
 
 
-def test_tags_are_trimmed_and_unique_by_case(patch_scan):
-    assert patch_scan(tags=[" Été ", "été", "cut"])["tags"] == ["Été", "cut"]
+def test_tags_are_trimmed(patch_scan):
+    assert patch_scan(tags=[" cut "])["tags"] == ["cut"]
+
+
+def test_duplicate_tags_keep_the_first_spelling(patch_scan):
+    assert patch_scan(tags=["Été", " été ", "cut"])["tags"] == ["Été", "cut"]
 
 
 @pytest.mark.parametrize(

@@ -8,6 +8,7 @@ from schemathesis.specs.openapi.checks import (
 )
 
 from statura.openapi import create_api
+from tests.api.clients import get_security_scheme
 
 config = schemathesis.Config.from_dict({"seed": 1, "phases": {"coverage": {"enabled": False}}})
 schema = schemathesis.openapi.from_dict(create_api().api_doc, config=config)
@@ -29,7 +30,7 @@ def test_generated_request_gets_a_documented_response(
         "refreshToken": f"Bearer {client.refresh_token}",
         "deviceSecret": device.environ_base["HTTP_AUTHORIZATION"],
     }
-    [[scheme]] = case.operation.definition.raw.get("security", [["accessToken"]])
+    scheme = get_security_scheme(case.operation.definition.raw) or "accessToken"
     # A generated id never exists, so the request would stop at the 404.
     if "/scans/{id}" in case.path:
         case.path_parameters["id"] = capture_id if scheme == "deviceSecret" else ready_scan["id"]

@@ -6,12 +6,12 @@ import pytest
 
 @pytest.fixture
 def request_code(client, worker, outbox):
-    def request():
+    def request_and_read_code():
         client.post("/auth/password-reset", json={"email": "Ada@example.com"})
         worker.run_queued_tasks()
         return re.search(r"\d{6}", outbox[-1].body)[0]
 
-    return request
+    return request_and_read_code
 
 
 def confirm_reset(client, code, email="ada@example.com"):
@@ -54,10 +54,12 @@ def test_code_expires_after_fifteen_minutes(client, request_code, clock):
     assert confirm_reset(client, code).json["code"] == "invalid_reset_code"
 
 
-@pytest.mark.parametrize(("guess_count", "expected_status"), [(4, 200), (5, 422)])
-def test_five_incorrect_guesses_revoke_the_code(client, request_code, guess_count, expected_status):
+@pytest.mark.parametrize(("attempt_count", "expected_status"), [(4, 200), (5, 422)])
+def test_five_incorrect_attempts_revoke_the_code(
+    client, request_code, attempt_count, expected_status
+):
     code = request_code()
-    for _ in range(guess_count):
+    for _ in range(attempt_count):
         confirm_reset(client, get_different_code(code))
 
     assert confirm_reset(client, code).status_code == expected_status
@@ -78,7 +80,7 @@ def test_request_for_an_unknown_email_succeeds_and_sends_nothing(anonymous_clien
 def test_confirmation_does_not_reveal_whether_the_email_exists(client, request_code):
     code = get_different_code(request_code())
 
-    known_email = confirm_reset(client, code)
-    unknown_email = confirm_reset(client, code, email="nobody@example.com")
+    response = confirm_reset(client, code)
+    unknown_email_response = confirm_reset(client, code, email="nobody@example.com")
 
-    assert (known_email.status_code, known_email.json) == (422, unknown_email.json)
+    assert (response.status_code, response.json) == (422, unknown_email_response.json)

@@ -10,13 +10,13 @@ def count_queries():
     def record_statement(_connection, _cursor, statement, *_arguments):
         statements.append(statement)
 
-    def count(send_request):
+    def count_statements(send_request):
         statements.clear()
         assert send_request().status_code == 200
         return len(statements)
 
     event.listen(Engine, "before_cursor_execute", record_statement)
-    yield count
+    yield count_statements
     event.remove(Engine, "before_cursor_execute", record_statement)
 
 

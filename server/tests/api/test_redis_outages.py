@@ -7,7 +7,7 @@ import subprocess
 import pytest
 
 from statura.app import create_app
-from statura.extensions import REDIS_OPTIONS
+from statura.redis_connection import REDIS_OPTIONS
 
 
 @pytest.fixture

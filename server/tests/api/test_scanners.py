@@ -10,10 +10,15 @@ def test_registering_a_serial_twice_is_refused(app, device):
     assert device.send_heartbeat().status_code == 200
 
 
-def test_replacing_a_secret_revokes_it_and_keeps_the_pairing(app, client, device):
+def test_replacing_a_secret_revokes_it(app, device):
     app.test_cli_runner().invoke(args=["scanners", "register", "TEST-1", "--replace-secret"])
 
     assert device.send_heartbeat().status_code == 401
+
+
+def test_replacing_a_secret_keeps_the_pairing(app, client, device):
+    app.test_cli_runner().invoke(args=["scanners", "register", "TEST-1", "--replace-secret"])
+
     assert client.get("/scanner").json["serial"] == "TEST-1"
 
 

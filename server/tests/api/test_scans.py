@@ -1,7 +1,11 @@
 import pytest
 
+from benchmarks.concurrency import run_concurrently
 from statura.processing.sites import Site
-from tests.api.clients import run_concurrently
+
+
+def get_revision(client):
+    return client.get("/scans/revision").json["revision"]
 
 
 def get_baseline_id(client):
@@ -21,20 +25,24 @@ def test_pages_list_every_scan_once_newest_first(client):
     assert last_page["nextCursor"] is None
 
 
-def test_revision_changes_with_each_write_and_not_otherwise(client, other_client):
-    def get_revision():
-        return client.get("/scans/revision").json["revision"]
-
+def test_revision_changes_with_each_write(client):
     client.import_scan()
-    revisions = [get_revision()]
+    revisions = [get_revision(client)]
     scan_id = client.import_scan().json["id"]
-    revisions.append(get_revision())
+    revisions.append(get_revision(client))
     client.patch(f"/scans/{scan_id}", json={"note": "edited"})
-    revisions.append(get_revision())
-    other_client.import_scan()
+    revisions.append(get_revision(client))
 
     assert len(set(revisions)) == 3
-    assert get_revision() == revisions[-1]
+
+
+def test_revision_ignores_the_writes_of_another_account(client, other_client):
+    client.import_scan()
+    expected_revision = get_revision(client)
+
+    other_client.import_scan()
+
+    assert get_revision(client) == expected_revision
 
 
 def test_scan_date_is_its_local_date(create_scan):
@@ -53,7 +61,7 @@ def test_waist_to_height_uses_the_profile_height(create_scan):
     assert create_scan()["waistToHeight"] == 0.46
 
 
-def test_circumferences_are_stored_to_a_millimetre(create_scan, pipeline):
+def test_circumferences_are_stored_to_a_millimeter(create_scan, pipeline):
     pipeline.circumferences_cm[Site.NECK] = 36.25
 
     assert create_scan()["measurements"][0] == {"site": "neck", "valueCm": 36.3}
@@ -75,11 +83,16 @@ def test_body_fat_uses_the_age_at_capture(create_scan, monkeypatch):
     assert create_scan(capturedAt="2020-06-12T08:00:00Z")["bodyFatPct"] == 30.0
 
 
-def test_file_is_served_with_its_media_type_and_is_not_cacheable(client, create_scan):
+def test_file_is_served_with_its_media_type(client, create_scan):
     response = client.get(f"/scans/{create_scan()['id']}/files/model.glb")
 
     assert (response.data, response.mimetype) == (b'"model.glb at 172.5 cm"', "model/gltf-binary")
-    assert response.headers["Cache-Control"] == "no-store"
+
+
+def test_file_is_not_cacheable(client, create_scan):
+    response = client.get(f"/scans/{create_scan()['id']}/files/model.glb")
+
+    assert (response.status_code, response.headers["Cache-Control"]) == (200, "no-store")
 
 
 @pytest.mark.parametrize("name", ["mesh", "..", "..%2Fmesh"])
@@ -103,7 +116,7 @@ def test_first_ready_scan_becomes_the_baseline(client, create_scan):
 def test_two_first_scans_on_two_workers_give_one_baseline(client, worker):
     scan_ids = [client.import_scan().json["id"] for _ in range(2)]
 
-    run_concurrently(worker.run_next_task, worker.run_next_task)
+    run_concurrently([worker.run_next_task, worker.run_next_task])
     worker.run_queued_tasks()
 
     assert [client.get_scan(scan_id)["metricsVersion"] for scan_id in scan_ids] == [1, 1]

@@ -9,13 +9,13 @@ ORPHANED_KEY = "users/deleted-user/old-scan/mesh"
 def check_storage(app, clock, worker):
     """Return a function that runs the command and then the workers, and returns its output."""
 
-    def check(*options):
+    def run_check(*options):
         output = app.test_cli_runner().invoke(args=["storage", "check", *options]).output
         clock.shift(timedelta(seconds=10))
         worker.run_periodic_tasks()
         return output.strip()
 
-    return check
+    return run_check
 
 
 def delete_object(storage, name):
@@ -61,9 +61,7 @@ def test_repair_keeps_the_scans_below_a_foreign_key(
 def test_files_that_are_being_written_are_not_orphans(client, check_storage, storage, worker):
     outputs = []
     client.import_scan()
-    storage.on_next_write = lambda: setattr(
-        storage, "on_next_write", lambda: outputs.append(check_storage())
-    )
+    storage.call_on_second_write(lambda: outputs.append(check_storage()))
 
     worker.run_queued_tasks()
 

@@ -38,11 +38,16 @@ def smtp_class(app, monkeypatch):
     return smtp_class
 
 
-def test_smtp_connection_has_a_timeout_and_verifies_the_certificate(anonymous_client, smtp_class):
+def test_smtp_connection_verifies_the_certificate(anonymous_client, smtp_class):
     anonymous_client.post("/support-messages", json=MESSAGE)
 
     context = smtp_class.return_value.starttls.call_args.kwargs["context"]
     assert (context.verify_mode, context.check_hostname) == (ssl.CERT_REQUIRED, True)
+
+
+def test_smtp_connection_has_a_timeout(anonymous_client, smtp_class):
+    anonymous_client.post("/support-messages", json=MESSAGE)
+
     assert smtp_class.call_args.kwargs == {"timeout": 10}
 
 

@@ -1,4 +1,4 @@
-"""A server outage does not count as the silence of a scanner."""
+"""A server outage does not count as a scanner's missed heartbeats."""
 
 from datetime import timedelta
 
@@ -11,16 +11,16 @@ from statura.uptime import init_uptime_recording, record_uptime
 
 @pytest.fixture
 def run_server(app, clock, worker):
-    """Return a function that lets seconds pass while the API and the periodic tasks run."""
+    """Return a function that advances the clock while the API and the periodic tasks run."""
 
-    def run(seconds):
-        for _ in range(0, seconds, 5):
+    def advance_clock(duration_s):
+        for _ in range(0, duration_s, 5):
             with app.app_context():
                 record_uptime(get_current_time())
             clock.shift(timedelta(seconds=5))
             worker.run_periodic_tasks()
 
-    return run
+    return advance_clock
 
 
 def test_capture_outlasts_an_outage_of_the_api(client, capture_id, clock, worker, run_server):
@@ -43,7 +43,7 @@ def test_upload_after_an_outage_becomes_ready(client, device, capture_id, clock,
     assert client.get_scan(capture_id)["state"] == "ready"
 
 
-def test_scanner_that_is_silent_after_an_outage_is_offline(client, capture_id, clock, run_server):
+def test_missing_heartbeats_after_an_outage_fail_the_capture(client, capture_id, clock, run_server):
     run_server(5)
     clock.shift(timedelta(minutes=5))
 

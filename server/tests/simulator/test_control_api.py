@@ -11,7 +11,7 @@ def control_client(create_simulated_scanner):
     return app.test_client()
 
 
-def test_device_list_has_the_signal_strength_and_switches(control_client):
+def test_device_list_has_the_signal_strength_and_settings(control_client):
     assert control_client.get("/devices").json == [
         {
             "serial": "STA-0002",
@@ -38,7 +38,7 @@ def test_removed_device_is_not_listed(control_client):
     assert control_client.get("/devices").json == []
 
 
-def test_update_keeps_omitted_switches(control_client):
+def test_update_keeps_omitted_settings(control_client):
     control_client.patch("/devices/STA-0002", json={"speedFactor": 10})
 
     device = control_client.patch("/devices/STA-0002", json={"hasWeight": False}).json
