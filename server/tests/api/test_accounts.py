@@ -1,3 +1,5 @@
+from datetime import timedelta
+
 import pytest
 
 from statura.accounts import operations
@@ -149,12 +151,15 @@ def test_account_deletion_needs_the_password(client):
 
 
 def test_account_deletion_leaves_only_the_unpaired_scanner_row(
-    client, capture_id, create_scan, worker, execute_sql
+    client, capture_id, create_scan, clock, worker, execute_sql
 ):
     client.post("/auth/password-reset", json={"email": "ada@example.com"})
     create_scan()
 
     client.delete("/me", json={"password": PASSWORD})
+    worker.run_periodic_tasks()
+    # The purge's row exists until its second pass.
+    clock.shift(timedelta(minutes=2))
     worker.run_periodic_tasks()
 
     populated_tables = [name for name in Model.metadata.tables if execute_sql(f"TABLE {name}")]
