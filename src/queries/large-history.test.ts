@@ -72,6 +72,17 @@ test('a keystroke writes only the queue and keeps the list', async () => {
     expect(result.current.scans).toBe(app.initial.scans);
 });
 
+test('an acknowledged note keeps both lists', async () => {
+    const { result, api, ...app } = await renderSubject();
+
+    await app.runAction(() => result.current.setNote('N'));
+    await app.advanceTime(1000);
+
+    expect(api.getScan('scan-500').note).toBe('N');
+    expect(result.current.scans).toBe(app.initial.scans);
+    expect(result.current.readyScans).toBe(app.initial.readyScans);
+});
+
 test('an acknowledged edit writes one scan', async () => {
     const { result, ...app } = await renderSubject();
 

@@ -1,5 +1,6 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { useCallback } from 'react';
+import { useCallback, useRef } from 'react';
+import { shallow } from 'zustand/shallow';
 
 import type { ReadyScan, Scan } from '@/api/types';
 import { useAccount, useSession, useSessionState } from '@/session/context';
@@ -23,19 +24,48 @@ function useScanSelection<Selection>(
     return useQuery({ ...options, select });
 }
 
+function areEqualExceptNotes(firstScans: Scan[], secondScans: Scan[]): boolean {
+    return (
+        firstScans.length === secondScans.length &&
+        firstScans.every(
+            (scan, index) =>
+                scan === secondScans[index] ||
+                shallow({ ...secondScans[index], note: scan.note }, scan),
+        )
+    );
+}
+
 /**
- * Every scan, newest first, with pending tag edits. A pending note is only in useScan, so that
- * a keystroke does not render the lists.
+ * Keeps its selection while only notes change. A note is saved at each pause in typing, which
+ * would otherwise render every mounted screen. Only useScan has a scan's current note.
  */
+function useSelectionIgnoringNotes<Selection>(
+    select: (list: ScanList) => Selection,
+): UseQueryResult<Selection> {
+    const listRef = useRef<ScanList>(null);
+    return useScanSelection(
+        useCallback(
+            (list) => {
+                if (!listRef.current || !areEqualExceptNotes(listRef.current.items, list.items)) {
+                    listRef.current = list;
+                }
+                return select(listRef.current);
+            },
+            [select],
+        ),
+    );
+}
+
+/** Every scan, newest first, with pending tag edits. */
 export function useScans(): UseQueryResult<Scan[]> {
     const edits = usePendingEdits((edit) => edit.field === 'tags');
-    return useScanSelection(
+    return useSelectionIgnoringNotes(
         useCallback((list) => list.items.map((scan) => applyEdits(scan, edits)), [edits]),
     );
 }
 
 export function useReadyScans(): UseQueryResult<ReadyScan[]> {
-    return useScanSelection(selectReadyScans);
+    return useSelectionIgnoringNotes(selectReadyScans);
 }
 
 /** One scan with its pending edits. data is null if there is no such scan. */
@@ -61,5 +91,5 @@ export function useBaselineScan(): ReadyScan | undefined {
         },
         [baselineScanId],
     );
-    return useScanSelection(selectBaseline).data;
+    return useSelectionIgnoringNotes(selectBaseline).data;
 }

@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
-import type { Scan } from '@/api/types';
 import { Badge } from '@/components/primitives/badge';
 import { Card } from '@/components/primitives/card';
 import { Text } from '@/components/primitives/text';
+import { useScan } from '@/queries/scans';
 
 import { SectionHeader } from './section-header';
 
@@ -14,8 +14,12 @@ const styles = StyleSheet.create((theme) => ({
     tags: { flexDirection: 'row', flexWrap: 'wrap', gap: theme.space(2) },
 }));
 
-export function ReadOnlyAnnotations({ scan }: { scan: Scan }): ReactNode {
+export function ReadOnlyAnnotations({ scanId }: { scanId: string }): ReactNode {
     const { t } = useTranslation('detail');
+    const { data: scan } = useScan(scanId);
+    if (!scan) {
+        return null;
+    }
     return (
         <>
             {scan.note !== '' && (

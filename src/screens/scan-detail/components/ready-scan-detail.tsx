@@ -72,7 +72,7 @@ export function ReadyScanDetail({ scan, deletion }: ReadyScanDetailProps): React
                 {isEditable ? (
                     <AnnotationEditor scanId={scan.id} />
                 ) : (
-                    <ReadOnlyAnnotations scan={scan} />
+                    <ReadOnlyAnnotations scanId={scan.id} />
                 )}
                 {isEditable && <View style={styles.actions}>{actions}</View>}
             </ScreenBody>
