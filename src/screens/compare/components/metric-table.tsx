@@ -4,12 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
+import { Deferred } from '@/components/layout/deferred';
 import { MetricInfoSheet } from '@/components/metrics/metric-info-sheet';
 import { Card } from '@/components/primitives/card';
 import { Icon } from '@/components/primitives/icon';
 import { Text } from '@/components/primitives/text';
 import { Touchable } from '@/components/primitives/touchable';
-import { getUnitKind, METRIC_KEYS, type MetricKey } from '@/helpers/metrics';
+import { getUnitKind, isSite, METRIC_KEYS, type MetricKey, SITES } from '@/helpers/metrics';
 import { useFormatter } from '@/hooks/use-formatter';
 import type { ColorName, TextVariant } from '@/theme/tokens';
 
@@ -107,6 +108,9 @@ function MetricRow({ metric, pair, onPress }: MetricRowProps): ReactNode {
 export const MetricTable = memo(function MetricTable({ pair }: { pair: ScanPair }): ReactNode {
     const { t } = useTranslation('compare');
     const [infoMetric, setInfoMetric] = useState<MetricKey | null>(null);
+    const renderRow = (metric: MetricKey): ReactNode => (
+        <MetricRow key={metric} metric={metric} pair={pair} onPress={setInfoMetric} />
+    );
     return (
         <Card style={styles.card}>
             <View aria-hidden style={styles.row}>
@@ -125,9 +129,8 @@ export const MetricTable = memo(function MetricTable({ pair }: { pair: ScanPair 
                     ))}
                 </View>
             </View>
-            {METRIC_KEYS.map((metric) => (
-                <MetricRow key={metric} metric={metric} pair={pair} onPress={setInfoMetric} />
-            ))}
+            {METRIC_KEYS.filter((metric) => !isSite(metric)).map(renderRow)}
+            <Deferred>{SITES.map(renderRow)}</Deferred>
             <MetricInfoSheet
                 scan={pair.B}
                 metric={infoMetric}

@@ -1,8 +1,9 @@
-import { Fragment, type ReactNode, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native-unistyles';
 
 import type { Sex } from '@/api/types';
+import { Deferred } from '@/components/layout/deferred';
 import { MetricInfoSheet } from '@/components/metrics/metric-info-sheet';
 import { Text } from '@/components/primitives/text';
 import type { MetricKey } from '@/helpers/metrics';
@@ -12,11 +13,11 @@ import type { History } from '../history';
 import { MetricCard } from './metric-card';
 
 const RATIOS = ['waistToHip', 'waistToHeight'] as const;
-const SITE_GROUPS = [
-    { name: 'torso', sites: ['waist', 'hips', 'chest', 'neck'] },
-    { name: 'arms', sites: ['leftBicep', 'rightBicep', 'leftForearm', 'rightForearm'] },
-    { name: 'legs', sites: ['leftThigh', 'rightThigh', 'leftCalf', 'rightCalf'] },
-] as const;
+const SITE_GROUPS = {
+    torso: ['waist', 'hips', 'chest', 'neck'],
+    arms: ['leftBicep', 'rightBicep', 'leftForearm', 'rightForearm'],
+    legs: ['leftThigh', 'rightThigh', 'leftCalf', 'rightCalf'],
+} as const;
 
 const styles = StyleSheet.create((theme) => ({
     heading: { marginTop: theme.space(2) },
@@ -36,17 +37,23 @@ export function MetricCards({ history, sex }: { history: History; sex: Sex }): R
         />
     );
 
+    const renderGroup = (name: keyof typeof SITE_GROUPS): ReactNode => (
+        <>
+            <Text role="heading" variant="subheading" style={styles.heading}>
+                {t(`groups.${name}`)}
+            </Text>
+            {SITE_GROUPS[name].map(renderCard)}
+        </>
+    );
+
     return (
         <>
             {RATIOS.map(renderCard)}
-            {SITE_GROUPS.map(({ name, sites }) => (
-                <Fragment key={name}>
-                    <Text role="heading" variant="subheading" style={styles.heading}>
-                        {t(`groups.${name}`)}
-                    </Text>
-                    {sites.map(renderCard)}
-                </Fragment>
-            ))}
+            {renderGroup('torso')}
+            <Deferred>
+                {renderGroup('arms')}
+                {renderGroup('legs')}
+            </Deferred>
             <MetricInfoSheet
                 scan={history.latestScan}
                 metric={infoMetric}
