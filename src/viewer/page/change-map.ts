@@ -24,19 +24,18 @@ const COVERAGE_RAMP = { start: 0.2, end: 0.7 };
 export function computeVertexChanges(
     surface: Surface,
     referenceSurface: Surface,
-    triangleIndices: Iterable<number>,
+    triangleIndices: ArrayLike<number>,
 ): VertexChange[] {
     const deltasMm = surface.vertexRayIndices.map((rayIndex) =>
         rayIndex === null ? null : getRayDeltaMm(surface, referenceSurface, rayIndex),
     );
-    const neighborhoods = getNeighborhoods(deltasMm.length, [...triangleIndices]);
     const weightedDeltasMm = smoothValues(
         deltasMm.map((deltaMm) => deltaMm ?? 0),
-        neighborhoods,
+        triangleIndices,
     );
     const comparedFractions = smoothValues(
         deltasMm.map((deltaMm) => (deltaMm === null ? 0 : 1)),
-        neighborhoods,
+        triangleIndices,
     );
     // The division keeps vertices that were not compared from pulling a delta toward 0.
     return comparedFractions.map((fraction, vertexIndex) => ({
@@ -60,24 +59,30 @@ function getRayDeltaMm(surface: Surface, reference: Surface, rayIndex: number): 
     return (radiusMm - referenceRadiusMm) * cosine;
 }
 
-/** Returns, for each vertex, the corners of every triangle that contains it. */
-function getNeighborhoods(vertexCount: number, triangleIndices: number[]): number[][] {
-    const neighborhoods = Array.from({ length: vertexCount }, (_, vertexIndex) => [vertexIndex]);
+/** Adds to each vertex's value those of the corners of every triangle that contains it. */
+function sumNeighborhoods(values: Float64Array, triangleIndices: ArrayLike<number>): Float64Array {
+    const sums = values.slice();
     for (let offset = 0; offset < triangleIndices.length; offset += 3) {
-        const corners = triangleIndices.slice(offset, offset + 3);
-        for (const vertexIndex of corners) {
-            neighborhoods[vertexIndex]?.push(...corners);
-        }
+        const first = triangleIndices[offset] ?? 0;
+        const second = triangleIndices[offset + 1] ?? 0;
+        const third = triangleIndices[offset + 2] ?? 0;
+        const cornerSum = (values[first] ?? 0) + (values[second] ?? 0) + (values[third] ?? 0);
+        sums[first] = (sums[first] ?? 0) + cornerSum;
+        sums[second] = (sums[second] ?? 0) + cornerSum;
+        sums[third] = (sums[third] ?? 0) + cornerSum;
     }
-    return neighborhoods;
+    return sums;
 }
 
-function smoothValues(initialValues: number[], neighborhoods: number[][]): number[] {
-    let values = initialValues;
-    const getMean = (indices: number[]): number =>
-        indices.reduce((sum, index) => sum + (values[index] ?? 0), 0) / indices.length;
+/** Each pass replaces a vertex's value with the mean of its neighborhood. */
+function smoothValues(initialValues: number[], triangleIndices: ArrayLike<number>): number[] {
+    const ones = new Float64Array(initialValues.length).fill(1);
+    const neighborhoodSizes = sumNeighborhoods(ones, triangleIndices);
+    let values = new Float64Array(initialValues);
     for (let pass = 0; pass < SMOOTHING_PASS_COUNT; pass++) {
-        values = neighborhoods.map(getMean);
+        values = sumNeighborhoods(values, triangleIndices).map(
+            (sum, vertexIndex) => sum / (neighborhoodSizes[vertexIndex] ?? 1),
+        );
     }
-    return values;
+    return [...values];
 }
