@@ -21,11 +21,11 @@ function replacePath(address: string, pathname: string) {
 /** Points child processes at the test stack's own database, ports and data directory. */
 export function loadTestSettings() {
     loadSettings();
-    const { DATABASE_URL = 'postgresql://localhost', REDIS_URL = 'redis://localhost' } =
-        process.env;
+    const databaseUrl = process.env.DATABASE_URL ?? 'postgresql://localhost';
+    const redisUrl = process.env.REDIS_URL ?? 'redis://localhost';
     Object.assign(process.env, {
-        DATABASE_URL: replacePath(DATABASE_URL, '/statura_e2e'),
-        REDIS_URL: replacePath(REDIS_URL, '/14'),
+        DATABASE_URL: replacePath(databaseUrl, '/statura_e2e'),
+        REDIS_URL: replacePath(redisUrl, '/14'),
         API_HOST: '127.0.0.1',
         API_PORT: PORTS.api,
         SIMULATOR_PORT: PORTS.simulator,
