@@ -68,4 +68,9 @@ module.exports = defineConfig([
         files: ['dev/index.ts'],
         rules: { '@typescript-eslint/no-require-imports': 'off' },
     },
+    {
+        // Playwright reads a fixture's dependencies from its first parameter's object pattern.
+        files: ['test/e2e/**'],
+        rules: { 'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }] },
+    },
 ]);

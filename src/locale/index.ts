@@ -18,6 +18,7 @@ import settings from './resources/en/settings.json';
 import setup from './resources/en/setup.json';
 import viewer from './resources/en/viewer.json';
 
+// Resources hold no arrays: i18next recurses through their key types without end.
 const en = {
     auth,
     capture,

@@ -49,9 +49,9 @@ test('acceptance check 6: Compare shows A, B and the difference for every metric
     await pickScan(page, 'A', '5 Feb 2026');
     await pickScan(page, 'B', '5 Jan 2026');
 
-    const rowTexts = await page
-        .getByRole('button', { name: /: A .*, B .*, change/ })
-        .allInnerTexts();
+    const rowButtons = page.getByRole('button', { name: /: A .*, B .*, change/ });
+    await expect(rowButtons).toHaveCount(18);
+    const rowTexts = await rowButtons.allInnerTexts();
     const rows = rowTexts.map((text) => text.replace('−', '-').split('\n').slice(1).map(Number));
 
     const [valuesA, valuesB] = [februaryScan, januaryScan].map((scan) => [
@@ -63,7 +63,6 @@ test('acceptance check 6: Compare shows A, B and the difference for every metric
         scan.waistToHeight,
         ...scan.measurements.map(({ valueCm }) => valueCm),
     ]);
-    expect(rows).toHaveLength(18);
     expect(rowTexts[0]).toBe('Weight, kg\n76.5\n82.0\n+5.5');
     expect(rowTexts[4]).toContain(
         `Waist-to-hip\n${februaryScan.waistToHip.toFixed(2)}\n${januaryScan.waistToHip.toFixed(2)}`,

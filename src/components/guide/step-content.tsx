@@ -31,7 +31,9 @@ interface StepContentProps extends StepIllustrationProps {
 export function StepContent({ steps, step, layout }: StepContentProps): ReactNode {
     const { t } = useTranslation('setup');
     const wallDistance = t(`wallDistance.${useUnits()}`);
-    const tips: string[] = t(`steps.${step}.tips`, { returnObjects: true, wallDistance });
+    const tips = Object.values<string>(
+        t(`steps.${step}.tips`, { returnObjects: true, wallDistance }),
+    );
     const title = t(`steps.${step}.title`);
     useAnnouncement(title);
 

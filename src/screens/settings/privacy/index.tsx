@@ -41,7 +41,7 @@ export function PrivacyScreen(): ReactNode {
                             {t(`${name}.title`)}
                         </Text>
                     </View>
-                    {t(`${name}.paragraphs`, { returnObjects: true, storeName }).map(
+                    {Object.values(t(`${name}.paragraphs`, { returnObjects: true, storeName })).map(
                         (paragraph) => (
                             <Text key={paragraph} color="secondaryText">
                                 {paragraph}
