@@ -108,14 +108,12 @@ export class Session {
     async openAccount(authSession: AuthSession): Promise<void> {
         await this.signIn(authSession, async (account) => {
             const scannerOptions = getScannerOptions(account);
-            await Promise.all([
-                this.queryClient.prefetchQuery(scannerOptions),
-                this.queryClient.prefetchQuery(getAccountScansOptions(account)),
-            ]);
-            return (
-                this.queryClient.getQueryData(scannerOptions.queryKey) === null &&
-                account.cache.getScans()?.length === 0
-            );
+            await this.queryClient.prefetchQuery(scannerOptions);
+            if (this.queryClient.getQueryData(scannerOptions.queryKey) !== null) {
+                return false;
+            }
+            await this.queryClient.prefetchQuery(getAccountScansOptions(account));
+            return account.cache.getScans()?.length === 0;
         });
     }
 

@@ -27,3 +27,12 @@ test('a wrong password shows an error', async () => {
 
     expect(screen.getByRole('alert')).toHaveTextContent('That email and password don’t match.');
 });
+
+test('a paired account opens before its scans have downloaded', async () => {
+    const app = await submitLogIn(TEST_PASSWORD, {
+        scanner: buildScanner(),
+        prepareApp: ({ api }) => api.holdResponses('GET /scans'),
+    });
+
+    expect(app.getPathname()).toBe('/');
+});
