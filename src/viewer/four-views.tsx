@@ -22,6 +22,7 @@ const GRID_ROWS: ViewName[][] = [
     ['front', 'back'],
     ['left', 'right'],
 ];
+const MAXIMUM_FONT_SCALE = 1.3;
 
 const styles = StyleSheet.create((theme) => ({
     grid: { flex: 1, gap: theme.space(2) },
@@ -39,6 +40,13 @@ const styles = StyleSheet.create((theme) => ({
         alignItems: 'flex-end',
         justifyContent: 'space-between',
         padding: theme.space(3.5),
+        paddingLeft: theme.space(2),
+    },
+    // The background keeps the label legible where it overlaps the body.
+    label: {
+        paddingHorizontal: theme.space(1),
+        borderRadius: theme.radius.control,
+        backgroundColor: theme.colors.card,
     },
 }));
 
@@ -104,7 +112,12 @@ export function FourViews({ scan, referenceScan }: FourViewsProps): ReactNode {
                     onPress={() => setEnlargedView(enlargedView ? null : view)}
                     style={styles.button}
                 >
-                    <Text variant="footnote" color="secondaryText">
+                    <Text
+                        variant="footnote"
+                        color="secondaryText"
+                        maxFontSizeMultiplier={MAXIMUM_FONT_SCALE}
+                        style={styles.label}
+                    >
                         {name}
                     </Text>
                     <Icon

@@ -14,17 +14,18 @@ import type { ScanPair, Slot } from '../selection';
 import { SlotBadge } from './slot-badge';
 
 const styles = StyleSheet.create((theme) => ({
-    button: {
+    button: (isCompact: boolean) => ({
         flexGrow: 1,
         flexDirection: 'row',
         alignItems: 'center',
         minWidth: '48%',
         minHeight: theme.size.touchTarget,
-        paddingHorizontal: theme.space(2),
+        paddingLeft: theme.space(2),
+        paddingRight: theme.space(isCompact ? 1 : 2),
         borderRadius: theme.radius.pill,
         backgroundColor: theme.colors.card,
-    },
-    label: { flexGrow: 1, paddingLeft: theme.space(2) },
+    }),
+    label: (isCompact: boolean) => ({ flexGrow: 1, paddingLeft: theme.space(isCompact ? 1 : 2) }),
 }));
 
 interface SlotButtonProps {
@@ -43,9 +44,13 @@ export function SlotButton({ slot, pair, onPress }: SlotButtonProps): ReactNode 
         date: formatter.formatDate(scan.localDate, 'long'),
     });
     return (
-        <Touchable aria-label={label} onPress={() => onPress(slot)} style={styles.button}>
+        <Touchable
+            aria-label={label}
+            onPress={() => onPress(slot)}
+            style={styles.button(isCompact)}
+        >
             <SlotBadge slot={slot} />
-            <View style={styles.label}>
+            <View style={styles.label(isCompact)}>
                 <Text variant={isCompact ? 'footnoteStrong' : 'captionStrong'}>
                     {formatter.formatDate(scan.localDate, 'medium')}
                 </Text>
