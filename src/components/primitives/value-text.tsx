@@ -32,6 +32,8 @@ export function ValueText({ value, unit, variant = 'title', color }: ValueTextPr
                 <Text
                     variant={variant === 'heading' ? 'caption' : 'body'}
                     color={color ?? 'secondaryText'}
+                    // null inherits the value's limit, so both line heights scale equally.
+                    maxFontSizeMultiplier={null}
                     style={styles.unit(variant)}
                 >
                     {` ${unit}`}

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import type { ReadyScan } from '@/api/types';
@@ -57,14 +58,16 @@ export function StatCard({ scan, baseline, metric, size, onPress }: StatCardProp
             onPress={onPress}
             style={styles.card}
         >
-            <Text variant="footnote" color="secondaryText">
-                {label}
-            </Text>
-            <ValueText
-                value={formatter.formatValue(value, metric)}
-                unit={formatter.getUnit(metric)}
-                variant={size === 'large' ? 'title' : 'heading'}
-            />
+            <View>
+                <Text variant="footnote" color="secondaryText">
+                    {label}
+                </Text>
+                <ValueText
+                    value={formatter.formatValue(value, metric)}
+                    unit={formatter.getUnit(metric)}
+                    variant={size === 'large' ? 'title' : 'heading'}
+                />
+            </View>
             {isBaseline ? (
                 <Text variant="footnoteStrong" color="accentText">
                     {longDelta}
