@@ -202,3 +202,12 @@ test('recomputed scans appear by themselves after a height correction', async ()
     expect(result.current.isRecomputing).toBe(false);
     expect(result.current.scans.map((scan) => scan.bodyFatPct)).toEqual([28, 28, 28]);
 });
+
+test('choosing a baseline that another phone deleted removes it from the list', async () => {
+    const { result, account, runAction } = await renderSubject();
+    account.scans.delete('february');
+
+    await runAction(() => result.current.setBaseline('february'));
+
+    expect(result.current.scanIds).toEqual(['march', 'january']);
+});

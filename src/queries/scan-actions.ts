@@ -1,15 +1,26 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useRef } from 'react';
 
+import { hasErrorCode } from '@/api/errors';
 import { getOptionalData } from '@/api/requests';
 import type { CaptureRequest, Scan, ScanPatch, User } from '@/api/types';
 import { getCaptureInstant } from '@/helpers/dates';
 import { useSession } from '@/session/context';
+import type { Session } from '@/session/session';
 
 interface ImportCorrection {
     scanId: string;
     weightKg?: number;
     localDate?: string;
+}
+
+/** Returns an onError callback that refetches the list when another phone deleted the scan. */
+function createNotFoundHandler(session: Session): (error: Error) => void {
+    return (error) => {
+        if (hasErrorCode(error, 'not_found')) {
+            void session.getAccount().cache.invalidateQuery('scans');
+        }
+    };
 }
 
 export function useStartScan(): UseMutationResult<Scan, Error, void> {
@@ -42,6 +53,7 @@ export function useRetryScan(): UseMutationResult<Scan, Error, string> {
             cache.saveScan(scan);
             return scan;
         },
+        onError: createNotFoundHandler(session),
     });
 }
 
@@ -71,6 +83,7 @@ export function useSetBaseline(): UseMutationResult<void, Error, string> {
             const { data: user } = await http.post<User>(`/scans/${scanId}/baseline`);
             await cache.saveUser(user);
         },
+        onError: createNotFoundHandler(session),
     });
 }
 
@@ -88,5 +101,6 @@ export function useCorrectImport(): UseMutationResult<Scan, Error, ImportCorrect
             cache.saveScan(scan);
             return scan;
         },
+        onError: createNotFoundHandler(session),
     });
 }

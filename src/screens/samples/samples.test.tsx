@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { buildScan } from '@test/factories';
 import { pressButton } from '@test/interactions';
 import { renderApp } from '@test/render-app';
 
@@ -38,6 +39,15 @@ test('exiting from a sample’s scan returns to the account’s own scans', asyn
     await pressButton(/28\.0/);
 
     await pressButton('Exit sample');
+
+    expect(app.getPathname()).toBe('/');
+});
+
+test('an account with scans opens a sample from More', async () => {
+    const app = await renderApp({ url: '/more', scans: [buildScan()] });
+
+    await pressButton('Explore samples');
+    await pressButton(/Maya/);
 
     expect(app.getPathname()).toBe('/');
 });
