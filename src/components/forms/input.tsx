@@ -12,7 +12,6 @@ const styles = StyleSheet.create((theme) => ({
         alignSelf: 'stretch',
         minWidth: 0,
         paddingLeft: theme.space(3.5),
-        paddingRight: theme.space(1),
         paddingVertical: theme.space(3),
         color: theme.colors.text,
         fontFamily: theme.fonts.regular,
@@ -21,6 +20,10 @@ const styles = StyleSheet.create((theme) => ({
         outlineWidth: 0,
         outlineStyle: 'solid',
         variants: {
+            hasSuffix: {
+                true: { paddingRight: theme.space(1) },
+                false: { paddingRight: theme.space(2.5) },
+            },
             isMultiline: {
                 true: { minHeight: theme.space(30), textAlignVertical: 'top' },
                 false: {},
@@ -50,7 +53,10 @@ export function Input({
 }: InputProps): ReactNode {
     const { theme, rt: runtime } = useUnistyles();
     const [isFocused, setIsFocused] = useState(false);
-    styles.useVariants({ isMultiline: props.multiline ?? false });
+    styles.useVariants({
+        hasSuffix: unit !== undefined || trailing !== undefined,
+        isMultiline: props.multiline ?? false,
+    });
     return (
         <InputBox isFocused={isFocused} isInvalid={isInvalid}>
             <TextInput

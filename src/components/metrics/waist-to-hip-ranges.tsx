@@ -18,7 +18,10 @@ import { RANGE_COLORS } from './waist-to-hip-badge';
 
 const RATIO_STEP = 0.01;
 
-const styles = StyleSheet.create((theme) => ({
+/** Above this font scale, the limits take a full line below the range name. */
+const MAXIMUM_INLINE_FONT_SCALE = 1.2;
+
+const styles = StyleSheet.create((theme, runtime) => ({
     header: { flexDirection: 'row', paddingBottom: theme.space(2) },
     row: {
         flexDirection: 'row',
@@ -36,9 +39,16 @@ const styles = StyleSheet.create((theme) => ({
         borderRadius: theme.radius.pill,
         backgroundColor: theme.colors[RANGE_COLORS[range]],
     }),
-    limits: { width: '64%', flexDirection: 'row', alignItems: 'center' },
+    limits: {
+        width: runtime.fontScale > MAXIMUM_INLINE_FONT_SCALE ? '100%' : '64%',
+        flexDirection: 'row',
+        alignItems: 'center',
+    },
     cell: { flex: 1, textAlign: 'right' },
-    otherHeader: { width: '32%', textAlign: 'right' },
+    otherHeader: {
+        width: runtime.fontScale > MAXIMUM_INLINE_FONT_SCALE ? '50%' : '32%',
+        textAlign: 'right',
+    },
 }));
 
 function formatLimits(range: WaistToHipRange, sex: Sex, formatter: Formatter): string {

@@ -41,7 +41,7 @@ const styles = StyleSheet.create((theme, runtime) => ({
         paddingRight: theme.space(3),
         paddingBottom: theme.space(1),
     },
-    title: { flex: 1 },
+    title: { flex: 1, paddingVertical: theme.space(2) },
     content: {
         gap: theme.space(3),
         paddingHorizontal: theme.space(6),

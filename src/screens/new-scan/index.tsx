@@ -61,7 +61,7 @@ export function NewScanScreen(): ReactNode {
                                 {readiness === 'scannerOffline' ? (
                                     <Troubleshooting />
                                 ) : (
-                                    <SpeechToggle />
+                                    <SpeechToggle isReady={readiness === 'ready'} />
                                 )}
                             </>
                         ) : (

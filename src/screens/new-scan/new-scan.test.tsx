@@ -39,6 +39,16 @@ test('cannot start with an empty platform', async () => {
     expect(getStartButton()).toBeDisabled();
 });
 
+test('says to put the phone down only once a scan can start', async () => {
+    const app = await renderPreCheck({ scanner: buildScanner({ weightKg: null }) });
+    expect(screen.queryByText(/Put the phone down/)).toBeNull();
+
+    app.account.scanner = buildScanner();
+    await app.advanceTime(1000);
+
+    expect(screen.getByText(/Put the phone down/)).toBeOnTheScreen();
+});
+
 test('follows the live weight in the units of the user', async () => {
     const app = await renderPreCheck({
         scanner: buildScanner({ weightKg: null }),

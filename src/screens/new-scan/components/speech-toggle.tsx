@@ -20,9 +20,10 @@ const styles = StyleSheet.create((theme) => ({
     label: { flexShrink: 1 },
 }));
 
-export function SpeechToggle(): ReactNode {
+export function SpeechToggle({ isReady }: { isReady: boolean }): ReactNode {
     const { t } = useTranslation('capture');
     const { isSpeechMuted, setSpeechMuted } = usePreferences();
+    const unmutedHintKey = isReady ? 'speech.hint' : 'speech.waitingHint';
     return (
         <Touchable
             role="switch"
@@ -33,7 +34,7 @@ export function SpeechToggle(): ReactNode {
         >
             <Icon icon={isSpeechMuted ? VolumeX : Volume2} color="secondaryText" size={18} />
             <Text variant="caption" color="secondaryText" style={styles.label}>
-                {t(isSpeechMuted ? 'speech.mutedHint' : 'speech.hint')}
+                {t(isSpeechMuted ? 'speech.mutedHint' : unmutedHintKey)}
             </Text>
         </Touchable>
     );

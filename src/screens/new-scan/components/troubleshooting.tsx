@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
-import Bluetooth from 'lucide-react-native/icons/bluetooth';
 import Plug from 'lucide-react-native/icons/plug';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import Router from 'lucide-react-native/icons/router';
+import WifiCog from 'lucide-react-native/icons/wifi-cog';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -28,7 +28,7 @@ export function Troubleshooting(): ReactNode {
                 />
             ))}
             <ListRow
-                icon={Bluetooth}
+                icon={WifiCog}
                 title={t('troubleshooting.wifi.title')}
                 subtitle={t('troubleshooting.wifi.hint')}
                 onPress={() => router.navigate('/setup?step=pair')}

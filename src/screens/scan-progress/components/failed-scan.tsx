@@ -81,22 +81,7 @@ export function FailedScan({ scan, reason, deletion }: FailedScanProps): ReactNo
                     }
                     title={title}
                     message={message}
-                >
-                    {reason === 'scanner_unpaired' && (
-                        <Button
-                            label={t('setUpScanner')}
-                            variant="secondary"
-                            onPress={() => router.navigate('/setup?step=pair')}
-                        />
-                    )}
-                    {reason === 'height_mismatch' && (
-                        <Button
-                            label={t('checkHeight')}
-                            variant="secondary"
-                            onPress={() => router.navigate('/settings/profile')}
-                        />
-                    )}
-                </EmptyState>
+                />
             </ScreenBody>
             <ScreenFooter>
                 <ErrorNotice error={retryScan.error} />
@@ -111,6 +96,20 @@ export function FailedScan({ scan, reason, deletion }: FailedScanProps): ReactNo
                     <Button
                         label={t('importAgain')}
                         onPress={() => router.replace(`/scan/import?failedScanId=${scan.id}`)}
+                    />
+                )}
+                {reason === 'scanner_unpaired' && (
+                    <Button
+                        label={t('setUpScanner')}
+                        variant="secondary"
+                        onPress={() => router.navigate('/setup?step=pair')}
+                    />
+                )}
+                {reason === 'height_mismatch' && (
+                    <Button
+                        label={t('checkHeight')}
+                        variant="secondary"
+                        onPress={() => router.navigate('/settings/profile')}
                     />
                 )}
                 <Button
