@@ -14,6 +14,8 @@ import type { GuideStep } from './steps';
 /** The height that a step's header, text and controls take from the screen. */
 const RESERVED_HEIGHTS = { list: 500, form: 680 };
 const MINIMUM_CROPPED_HEIGHT = 96;
+/** Below this screen height, an illustration would push a form's submit button out of view. */
+const SHORT_SCREEN_HEIGHT = 620;
 /** The band of a scene, in canvas units, that a cropped illustration always shows. */
 const CROPPED_SCENE_HEIGHT = 200;
 
@@ -26,7 +28,7 @@ const styles = StyleSheet.create((theme, runtime) => ({
         backgroundColor: theme.colors.card,
         variants: {
             layout: {
-                text: { flexGrow: 1, minHeight: Math.round(0.36 * runtime.screen.height) },
+                text: { flexGrow: 1, minHeight: Math.round(0.25 * runtime.screen.height) },
                 list: {
                     height: Math.max(
                         MINIMUM_CROPPED_HEIGHT,
@@ -34,6 +36,7 @@ const styles = StyleSheet.create((theme, runtime) => ({
                     ),
                 },
                 form: {
+                    display: runtime.screen.height < SHORT_SCREEN_HEIGHT ? 'none' : 'flex',
                     height: Math.max(
                         MINIMUM_CROPPED_HEIGHT,
                         runtime.screen.height - RESERVED_HEIGHTS.form,

@@ -26,15 +26,21 @@ interface BadgeProps {
     label: string;
     fill?: BadgeFill;
     icon?: LucideIcon;
+    numberOfLines?: number;
 }
 
 /** A small pill that is not interactive. It takes its content's width inside a row. */
-export function Badge({ label, fill = 'control', icon }: BadgeProps): ReactNode {
+export function Badge({ label, fill = 'control', icon, numberOfLines }: BadgeProps): ReactNode {
     const color = fill === 'control' ? 'text' : 'onAccent';
     return (
         <View style={styles.badge(fill)}>
             {icon && <Icon icon={icon} color={color} size={12} strokeWidth={2.5} />}
-            <Text variant="footnoteStrong" color={color} style={styles.label}>
+            <Text
+                variant="footnoteStrong"
+                color={color}
+                numberOfLines={numberOfLines}
+                style={styles.label}
+            >
                 {label}
             </Text>
         </View>

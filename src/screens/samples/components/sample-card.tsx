@@ -29,8 +29,8 @@ const styles = StyleSheet.create((theme) => ({
     figure: {
         width: '38%',
         height: SAMPLE_CARD_HEIGHT,
-        marginTop: -theme.space(4),
-        marginBottom: theme.space(4),
+        marginTop: -theme.space(3),
+        marginBottom: theme.space(3),
     },
     details: { flex: 1, paddingVertical: theme.space(5) },
     highlight: { flexDirection: 'row', marginTop: theme.space(3) },

@@ -7,6 +7,7 @@ import { StyleSheet, useUnistyles } from 'react-native-unistyles';
 
 import { Text } from '@/components/primitives/text';
 import { useAnnouncement } from '@/hooks/use-announcement';
+import { useIsCompactLayout } from '@/hooks/use-is-compact-layout';
 
 import type { Progress } from '../progress';
 import { CLOCK_INTERVAL_MS } from '../use-current-time';
@@ -40,6 +41,7 @@ export function ProgressPanel({ source, progress }: ProgressPanelProps): ReactNo
     const { theme } = useUnistyles();
     const { height: windowHeight } = useWindowDimensions();
     const isMotionReduced = useReducedMotion();
+    const isCompact = useIsCompactLayout();
     const { stage, fraction, remainingSeconds, estimate } = progress;
     const percent = Math.floor(100 * fraction);
 
@@ -100,7 +102,12 @@ export function ProgressPanel({ source, progress }: ProgressPanelProps): ReactNo
                     )}
                 </View>
             </View>
-            <Text role="heading" variant="title" color="onAccent" isCentered>
+            <Text
+                role="heading"
+                variant={isCompact ? 'heading' : 'title'}
+                color="onAccent"
+                isCentered
+            >
                 {title}
             </Text>
             <Text color="onAccent" isCentered>

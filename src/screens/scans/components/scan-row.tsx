@@ -120,7 +120,7 @@ function ReadyRow({ scan, isBaseline }: { scan: ReadyScan; isBaseline: boolean }
                 <View style={styles.badges}>
                     {isBaseline && <Badge label={t('common:baseline')} fill="accent" icon={Flag} />}
                     {scan.tags.slice(0, MAXIMUM_VISIBLE_TAG_COUNT).map((tag) => (
-                        <Badge key={tag} label={tag} />
+                        <Badge key={tag} label={tag} numberOfLines={1} />
                     ))}
                     {hiddenTagCount > 0 && <Badge label={t('row.moreTags', { hiddenTagCount })} />}
                 </View>

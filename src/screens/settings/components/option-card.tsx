@@ -27,6 +27,7 @@ const styles = StyleSheet.create((theme) => ({
         },
     },
     labels: { flex: 1 },
+    indicator: { width: theme.space(7), alignItems: 'center' },
 }));
 
 export function OptionGroup({ label, children }: PropsWithChildren<{ label: string }>): ReactNode {
@@ -76,7 +77,9 @@ export function OptionCard({
                     {description}
                 </Text>
             </View>
-            {isPending ? <Spinner /> : <StatusMark status={isSelected ? 'done' : 'pending'} />}
+            <View style={styles.indicator}>
+                {isPending ? <Spinner /> : <StatusMark status={isSelected ? 'done' : 'pending'} />}
+            </View>
         </Touchable>
     );
 }

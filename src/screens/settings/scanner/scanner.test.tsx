@@ -66,7 +66,7 @@ test('the status is unknown while the phone is offline', async () => {
 
     await app.setOffline(true);
 
-    expect(screen.getByText('Unknown')).toBeOnTheScreen();
+    expect(screen.getByText('Status unknown')).toBeOnTheScreen();
 });
 
 test('offers setup when no scanner is paired', async () => {
