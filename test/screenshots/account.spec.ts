@@ -18,10 +18,7 @@ async function setHealthValue(page: Page, name: string, value: unknown) {
 
 async function captureHealthState(page: Page, statusText: string, name: string) {
     await page.getByText(statusText, { exact: true }).waitFor();
-    await page
-        .getByRole('heading', { name: 'Your data' })
-        .evaluate((heading) => heading.scrollIntoView());
-    await captureState(page, name);
+    await captureState(page, name, page.getByText('Apple Health', { exact: true }));
 }
 
 test('account online and offline', async ({ page }) => {
@@ -77,7 +74,7 @@ test('profile correction', async ({ page }) => {
     await captureState(page, 'profile-confirmation');
 
     await pressButton(page, 'Save and recalculate');
-    await captureState(page, 'profile-saving');
+    await captureState(page, 'profile-saving', page.getByText('Save', { exact: true }));
 });
 
 test('health store connection', async ({ page, account }) => {

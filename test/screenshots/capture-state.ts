@@ -1,5 +1,5 @@
 import { AxeBuilder } from '@axe-core/playwright';
-import { expect, type Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 
 const DEFAULT_VIEWPORT = { width: 390, height: 844 };
 const VIEWPORTS = [{ width: 320, height: 568 }, { width: 430, height: 932 }, DEFAULT_VIEWPORT];
@@ -54,17 +54,23 @@ function enlargeText() {
     return elements.map((element, index) => element.animate(styles[index], { fill: 'forwards' }));
 }
 
-/** Saves the current state in both themes, at each size and with large text, and runs axe on it. */
-export async function captureState(page: Page, name: string) {
+/**
+ * Saves the current state in both themes, at each size and with large text, and runs axe on it.
+ * scrollTarget is scrolled to the top after each layout change.
+ */
+export async function captureState(page: Page, name: string, scrollTarget?: Locator) {
+    const scrollToTarget = () => scrollTarget?.evaluate((element) => element.scrollIntoView());
     for (const colorScheme of ['light', 'dark'] as const) {
         await page.emulateMedia({ colorScheme });
         for (const viewport of VIEWPORTS) {
             await page.setViewportSize(viewport);
+            await scrollToTarget();
             await saveScreenshot(page, name, `${colorScheme}-${viewport.width}`);
         }
         await checkAccessibility(page, `${name} (${colorScheme})`);
     }
     const overrides = await page.evaluateHandle(enlargeText);
+    await scrollToTarget();
     await saveScreenshot(page, name, 'text-200');
     await overrides.evaluate((animations) => animations.forEach((animation) => animation.cancel()));
 }

@@ -71,8 +71,7 @@ test('privacy', async ({ page }) => {
     await expect(page.getByRole('heading', { name: 'Privacy' })).toBeVisible();
     await captureState(page, 'privacy');
 
-    await page.getByText('aren’t deleted with it').scrollIntoViewIfNeeded();
-    await captureState(page, 'privacy-deletion');
+    await captureState(page, 'privacy-deletion', page.getByText('How to delete it'));
 });
 
 test('contact', async ({ page }) => {
@@ -91,7 +90,7 @@ test('contact', async ({ page }) => {
     const json = { code: 'rate_limited', message: 'rate limit exceeded' };
     await page.route(messagesUrl, (route) => route.fulfill({ status: 429, json }));
     await pressButton(page, 'Send message');
-    await captureState(page, 'contact-error');
+    await captureState(page, 'contact-error', page.getByRole('alert').last());
 
     await page.unroute(messagesUrl);
     await pressButton(page, 'Send message');
