@@ -1,5 +1,8 @@
 import type { ReadyScan, Scan } from './types';
 
+/** The time from the end of a capture after which its result is reported as slow. */
+export const SLOW_RESULT_MS = 5 * 60_000;
+
 /** The server sets every metric in the transaction that makes a scan ready. */
 export function isReadyScan(scan: Scan): scan is ReadyScan {
     return scan.state === 'ready';

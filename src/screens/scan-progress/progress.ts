@@ -1,3 +1,4 @@
+import { SLOW_RESULT_MS } from '@/api/scan-state';
 import type { CapturePhase, Scan } from '@/api/types';
 
 const SECOND_MS = 1_000;
@@ -14,9 +15,8 @@ const CAPTURE_STAGES = [
     { stage: 'rotating', durationMs: 20_000, isTimed: true },
 ] as const;
 
-// These three count from the end of the capture, so each covers uploading and processing.
+// These two count from the end of the capture, so each covers uploading and processing.
 const TYPICAL_RESULT_MS = 10_000;
-const SLOW_RESULT_MS = 5 * MINUTE_MS;
 const RESULT_TIMEOUT_MS = 15 * MINUTE_MS;
 
 const MAXIMUM_UNTIMED_FRACTION = 0.95;

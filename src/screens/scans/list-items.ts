@@ -2,7 +2,15 @@ import type { Scan } from '@/api/types';
 import { normalizeTag } from '@/helpers/tags';
 
 export type ListItem =
-    { type: 'month'; key: string; firstDate: string } | { type: 'scan'; key: string; scan: Scan };
+    | { type: 'month'; key: string; firstDate: string }
+    | { type: 'scan'; key: string; scan: Scan; hasSharedDate: boolean };
+
+/** scans is sorted by time, so scans of one date are adjacent. */
+function hasSharedDate(scans: Scan[], index: number): boolean {
+    return [scans[index - 1], scans[index + 1]].some(
+        (neighbor) => neighbor?.localDate === scans[index]?.localDate,
+    );
+}
 
 /**
  * Returns the scans that have selectedTag (all of them for null), each month under its heading.
@@ -10,7 +18,7 @@ export type ListItem =
  */
 export function buildListItems(scans: Scan[], selectedTag: string | null): ListItem[] {
     const itemsByMonth = new Map<string, ListItem[]>();
-    for (const scan of scans) {
+    for (const [index, scan] of scans.entries()) {
         if (selectedTag !== null && !scan.tags.some((tag) => normalizeTag(tag) === selectedTag)) {
             continue;
         }
@@ -18,7 +26,12 @@ export function buildListItems(scans: Scan[], selectedTag: string | null): ListI
         const items = itemsByMonth.get(month) ?? [
             { type: 'month', key: month, firstDate: `${month}-01` },
         ];
-        items.push({ type: 'scan', key: scan.id, scan });
+        items.push({
+            type: 'scan',
+            key: scan.id,
+            scan,
+            hasSharedDate: hasSharedDate(scans, index),
+        });
         itemsByMonth.set(month, items);
     }
     return [...itemsByMonth.values()].flat();

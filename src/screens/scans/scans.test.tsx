@@ -66,6 +66,22 @@ test('a row shows the local date of its capture', async () => {
     expect(getRows()[0]).toHaveTextContent(/Fri, Jun 12/);
 });
 
+test('only scans that share a date show their time', async () => {
+    const instants = ['2026-06-11T06:15:00Z', '2026-06-12T07:30:00Z', '2026-06-12T19:45:00Z'];
+    await renderApp({ scans: instants.map((capturedAt) => buildScan({ capturedAt })) });
+
+    const times = screen.getAllByText(/\d:\d\d/).map((text) => text.props.children.slice(0, 4));
+    expect(times).toEqual(['7:45', '7:30']);
+});
+
+test('a row reports a scan that has been processing for five minutes', async () => {
+    await renderApp({
+        scans: [buildUnfinishedScan({ state: 'processing', phaseElapsedMs: 300_000 })],
+    });
+
+    expect(await screen.findByText('Taking longer than usual')).toBeOnTheScreen();
+});
+
 test('only the baseline has the badge', async () => {
     await renderApp({ scans: buildDailyScans(2, '2026-06-12') });
 

@@ -62,7 +62,11 @@ export function ScanList({ scans, refetchScans }: ScanListProps): ReactNode {
                     {formatDate(item.firstDate, 'monthAndYear')}
                 </Text>
             ) : (
-                <ScanRow scan={item.scan} isBaseline={item.scan.id === baselineScanId} />
+                <ScanRow
+                    scan={item.scan}
+                    isBaseline={item.scan.id === baselineScanId}
+                    isTimeShown={item.hasSharedDate}
+                />
             ),
         [baselineScanId, formatDate],
     );

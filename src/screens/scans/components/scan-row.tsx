@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
-import { isReadyScan } from '@/api/scan-state';
+import { isReadyScan, SLOW_RESULT_MS } from '@/api/scan-state';
 import type { ReadyScan, Scan } from '@/api/types';
 import { ScanImage } from '@/components/body/scan-image';
 import { Spinner } from '@/components/feedback/spinner';
@@ -17,6 +17,7 @@ import { Text } from '@/components/primitives/text';
 import { Touchable } from '@/components/primitives/touchable';
 import { ValueText } from '@/components/primitives/value-text';
 import { useFormatter } from '@/hooks/use-formatter';
+import { useScanProgress } from '@/queries/scan-progress';
 
 const MAXIMUM_VISIBLE_TAG_COUNT = 2;
 
@@ -90,9 +91,13 @@ function RowLayout({
     );
 }
 
-function ReadyRow({ scan, isBaseline }: { scan: ReadyScan; isBaseline: boolean }): ReactNode {
+function ReadyRow({
+    scan,
+    isBaseline,
+    isTimeShown,
+}: ScanRowProps & { scan: ReadyScan }): ReactNode {
     const { t } = useTranslation(['scans', 'common']);
-    const { formatScanValue, getUnit } = useFormatter();
+    const { formatScanValue, formatTime, getUnit } = useFormatter();
     const hiddenTagCount = scan.tags.length - MAXIMUM_VISIBLE_TAG_COUNT;
     return (
         <RowLayout
@@ -116,6 +121,11 @@ function ReadyRow({ scan, isBaseline }: { scan: ReadyScan; isBaseline: boolean }
                 </View>
             }
         >
+            {isTimeShown && (
+                <Text variant="caption" color="secondaryText">
+                    {formatTime(scan.localTime)}
+                </Text>
+            )}
             {(isBaseline || scan.tags.length > 0) && (
                 <View style={styles.badges}>
                     {isBaseline && <Badge label={t('common:baseline')} fill="accent" icon={Flag} />}
@@ -133,6 +143,10 @@ function ReadyRow({ scan, isBaseline }: { scan: ReadyScan; isBaseline: boolean }
 function StatusRow({ scan }: { scan: Scan }): ReactNode {
     const { t } = useTranslation(['scans', 'capture']);
     const { failureReason } = scan;
+    const elapsedMs =
+        useScanProgress(failureReason ? null : scan.id).data?.scan.phaseElapsedMs ?? 0;
+    const stateText =
+        elapsedMs < SLOW_RESULT_MS ? t(`row.states.${scan.state}`) : t('capture:stages.slow.title');
     return (
         <RowLayout
             scan={scan}
@@ -146,9 +160,7 @@ function StatusRow({ scan }: { scan: Scan }): ReactNode {
             }
         >
             <Text variant="captionStrong" color={failureReason ? 'dangerText' : 'accentText'}>
-                {failureReason
-                    ? t(`capture:failures.${failureReason}.title`)
-                    : t(`row.states.${scan.state}`)}
+                {failureReason ? t(`capture:failures.${failureReason}.title`) : stateText}
             </Text>
         </RowLayout>
     );
@@ -157,12 +169,9 @@ function StatusRow({ scan }: { scan: Scan }): ReactNode {
 interface ScanRowProps {
     scan: Scan;
     isBaseline: boolean;
+    isTimeShown: boolean;
 }
 
-export const ScanRow = memo(function ScanRow({ scan, isBaseline }: ScanRowProps): ReactNode {
-    return isReadyScan(scan) ? (
-        <ReadyRow scan={scan} isBaseline={isBaseline} />
-    ) : (
-        <StatusRow scan={scan} />
-    );
+export const ScanRow = memo(function ScanRow({ scan, ...props }: ScanRowProps): ReactNode {
+    return isReadyScan(scan) ? <ReadyRow scan={scan} {...props} /> : <StatusRow scan={scan} />;
 });
