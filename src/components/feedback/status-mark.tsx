@@ -17,7 +17,7 @@ const styles = StyleSheet.create((theme) => ({
         borderRadius: theme.radius.pill,
         variants: {
             status: {
-                pending: { borderWidth: 2, borderColor: theme.colors.border },
+                pending: { borderWidth: 1.5, borderColor: theme.colors.secondaryText },
                 active: {
                     borderWidth: theme.space(2),
                     borderColor: theme.colors.accent,
