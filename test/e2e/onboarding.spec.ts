@@ -29,6 +29,8 @@ test('acceptance check 2: sign-up with a pasted 40-character password lands on S
     await pressButton(page, /Birth date/);
     await page.locator('input[type=date]').fill('1990-06-12');
     await pressButton(page, 'Done');
+    // The date picker is modal, and fill does not wait until a field can take the focus.
+    await expect(page.locator('input[type=date]')).not.toBeAttached();
     await page.getByLabel('Height', { exact: true }).fill('172,5');
     await pressButton(page, 'Create account');
 
