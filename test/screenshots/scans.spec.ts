@@ -29,6 +29,25 @@ test('scans with running and failed rows', async ({ page }) => {
     await captureState(page, 'scans-unfinished');
 });
 
+test('scans that share a date, below a slow one', async ({ page }) => {
+    const slowScan = buildUnfinishedScan({
+        state: 'processing',
+        phaseElapsedMs: 300_000,
+        localDate: '2030-01-08',
+    });
+    await page.route(`${API_URL}/scans/${slowScan.id}`, (route) =>
+        route.fulfill({ json: slowScan }),
+    );
+    await replaceScans(page, ([latestScan, previousScan]) => [
+        slowScan,
+        latestScan,
+        { ...previousScan, localDate: latestScan.localDate, localTime: '06:05' },
+    ]);
+    await logIn(page, DEV_ACCOUNT);
+    await expect(page.getByText('Taking longer than usual')).toBeVisible();
+    await captureState(page, 'scans-same-date-slow');
+});
+
 test('scans with long tags, in imperial units, while recomputing', async ({ page, account }) => {
     await account.api.patch('/me', { data: { units: 'imperial' } });
     const tags = ['after the long summer holidays', 'morning', 'fasted'];
