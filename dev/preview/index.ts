@@ -10,6 +10,7 @@ import { DatePicker } from './date-picker';
 import { device } from './device';
 import { fileCache } from './file-cache';
 import { fileExchange } from './file-exchange';
+import { overrideFontScale } from './font-scale';
 import { healthStore } from './health-store';
 import { PreviewScannerLink } from './scanner-link';
 import { openStorage } from './storage';
@@ -17,6 +18,7 @@ import { ViewerHost } from './viewer-host';
 
 /** Services for the browser preview, which behaves like a phone with no mail app. */
 export function createPreviewServices(): Services {
+    overrideFontScale();
     return {
         httpDefaults: { baseURL: API_URL },
         openStorage,
