@@ -37,6 +37,7 @@ const darkColors = {
     border: '#404040',
     tabBar: '#101010',
     glow: '#262626',
+    backdrop: '#000000a6',
     text: '#ffffff',
     secondaryText: '#a3a3a3',
     primary: '#ffffff',

@@ -51,13 +51,15 @@ const styles = StyleSheet.create((theme, runtime) => ({
 
 // The library's own parts are announced as sliders. The close button serves screen readers.
 function SheetBackdrop(props: BottomSheetBackdropProps): ReactNode {
+    const { colors } = useUnistyles().theme;
     return (
         <BottomSheetBackdrop
             {...props}
             accessible={false}
             appearsOnIndex={0}
             disappearsOnIndex={-1}
-            opacity={0.65}
+            opacity={1}
+            style={[props.style, { backgroundColor: colors.backdrop }]}
         />
     );
 }

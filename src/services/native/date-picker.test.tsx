@@ -41,6 +41,14 @@ test('the Android dialog opens at local midnight of the date', () => {
     );
 });
 
+test('the Android dialog offers dates before 1970', () => {
+    render(<AndroidDatePicker {...props} />);
+
+    expect(DateTimePickerAndroid.open).toHaveBeenCalledWith(
+        expect.objectContaining({ minimumDate: new Date(1900, 0, 1) }),
+    );
+});
+
 test('the Android dialog does not reopen when its callbacks change', () => {
     render(<AndroidDatePicker {...props} />);
 

@@ -9,8 +9,11 @@ import { formatIsoDate } from '@/helpers/dates';
 
 import type { DatePickerProps } from '../services';
 
+/** Without a minimum, the Android dialog moves any earlier selection to 1 January 1970. */
+const ANDROID_MINIMUM_DATE = '1900-01-01';
+
 const styles = StyleSheet.create((theme, runtime) => ({
-    backdrop: { flex: 1, backgroundColor: 'rgba(0, 0, 0, 0.5)' },
+    backdrop: { flex: 1, backgroundColor: theme.colors.backdrop },
     sheet: { backgroundColor: theme.colors.card, paddingBottom: runtime.insets.bottom },
     header: { flexDirection: 'row', alignItems: 'center', paddingLeft: theme.space(5) },
     title: { ...theme.typography.label, flex: 1, color: theme.colors.text },
@@ -74,6 +77,7 @@ export function AndroidDatePicker(props: DatePickerProps): ReactNode {
         DateTimePickerAndroid.open({
             mode: 'date',
             value: parseDate(date),
+            minimumDate: parseDate(ANDROID_MINIMUM_DATE),
             maximumDate: parseDate(maximumDate),
             onValueChange: (_event, value) => {
                 onChange(formatIsoDate(value));
