@@ -2,6 +2,7 @@ import { Buffer } from 'node:buffer';
 
 import { COMMAND_UUID, FakePeripheral, SERVICE_UUID } from './ble-peripheral';
 
+const OPERATION_CANCELLED = 2;
 const DEVICE_CONNECTION_FAILED = 200;
 const DEVICE_NOT_CONNECTED = 205;
 const SERVICE_NOT_FOUND = 302;
@@ -48,11 +49,16 @@ export const bleModule = {
         peripheral.isScanning = false;
     },
     async connectToDevice(id: string) {
+        if (!peripheral.isResponsive) {
+            await new Promise<void>((resolve) => (peripheral.cancelAttempt = resolve));
+            throw new Error(JSON.stringify({ errorCode: OPERATION_CANCELLED }));
+        }
         assertCondition(peripheral.isInRange && id === peripheral.id, DEVICE_CONNECTION_FAILED);
         peripheral.isConnected = true;
         return { id };
     },
     async cancelDeviceConnection(id: string) {
+        peripheral.cancelAttempt?.();
         assertCondition(peripheral.isConnected, DEVICE_NOT_CONNECTED);
         peripheral.dropConnection();
         return { id };

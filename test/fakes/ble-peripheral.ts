@@ -16,6 +16,9 @@ export class FakePeripheral {
     readonly id = 'AA:BB:CC:00:00:01';
     radioState = 'PoweredOn';
     isInRange = true;
+    /** While false, a connection attempt stays pending until cancelAttempt is called. */
+    isResponsive = true;
+    cancelAttempt?: () => void;
     mtu = 185;
 
     scanCount = 0;

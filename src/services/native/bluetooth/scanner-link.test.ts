@@ -66,6 +66,16 @@ describe('scanDevices', () => {
         expect(peripheral.scanCount).toBe(1);
     });
 
+    test('starts without waiting for a pending connection attempt', async () => {
+        peripheral.isResponsive = false;
+        void Promise.allSettled([link.connectDevice(peripheral.id)]);
+        await jest.advanceTimersByTimeAsync(0);
+
+        await startScan();
+
+        expect(peripheral.isScanning).toBe(true);
+    });
+
     test('disconnects first, so that the scanner advertises again', async () => {
         await link.connectDevice(peripheral.id);
 

@@ -23,6 +23,7 @@ function getManager(): BleManager {
 export class BluetoothScannerLink implements ScannerLink {
     /** The latest connection attempt. It resolves with null when the attempt fails. */
     private connection: Promise<Device | null> = Promise.resolve(null);
+    private connectingDeviceId: string | null = null;
 
     async scanDevices(
         onScanner: (scanner: NearbyScanner) => void,
@@ -39,9 +40,7 @@ export class BluetoothScannerLink implements ScannerLink {
     }
 
     async connectDevice(deviceId: string): Promise<void> {
-        const attempt = this.disconnectDevice().then(() =>
-            getManager().connectToDevice(deviceId, CONNECTION_OPTIONS),
-        );
+        const attempt = this.disconnectDevice().then(() => this.openConnection(deviceId));
         this.connection = attempt.catch(() => null);
         try {
             const device = await attempt;
@@ -53,7 +52,7 @@ export class BluetoothScannerLink implements ScannerLink {
 
     async disconnectDevice(): Promise<void> {
         try {
-            const device = await this.getConnectedDevice();
+            const [device] = await Promise.all([this.getConnectedDevice(), this.cancelAttempt()]);
             await device?.cancelConnection();
         } catch (error) {
             throw convertError(error, 'connectionLost');
@@ -80,6 +79,24 @@ export class BluetoothScannerLink implements ScannerLink {
             return await provisionWifi(device, ssid, password);
         } catch (error) {
             throw convertError(error, 'connectionLost');
+        }
+    }
+
+    private async openConnection(deviceId: string): Promise<Device> {
+        this.connectingDeviceId = deviceId;
+        try {
+            return await getManager().connectToDevice(deviceId, CONNECTION_OPTIONS);
+        } finally {
+            this.connectingDeviceId = null;
+        }
+    }
+
+    private async cancelAttempt(): Promise<void> {
+        if (this.connectingDeviceId !== null) {
+            // On iOS, this call rejects when it succeeds. this.connection holds the outcome.
+            await Promise.allSettled([
+                getManager().cancelDeviceConnection(this.connectingDeviceId),
+            ]);
         }
     }
 
