@@ -13,6 +13,7 @@ import { fileExchange } from './file-exchange';
 import { overrideFontScale } from './font-scale';
 import { healthStore } from './health-store';
 import { PreviewScannerLink } from './scanner-link';
+import { screenReader } from './screen-reader';
 import { openStorage } from './storage';
 import { ViewerHost } from './viewer-host';
 
@@ -30,6 +31,7 @@ export function createPreviewServices(): Services {
         healthStore,
         device,
         speech,
+        screenReader,
         mailComposer: {
             isAvailable: async () => false,
             composeSupportMail: () => Promise.reject(new Error('the preview has no mail app')),

@@ -1,11 +1,13 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
+
+import { useServices } from '@/services/context';
 
 /** Has the screen reader speak message when it appears or changes. iOS has no live regions. */
 export function useAnnouncement(message: string | undefined): void {
+    const { screenReader } = useServices();
     useEffect(() => {
         if (message) {
-            AccessibilityInfo.announceForAccessibility(message);
+            screenReader.announceMessage(message);
         }
-    }, [message]);
+    }, [screenReader, message]);
 }

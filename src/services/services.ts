@@ -1,6 +1,6 @@
 import type { CreateAxiosDefaults } from 'axios';
 import type { ComponentType, Ref } from 'react';
-import type { ColorSchemeName } from 'react-native';
+import type { ColorSchemeName, HostInstance } from 'react-native';
 
 import type { FileCache, FileExchange } from './files';
 import type { HealthStore } from './health-store';
@@ -48,6 +48,12 @@ export interface Speech {
     stopSpeech(): Promise<void>;
 }
 
+export interface ScreenReader {
+    /** Speaks message after any announcement in progress. */
+    announceMessage(message: string): void;
+    moveFocus(element: HostInstance): void;
+}
+
 export interface MailComposer {
     isAvailable(): Promise<boolean>;
     /** Opens a prefilled email to the support address. */
@@ -87,6 +93,7 @@ export interface Services {
     healthStore: HealthStore;
     device: Device;
     speech: Speech;
+    screenReader: ScreenReader;
     mailComposer: MailComposer;
     ViewerHost: ComponentType<ViewerHostProps>;
     DatePicker: ComponentType<DatePickerProps>;

@@ -8,6 +8,7 @@ import { Button } from '@/components/buttons/button';
 import { Card } from '@/components/primitives/card';
 import { Icon } from '@/components/primitives/icon';
 import { Text } from '@/components/primitives/text';
+import { useAnnouncement } from '@/hooks/use-announcement';
 
 /** The stage has a fixed height, which larger text would overflow. */
 const MAXIMUM_FONT_SCALE = 1.4;
@@ -31,6 +32,7 @@ interface ViewerErrorProps {
 /** A message card at the center of the stage. */
 export function ViewerError({ icon, title, message, onRetry }: ViewerErrorProps): ReactNode {
     const { t } = useTranslation();
+    useAnnouncement(title);
     return (
         <View style={styles.overlay}>
             <Card role="alert" size="small" style={styles.card}>

@@ -8,6 +8,7 @@ import { FakeFileCache, FakeFileExchange } from './files';
 import { FakeHealthStore } from './health-store';
 import { FakeNetworkMonitor, FakeServerEvents } from './network';
 import { FakeScannerLink } from './scanner-link';
+import { FakeScreenReader } from './screen-reader';
 import { FakeKeyValueStore, FakeTokenStore } from './storage';
 import { createFakeViewerHost, type FakeViewerPage } from './viewer-host';
 
@@ -21,6 +22,7 @@ export interface FakeServices extends Services {
     healthStore: FakeHealthStore;
     device: FakeDevice;
     speech: FakeSpeech;
+    screenReader: FakeScreenReader;
     mailComposer: FakeMailComposer;
     /** One entry for each mounted ViewerHost, in mount order. */
     viewerPages: FakeViewerPage[];
@@ -42,6 +44,7 @@ export function createFakeServices(httpDefaults: Services['httpDefaults']): Fake
         healthStore: new FakeHealthStore(Platform.OS === 'ios' ? 'appleHealth' : 'healthConnect'),
         device: new FakeDevice(),
         speech: new FakeSpeech(),
+        screenReader: new FakeScreenReader(),
         mailComposer: new FakeMailComposer(),
         viewerPages,
         ViewerHost: createFakeViewerHost(viewerPages),

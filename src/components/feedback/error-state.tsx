@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { getErrorMessage } from '@/api/errors';
 import { Button } from '@/components/buttons/button';
 import { IconTile } from '@/components/primitives/icon-tile';
+import { useAnnouncement } from '@/hooks/use-announcement';
 
 import { EmptyState } from './empty-state';
 
@@ -15,6 +16,7 @@ interface ErrorStateProps {
 
 export function ErrorState({ error, onRetry }: ErrorStateProps): ReactNode {
     const { t } = useTranslation();
+    useAnnouncement(t('loadError'));
     return (
         <EmptyState
             illustration={<IconTile icon={CloudAlert} size="large" />}

@@ -63,7 +63,7 @@ export function StatusBanner(): ReactNode {
     return (
         <View style={styles.banner}>
             <Icon icon={isOffline ? WifiOff : FlaskConical} color={color} size={16} />
-            <Text aria-live="polite" variant="captionStrong" color={color} style={styles.message}>
+            <Text variant="captionStrong" color={color} style={styles.message}>
                 {message}
             </Text>
             {sample && (

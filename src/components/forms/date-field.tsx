@@ -48,7 +48,11 @@ export function DateField({
 
     return (
         <FieldFrame label={label} errorMessage={fieldState.error?.message}>
-            <Touchable aria-label={`${label}: ${dateText}`} onPress={openPicker}>
+            <Touchable
+                aria-label={`${label}: ${dateText}`}
+                accessibilityHint={fieldState.error?.message}
+                onPress={openPicker}
+            >
                 <InputBox isFocused={isPickerOpen} isInvalid={fieldState.invalid}>
                     <Text color={field.value ? 'text' : 'secondaryText'} style={styles.value}>
                         {dateText}

@@ -3,7 +3,8 @@ import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { Text } from '@/components/primitives/text';
-import { useAnnouncement } from '@/hooks/use-announcement';
+
+import { FieldError } from './field-error';
 
 const styles = StyleSheet.create((theme) => ({
     field: { gap: theme.space(1.5), marginBottom: theme.space(1) },
@@ -18,18 +19,13 @@ interface FieldFrameProps extends PropsWithChildren {
 
 /** A label above a control, and the control's error or hint below it. */
 export function FieldFrame({ label, hint, errorMessage, children }: FieldFrameProps): ReactNode {
-    useAnnouncement(errorMessage);
     return (
         <View style={styles.field}>
             <Text variant="captionStrong" style={styles.text}>
                 {label}
             </Text>
             {children}
-            {errorMessage !== undefined && (
-                <Text role="alert" variant="caption" color="dangerText" style={styles.text}>
-                    {errorMessage}
-                </Text>
-            )}
+            {errorMessage !== undefined && <FieldError message={errorMessage} />}
             {errorMessage === undefined && hint !== undefined && (
                 <Text variant="caption" color="secondaryText" style={styles.text}>
                     {hint}

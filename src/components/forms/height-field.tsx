@@ -20,13 +20,15 @@ const styles = StyleSheet.create((theme, runtime) => ({
 export function HeightField(): ReactNode {
     const { t } = useTranslation(['common', 'metrics']);
     const { field, fieldState } = useController<ProfileFormInput, 'height'>({ name: 'height' });
-    const { value: height, onChange } = field;
+    const { ref, value: height, onChange } = field;
 
     function renderPart(part: HeightPart, label: string, unit: string): ReactNode {
         return (
             <View style={styles.part}>
                 <Input
+                    ref={part === 'inches' ? undefined : ref}
                     label={label}
+                    accessibilityHint={fieldState.error?.message}
                     unit={unit}
                     value={height[part]}
                     isInvalid={fieldState.invalid}

@@ -30,6 +30,7 @@ export function TextField({ name, hint, nextFieldName, ...inputProps }: TextFiel
             <Input
                 ref={ref}
                 value={value}
+                accessibilityHint={fieldState.error?.message ?? hint}
                 isInvalid={fieldState.invalid}
                 onChangeText={onChange}
                 onBlur={onBlur}

@@ -1,10 +1,10 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { type Text as NativeText, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { Text } from '@/components/primitives/text';
-import { useAnnouncement } from '@/hooks/use-announcement';
+import { useScreenReaderFocus } from '@/hooks/use-screen-reader-focus';
 import { useUnits } from '@/queries/profile';
 
 import { StepIllustration, type StepIllustrationProps } from './step-illustration';
@@ -34,8 +34,8 @@ export function StepContent({ steps, step, layout }: StepContentProps): ReactNod
     const tips = Object.values<string>(
         t(`steps.${step}.tips`, { returnObjects: true, wallDistance }),
     );
-    const title = t(`steps.${step}.title`);
-    useAnnouncement(title);
+    const { targetRef: titleRef, moveFocus } = useScreenReaderFocus<NativeText>();
+    useEffect(moveFocus, [moveFocus, step]);
 
     return (
         <>
@@ -47,8 +47,8 @@ export function StepContent({ steps, step, layout }: StepContentProps): ReactNod
                         stepCount: steps.length,
                     })}
                 </Text>
-                <Text role="heading" variant="title">
-                    {title}
+                <Text ref={titleRef} role="heading" variant="title">
+                    {t(`steps.${step}.title`)}
                 </Text>
                 <Text color="secondaryText">{t(`steps.${step}.message`)}</Text>
             </View>

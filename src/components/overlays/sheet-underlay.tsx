@@ -3,6 +3,9 @@ import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { createStore, useStore } from 'zustand';
 
+import { getLastPressedRef } from '@/components/primitives/touchable';
+import { useServices } from '@/services/context';
+
 const styles = StyleSheet.create({
     underlay: { flex: 1 },
 });
@@ -23,6 +26,18 @@ export function useHiddenUnderlay(isSheetOpen: boolean): void {
 /** Contains the screens. A sheet is not a native window, so the system does not make it modal. */
 export function SheetUnderlay({ children }: PropsWithChildren): ReactNode {
     const isHidden = useStore(openSheetCountStore, (count) => count > 0);
+    const { screenReader } = useServices();
+
+    // After the last sheet closes, the focus returns to the control that opened the first.
+    useEffect(() => {
+        const openerRef = isHidden ? getLastPressedRef() : null;
+        return () => {
+            if (openerRef?.current) {
+                screenReader.moveFocus(openerRef.current);
+            }
+        };
+    }, [isHidden, screenReader]);
+
     return (
         <View
             // A flattened view would reparent the native stack each time isHidden changes.

@@ -8,12 +8,13 @@ import {
 import X from 'lucide-react-native/icons/x';
 import { type PropsWithChildren, type ReactNode, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, View } from 'react-native';
+import { Keyboard, type Text as NativeText, View } from 'react-native';
 import { StyleSheet, useUnistyles } from 'react-native-unistyles';
 
 import { IconButton } from '@/components/buttons/icon-button';
 import { Text } from '@/components/primitives/text';
 import { useAndroidBackButton } from '@/hooks/use-android-back-button';
+import { useScreenReaderFocus } from '@/hooks/use-screen-reader-focus';
 
 import { useHiddenUnderlay } from './sheet-underlay';
 
@@ -93,6 +94,7 @@ export function Sheet({
     const { theme, rt: runtime } = useUnistyles();
     const modalRef = useRef<BottomSheetModal>(null);
     const isPresentedRef = useRef(false);
+    const { targetRef: titleRef, moveFocus } = useScreenReaderFocus<NativeText>();
 
     useEffect(() => {
         if (isOpen) {
@@ -106,6 +108,12 @@ export function Sheet({
 
     useAndroidBackButton(isOpen, onClose);
     useHiddenUnderlay(isOpen);
+
+    function handleSnap(snapIndex: number): void {
+        if (snapIndex >= 0) {
+            moveFocus();
+        }
+    }
 
     function handleDismiss(): void {
         if (isPresentedRef.current) {
@@ -123,7 +131,7 @@ export function Sheet({
             style={hasList && styles.listDialog}
         >
             <View style={styles.header}>
-                <Text role="heading" variant="heading" style={styles.title}>
+                <Text ref={titleRef} role="heading" variant="heading" style={styles.title}>
                     {title}
                 </Text>
                 <IconButton icon={X} label={t('actions.close')} variant="plain" onPress={onClose} />
@@ -147,6 +155,7 @@ export function Sheet({
             snapPoints={hasList ? LIST_SNAP_POINTS : undefined}
             stackBehavior="push"
             topInset={runtime.insets.top + theme.space(4)}
+            onChange={handleSnap}
             onDismiss={handleDismiss}
         >
             {hasList ? dialog : <BottomSheetScrollView>{dialog}</BottomSheetScrollView>}

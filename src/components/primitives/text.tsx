@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
@@ -22,6 +22,7 @@ const MAXIMUM_FONT_SCALES: Partial<Record<TextVariant, number>> = {
 };
 
 interface TextProps extends NativeTextProps {
+    ref?: Ref<NativeText>;
     variant?: TextVariant;
     color?: ColorName;
     isCentered?: boolean;

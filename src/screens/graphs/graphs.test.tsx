@@ -122,6 +122,14 @@ describe('ranges', () => {
 });
 
 describe('selection', () => {
+    test('VoiceOver’s double tap opens the latest scan', async () => {
+        await renderChart();
+
+        fireEvent(getChart(), 'accessibilityTap');
+
+        expect(screen).toHavePathname('/scan/fifth');
+    });
+
     test('a tap shows the value of the nearest scan', async () => {
         await renderChart();
 

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressButton } from '@test/interactions';
+import { pressButton, pressTab } from '@test/interactions';
 import { renderApp } from '@test/render-app';
 
 test.each([
@@ -40,4 +40,13 @@ test('a retry opens the app after storage failed to open', async () => {
     await pressButton('Try again');
 
     expect(screen.getByText('No scans yet')).toBeOnTheScreen();
+});
+
+test('going offline is announced once, however many screens are mounted', async () => {
+    const app = await renderApp();
+    await pressTab('More');
+
+    await app.setOffline(true);
+
+    expect(app.services.screenReader.announcements).toEqual(['You’re offline.']);
 });

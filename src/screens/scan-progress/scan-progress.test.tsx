@@ -32,6 +32,12 @@ test('the seconds count down between polls', async () => {
     expect(screen.getByRole('progressbar')).toHaveTextContent(/^8\s*seconds left$/);
 });
 
+test('a screen reader gets the remaining seconds', async () => {
+    await renderScanProgress({ capturePhase: 'rotating', phaseElapsedMs: 12_000 });
+
+    expect(screen.getByRole('progressbar')).toHaveAccessibilityValue({ text: '8 seconds left' });
+});
+
 test('says "Taking longer than usual" five minutes after the capture', async () => {
     const app = await renderScanProgress({ state: 'processing', phaseElapsedMs: 299_000 });
     expect(screen.queryByText('Taking longer than usual')).toBeNull();

@@ -35,3 +35,11 @@ test.each([
 
     expect(screen).toHavePathname(expectedPathname);
 });
+
+test('the focus moves to the title of the next step', async () => {
+    const app = await renderApp({ url: '/tutorial' });
+
+    await pressButton('Next');
+
+    expect(app.services.screenReader.focusedName).toBe('Wear something tight');
+});

@@ -29,6 +29,7 @@ export function WelcomeScreen(): ReactNode {
                     <Glow />
                     <Image
                         source={contourFigure}
+                        accessible
                         accessibilityLabel={t('welcome.figure')}
                         contentFit="contain"
                         style={StyleSheet.absoluteFillObject}

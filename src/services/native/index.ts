@@ -9,6 +9,7 @@ import { appleHealthStore } from './health/apple-health';
 import { healthConnectStore } from './health/health-connect';
 import { createMailComposer } from './mail-composer';
 import { networkMonitor } from './network-monitor';
+import { screenReader } from './screen-reader';
 import { createServerEvents } from './server-events';
 import { type AppSettings, readReleaseSettings } from './settings';
 import { speech } from './speech';
@@ -28,6 +29,7 @@ export function createNativeServices(settings: AppSettings = readReleaseSettings
         healthStore: isIos ? appleHealthStore : healthConnectStore,
         device,
         speech,
+        screenReader,
         mailComposer: createMailComposer(settings.supportEmail),
         ViewerHost,
         DatePicker: isIos ? IosDatePicker : AndroidDatePicker,

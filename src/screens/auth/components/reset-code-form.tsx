@@ -11,6 +11,7 @@ import { TextField } from '@/components/forms/text-field';
 import { useSubmitHandler } from '@/components/forms/use-submit-handler';
 import { TitledScreen } from '@/components/layout/titled-screen';
 import { newPasswordSchema } from '@/helpers/validation';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { i18n } from '@/locale';
 import { useConfirmPasswordReset } from '@/queries/account';
 
@@ -29,6 +30,8 @@ interface ResetCodeFormProps {
 
 export function ResetCodeForm({ email, onRequestAgain }: ResetCodeFormProps): ReactNode {
     const { t } = useTranslation('auth');
+    const subtitle = t('reset.codeSubtitle', { email });
+    useAnnouncement(subtitle);
     const confirmReset = useConfirmPasswordReset();
     const form = useForm({
         resolver: zodResolver(resetCodeSchema),
@@ -44,7 +47,7 @@ export function ResetCodeForm({ email, onRequestAgain }: ResetCodeFormProps): Re
     );
 
     return (
-        <TitledScreen title={t('reset.codeTitle')} subtitle={t('reset.codeSubtitle', { email })}>
+        <TitledScreen title={t('reset.codeTitle')} subtitle={subtitle}>
             <FormProvider {...form}>
                 <TextField
                     name="code"

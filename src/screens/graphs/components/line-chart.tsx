@@ -95,11 +95,13 @@ export function LineChart({ series, baselinePoint, metric }: LineChartProps): Re
                         })}
                         aria-valuetext={describePoint(sliderIndex)}
                         accessibilityActions={[
-                            { name: 'increment' },
-                            { name: 'decrement' },
+                            { name: 'increment', label: t('chart.nextScan') },
+                            { name: 'decrement', label: t('chart.previousScan') },
                             { name: 'activate', label: t('chart.openScan') },
                         ]}
                         onAccessibilityAction={handleAccessibilityAction}
+                        // VoiceOver's double tap does not send the activate action.
+                        onAccessibilityTap={() => openScan(series[sliderIndex])}
                         onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
                         style={styles.chart}
                     >

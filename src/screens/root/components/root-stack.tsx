@@ -1,9 +1,11 @@
 import { Stack } from 'expo-router';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { type ReactNode, useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import { useSessionMode } from '@/session/hooks';
+import { useAnnouncement } from '@/hooks/use-announcement';
+import { useIsOffline, useSessionMode } from '@/session/hooks';
 
 import { AppearanceProvider } from './appearance-provider';
 
@@ -12,9 +14,12 @@ const VIEWER_SCREEN_OPTIONS = { fullScreenGestureEnabled: false };
 
 /** Routes that are not listed here, such as the samples and the tutorial, open in every mode. */
 export function RootStack(): ReactNode {
+    const { t } = useTranslation();
     const sessionMode = useSessionMode();
     const animation = useReducedMotion() ? 'fade' : 'default';
     useEffect(hideSplashScreen, []);
+    // Every mounted screen has its own StatusBanner, which would repeat the announcement.
+    useAnnouncement(useIsOffline() ? t('offlineAnnouncement') : undefined);
     return (
         <AppearanceProvider>
             <Stack screenOptions={{ headerShown: false, animation }}>

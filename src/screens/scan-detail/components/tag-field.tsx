@@ -7,9 +7,9 @@ import { StyleSheet } from 'react-native-unistyles';
 
 import { Chip } from '@/components/buttons/chip';
 import { IconButton } from '@/components/buttons/icon-button';
+import { FieldError } from '@/components/forms/field-error';
 import { Input } from '@/components/forms/input';
 import { Text } from '@/components/primitives/text';
-import { useAnnouncement } from '@/hooks/use-announcement';
 import { useTagSuggestions } from '@/queries/scan-edits';
 
 import {
@@ -20,6 +20,11 @@ import {
     type TagError,
 } from '../annotation-rules';
 import { SectionHeader } from './section-header';
+
+const TAG_ERROR_KEYS = {
+    tooLong: 'common:validation.tooLong',
+    duplicate: 'tags.duplicate',
+} as const;
 
 const styles = StyleSheet.create((theme) => ({
     chips: { flexDirection: 'row', flexWrap: 'wrap', gap: theme.space(2) },
@@ -41,16 +46,12 @@ export const TagField = memo(function TagField({
     onChange,
     onChangeDraft,
 }: TagFieldProps): ReactNode {
-    const { t } = useTranslation('detail');
+    const { t } = useTranslation(['detail', 'common']);
     const usedTags = useTagSuggestions();
     const [tagError, setTagError] = useState<TagError | null>(null);
 
     const isFull = tags.length >= MAXIMUM_TAG_COUNT;
     const suggestions = isFull ? [] : selectSuggestions(usedTags, tags, draft);
-    const errorMessage = tagError
-        ? t(`tags.${tagError}`, { maximum: MAXIMUM_TAG_LENGTH })
-        : undefined;
-    useAnnouncement(errorMessage);
 
     function changeDraft(text: string): void {
         setTagError(null);
@@ -122,10 +123,10 @@ export const TagField = memo(function TagField({
                     onSubmitEditing={() => addTag(draft)}
                 />
             )}
-            {errorMessage !== undefined && (
-                <Text role="alert" variant="caption" color="dangerText">
-                    {errorMessage}
-                </Text>
+            {tagError && (
+                <FieldError
+                    message={t(TAG_ERROR_KEYS[tagError], { maximum: MAXIMUM_TAG_LENGTH })}
+                />
             )}
         </>
     );

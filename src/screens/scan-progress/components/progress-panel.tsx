@@ -48,6 +48,10 @@ export function ProgressPanel({ source, progress }: ProgressPanelProps): ReactNo
     const textKey = estimate?.kind === 'timeout' ? 'slow' : stage;
     const title = t(`stages.${textKey}.title`);
     const isFileUpload = source === 'import' && stage === 'uploading';
+    const valueText =
+        remainingSeconds === null
+            ? t('percent', { percent })
+            : `${remainingSeconds} ${t('remainingSeconds', { count: remainingSeconds })}`;
     useAnnouncement(title);
 
     return (
@@ -59,6 +63,7 @@ export function ProgressPanel({ source, progress }: ProgressPanelProps): ReactNo
                 aria-valuemin={0}
                 aria-valuemax={100}
                 aria-valuenow={percent}
+                aria-valuetext={valueText}
                 style={styles.indicator}
             >
                 {/* The key starts each stage's arc anew, so that it never runs backward. */}
@@ -78,7 +83,7 @@ export function ProgressPanel({ source, progress }: ProgressPanelProps): ReactNo
                 <View style={styles.value}>
                     {remainingSeconds === null ? (
                         <Text variant="hero" color="onAccent" isTabular maxFontSizeMultiplier={1}>
-                            {t('percent', { percent })}
+                            {valueText}
                         </Text>
                     ) : (
                         <>

@@ -8,6 +8,7 @@ import { Notice } from '@/components/feedback/notice';
 import { Spinner } from '@/components/feedback/spinner';
 import { ListGroup } from '@/components/layout/list-group';
 import { ListRow } from '@/components/layout/list-row';
+import { useAnnouncement } from '@/hooks/use-announcement';
 
 import { type ListedScanner, useScannerSearch } from '../use-scanner-search';
 import { SearchError } from './search-error';
@@ -21,6 +22,7 @@ interface ScannerSearchProps {
 export function ScannerSearch({ onSelect, onRestart }: ScannerSearchProps): ReactNode {
     const { t } = useTranslation('setup');
     const { scanners, hasTimedOut, errorCode } = useScannerSearch();
+    useAnnouncement(scanners.length > 0 ? t('pair.found', { count: scanners.length }) : undefined);
 
     if (errorCode) {
         return <SearchError errorCode={errorCode} onRetry={onRestart} />;

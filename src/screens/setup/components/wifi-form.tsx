@@ -7,6 +7,7 @@ import { PasswordField } from '@/components/forms/password-field';
 import { SubmitButton } from '@/components/forms/submit-button';
 import { TextField } from '@/components/forms/text-field';
 import { useSubmitHandler } from '@/components/forms/use-submit-handler';
+import { useAnnouncement } from '@/hooks/use-announcement';
 
 import { getLinkErrorCode } from '../link-errors';
 import { useProvisioning } from '../use-provisioning';
@@ -25,6 +26,8 @@ interface WifiFormProps {
 export function WifiForm({ form, deviceId, onPaired }: WifiFormProps): ReactNode {
     const { t } = useTranslation('setup');
     const provisionScanner = useProvisioning(deviceId);
+    const { isSubmitting } = form.formState;
+    useAnnouncement(isSubmitting ? t('wifi.joining') : undefined);
 
     const submitForm = useSubmitHandler(form, async (credentials) => {
         try {
@@ -61,7 +64,7 @@ export function WifiForm({ form, deviceId, onPaired }: WifiFormProps): ReactNode
                 returnKeyType="go"
                 onSubmitEditing={submitForm}
             />
-            {form.formState.isSubmitting && <Notice severity="info" message={t('wifi.joining')} />}
+            {isSubmitting && <Notice severity="info" message={t('wifi.joining')} />}
             <SubmitButton label={t('wifi.submit')} onPress={submitForm} />
         </FormProvider>
     );
