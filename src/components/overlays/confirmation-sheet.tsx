@@ -20,6 +20,7 @@ interface ConfirmationSheetProps {
     confirmLabel: string;
     confirmVariant?: 'destructive' | 'primary';
     cancelLabel?: string;
+    /** The action cannot be cancelled once it runs, and its error shows only in this sheet. */
     isPending?: boolean;
     error?: unknown;
     onConfirm(): void;
@@ -40,7 +41,7 @@ export function ConfirmationSheet({
 }: ConfirmationSheetProps): ReactNode {
     const { t } = useTranslation();
     return (
-        <Sheet title={title} isOpen={isOpen} onClose={onClose}>
+        <Sheet title={title} isOpen={isOpen} isLocked={isPending} onClose={onClose}>
             <Text color="secondaryText" style={styles.message}>
                 {message}
             </Text>
@@ -54,6 +55,7 @@ export function ConfirmationSheet({
             <Button
                 label={cancelLabel ?? t('actions.cancel')}
                 variant="secondary"
+                isDisabled={isPending}
                 onPress={onClose}
             />
         </Sheet>

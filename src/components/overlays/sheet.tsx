@@ -6,7 +6,13 @@ import {
     BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
-import { type PropsWithChildren, type ReactNode, useEffect, useRef } from 'react';
+import {
+    type ComponentProps,
+    type PropsWithChildren,
+    type ReactNode,
+    useEffect,
+    useRef,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, type Text as NativeText, View } from 'react-native';
 import { StyleSheet, useUnistyles } from 'react-native-unistyles';
@@ -51,7 +57,7 @@ const styles = StyleSheet.create((theme, runtime) => ({
 }));
 
 // The library's own parts are announced as sliders. The close button serves screen readers.
-function SheetBackdrop(props: BottomSheetBackdropProps): ReactNode {
+function SheetBackdrop(props: ComponentProps<typeof BottomSheetBackdrop>): ReactNode {
     const { colors } = useUnistyles().theme;
     return (
         <BottomSheetBackdrop
@@ -63,6 +69,10 @@ function SheetBackdrop(props: BottomSheetBackdropProps): ReactNode {
             style={[props.style, { backgroundColor: colors.backdrop }]}
         />
     );
+}
+
+function LockedSheetBackdrop(props: BottomSheetBackdropProps): ReactNode {
+    return <SheetBackdrop {...props} pressBehavior="none" />;
 }
 
 function SheetBackground({ style }: BottomSheetBackgroundProps): ReactNode {
@@ -80,6 +90,8 @@ interface SheetProps extends PropsWithChildren {
     onClose(): void;
     /** Gives a fixed height and no padding to children that are their own scrolling list. */
     hasList?: boolean;
+    /** Keeps the user from closing the sheet. */
+    isLocked?: boolean;
 }
 
 /** A bottom sheet that is as tall as its content, and scrolls beyond the screen's height. */
@@ -88,6 +100,7 @@ export function Sheet({
     isOpen,
     onClose,
     hasList = false,
+    isLocked = false,
     children,
 }: SheetProps): ReactNode {
     const { t } = useTranslation();
@@ -106,7 +119,13 @@ export function Sheet({
         isPresentedRef.current = isOpen;
     }, [isOpen]);
 
-    useAndroidBackButton(isOpen, onClose);
+    function requestClose(): void {
+        if (!isLocked) {
+            onClose();
+        }
+    }
+
+    useAndroidBackButton(isOpen, requestClose);
     useHiddenUnderlay(isOpen);
 
     function handleSnap(snapIndex: number): void {
@@ -127,14 +146,20 @@ export function Sheet({
             role="dialog"
             aria-modal
             aria-label={title}
-            onAccessibilityEscape={onClose}
+            onAccessibilityEscape={requestClose}
             style={hasList && styles.listDialog}
         >
             <View style={styles.header}>
                 <Text ref={titleRef} role="heading" variant="heading" style={styles.title}>
                     {title}
                 </Text>
-                <IconButton icon={X} label={t('actions.close')} variant="plain" onPress={onClose} />
+                <IconButton
+                    icon={X}
+                    label={t('actions.close')}
+                    variant="plain"
+                    isDisabled={isLocked}
+                    onPress={onClose}
+                />
             </View>
             {hasList ? children : <View style={styles.content}>{children}</View>}
         </View>
@@ -146,12 +171,13 @@ export function Sheet({
             accessible={false}
             accessibilityRole={null}
             accessibilityLabel={null}
-            backdropComponent={SheetBackdrop}
+            backdropComponent={isLocked ? LockedSheetBackdrop : SheetBackdrop}
             backgroundComponent={SheetBackground}
             handleComponent={SheetHandle}
             // Content panning holds a list at offset 0 while the sheet opens.
             enableContentPanningGesture={!hasList}
             enableDynamicSizing={!hasList}
+            enablePanDownToClose={!isLocked}
             snapPoints={hasList ? LIST_SNAP_POINTS : undefined}
             stackBehavior="push"
             topInset={runtime.insets.top + theme.space(4)}

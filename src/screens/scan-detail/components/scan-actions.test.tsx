@@ -1,7 +1,7 @@
 import { screen, userEvent, within } from '@testing-library/react-native';
 
 import { buildScan } from '@test/factories';
-import { pressButton } from '@test/interactions';
+import { getButton, pressButton } from '@test/interactions';
 import { renderScanDetail } from '@test/render-scan';
 
 const otherScans = [buildScan({ localDate: '2026-02-01' }), buildScan({ localDate: '2026-03-01' })];
@@ -88,6 +88,16 @@ describe('deletion', () => {
         expect(
             screen.getByText('Its model, measurements, note and tags are permanently deleted.'),
         ).toBeOnTheScreen();
+    });
+
+    test.each(['Cancel', 'Close'])('disables %s while it runs', async (buttonName) => {
+        const app = await renderScanDetail();
+        app.api.holdResponses('DELETE /scans/:id');
+
+        await pressButton('Delete scan');
+        await pressButton('Delete');
+
+        expect(getButton(buttonName)).toBeDisabled();
     });
 
     test('shows a failure in the confirmation', async () => {
