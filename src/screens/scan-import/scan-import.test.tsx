@@ -139,6 +139,16 @@ describe('running upload', () => {
         expect(app.getPathname()).toBe('/');
         expect(app.account.scans.size).toBe(0);
     });
+
+    test('can be cancelled offline', async () => {
+        const app = await startUpload();
+        await app.setOffline(true);
+
+        await pressButton('Cancel import');
+        await pressButton('Stop and discard');
+
+        expect(screen.getByText('No scans yet')).toBeOnTheScreen();
+    });
 });
 
 describe('failed upload', () => {

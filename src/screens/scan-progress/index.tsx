@@ -7,10 +7,12 @@ import { ScanNotFound } from '@/components/feedback/scan-not-found';
 import { Skeleton, SkeletonBlock } from '@/components/feedback/skeleton';
 import { NavigationBar } from '@/components/layout/navigation-bar';
 import { Screen, ScreenBody } from '@/components/layout/screen';
+import { useNavigateBack } from '@/hooks/use-navigate-back';
 import { useScanDeletion } from '@/hooks/use-scan-deletion';
 import { useScanImport } from '@/queries/scan-import';
 import { useScanProgress } from '@/queries/scan-progress';
 import { useScan } from '@/queries/scans';
+import { useIsOffline } from '@/session/hooks';
 
 import { FailedScan } from './components/failed-scan';
 import { ProgressLayout } from './components/progress-layout';
@@ -36,6 +38,8 @@ export function ScanProgressScreen(): ReactNode {
     const { data: cachedScan } = useScan(scanId);
     const scan = progressQuery.data === null ? null : (progressQuery.data?.scan ?? cachedScan);
     const deletion = useScanDeletion(scanId);
+    const isOffline = useIsOffline();
+    const navigateBack = useNavigateBack();
     useSpokenCues(scan);
 
     const isImportFinished = upload !== null && scan?.state === 'ready';
@@ -47,8 +51,12 @@ export function ScanProgressScreen(): ReactNode {
 
     function cancelUpload(): void {
         clearImport();
-        // The server may already have the whole file.
-        deletion.deleteScan();
+        if (isOffline) {
+            navigateBack();
+        } else {
+            // The server may already have the whole file.
+            deletion.deleteScan();
+        }
     }
 
     if (upload?.status === 'uploading') {
@@ -61,6 +69,7 @@ export function ScanProgressScreen(): ReactNode {
                 }
                 weightKg={input.weightKg}
                 deletion={{ ...deletion, deleteScan: cancelUpload }}
+                isCancellable
             />
         );
     }
@@ -79,6 +88,7 @@ export function ScanProgressScreen(): ReactNode {
                     }
                     weightKg={scan.weightKg}
                     deletion={deletion}
+                    isCancellable={!isOffline}
                 />
                 {scan.state === 'ready' && !deletion.isDeleting && (
                     <Redirect href={`/scan/${scanId}`} />

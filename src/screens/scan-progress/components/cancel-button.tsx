@@ -4,21 +4,21 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/buttons/button';
 import { ScanDeletionSheet } from '@/components/overlays/scan-deletion-sheet';
 import type { ScanDeletion } from '@/hooks/use-scan-deletion';
-import { useIsOffline } from '@/session/hooks';
 
 import type { ScanSource } from './step-list';
 
 interface CancelButtonProps {
     source: ScanSource;
     deletion: ScanDeletion;
+    isDisabled: boolean;
 }
 
 export const CancelButton = memo(function CancelButton({
     source,
     deletion,
+    isDisabled,
 }: CancelButtonProps): ReactNode {
     const { t } = useTranslation('capture');
-    const isOffline = useIsOffline();
     const [isConfirming, setIsConfirming] = useState(false);
     return (
         <>
@@ -26,7 +26,7 @@ export const CancelButton = memo(function CancelButton({
                 label={t(`sources.${source}.cancel`)}
                 variant="text"
                 size="small"
-                isDisabled={isOffline}
+                isDisabled={isDisabled}
                 onPress={() => setIsConfirming(true)}
             />
             <ScanDeletionSheet

@@ -33,6 +33,7 @@ interface ProgressLayoutProps {
     getProgress(currentTimeMs: number): Progress;
     weightKg: number | null;
     deletion: ScanDeletion;
+    isCancellable: boolean;
 }
 
 /** The screen of a running scan. It advances with the clock and keeps the display on. */
@@ -41,6 +42,7 @@ export function ProgressLayout({
     getProgress,
     weightKg,
     deletion,
+    isCancellable,
 }: ProgressLayoutProps): ReactNode {
     const { t } = useTranslation('capture');
     const { device } = useServices();
@@ -66,7 +68,7 @@ export function ProgressLayout({
                         {t(`estimates.${estimate.kind}`, { count: estimate.count })}
                     </Text>
                 )}
-                <CancelButton source={source} deletion={deletion} />
+                <CancelButton source={source} deletion={deletion} isDisabled={!isCancellable} />
             </View>
         </View>
     );
