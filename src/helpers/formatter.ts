@@ -42,6 +42,8 @@ export interface Formatter {
     formatDate(date: string, style: DateStyle): string;
     /** Formats the day and month, and adds the year unless the date is recent. */
     formatShortDate(date: string): string;
+    /** Formats the day and month, with the weekday if the date is recent and the year if not. */
+    formatScanDate(date: string): string;
     /** Formats an HH:MM time. The server converts time zones, since a phone may not know one. */
     formatTime(time: string): string;
 }
@@ -125,6 +127,10 @@ export function createFormatter(units: Units, languageTag: string): Formatter {
         return formatDate(date, isRecentDate(date) ? 'short' : 'medium');
     }
 
+    function formatScanDate(date: string): string {
+        return formatDate(date, isRecentDate(date) ? 'weekday' : 'medium');
+    }
+
     function formatTime(time: string): string {
         return getDateFormat('time').format(new Date(`2000-01-01T${time}:00Z`));
     }
@@ -142,6 +148,7 @@ export function createFormatter(units: Units, languageTag: string): Formatter {
         formatWeight,
         formatDate,
         formatShortDate,
+        formatScanDate,
         formatTime,
     };
 }

@@ -9,7 +9,6 @@ import { RecomputationNotice } from '@/components/feedback/recomputation-notice'
 import { Skeleton, SkeletonBlock } from '@/components/feedback/skeleton';
 import { LargeTitle } from '@/components/layout/large-title';
 import { Screen, ScreenBody } from '@/components/layout/screen';
-import { isRecentDate } from '@/helpers/dates';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useProfile } from '@/queries/profile';
 import { useBaselineScan, useReadyScans } from '@/queries/scans';
@@ -54,10 +53,7 @@ export function MeasureScreen(): ReactNode {
     );
 
     function getSubtitle({ latestScan: { localDate }, earlierBaselineScan }: History): string {
-        const date = formatter.formatDate(
-            localDate,
-            isRecentDate(localDate) ? 'weekday' : 'medium',
-        );
+        const date = formatter.formatScanDate(localDate);
         if (!earlierBaselineScan) {
             return t('subtitle.latestIsBaseline', { date });
         }

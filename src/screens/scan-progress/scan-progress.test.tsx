@@ -4,23 +4,41 @@ import { getButton, pressButton } from '@test/interactions';
 import { renderApp } from '@test/render-app';
 import { renderScanProgress, SCAN_ID } from '@test/render-scan';
 
-test.each([
-    ['capturing', null, 'Starting', 'Ready'],
-    ['capturing', 'countdown', 'Get into position', 'Ready'],
-    ['capturing', 'weighing', 'Weighing you', 'Ready'],
-    ['capturing', 'rotating', 'Hold still', 'Capturing'],
-    ['uploading', 'uploading', 'Sending your scan', 'Uploading'],
-    ['processing', null, 'Building your model', 'Processing'],
+describe.each([
+    ['capturing', null, 'Scanning', 'Starting', 'Ready'],
+    ['capturing', 'countdown', 'Scanning', 'Get into position', 'Ready'],
+    ['capturing', 'weighing', 'Scanning', 'Weighing you', 'Ready'],
+    ['capturing', 'rotating', 'Scanning', 'Hold still', 'Capturing'],
+    ['uploading', 'uploading', 'Preparing results', 'Sending your scan', 'Uploading'],
+    ['processing', null, 'Preparing results', 'Building your model', 'Processing'],
 ] as const)(
-    'state %s in phase %s shows "%s"',
-    async (state, capturePhase, expectedTitle, expectedStep) => {
-        await renderScanProgress({ state, capturePhase });
+    'state %s in phase %s',
+    (state, capturePhase, expectedHeader, expectedTitle, expectedStep) => {
+        test(`is headed "${expectedHeader}"`, async () => {
+            await renderScanProgress({ state, capturePhase });
 
-        expect(screen.getByRole('progressbar', { name: expectedTitle })).toBeOnTheScreen();
-        expect(screen.getByLabelText(/in progress/)).toHaveTextContent(expectedStep, {
-            exact: false,
+            expect(screen.getByRole('heading', { name: expectedHeader })).toBeOnTheScreen();
         });
-        expect(screen.getByText(/^Your results in about \d+ seconds$/)).toBeOnTheScreen();
+
+        test(`shows "${expectedTitle}"`, async () => {
+            await renderScanProgress({ state, capturePhase });
+
+            expect(screen.getByRole('progressbar', { name: expectedTitle })).toBeOnTheScreen();
+        });
+
+        test(`marks the step "${expectedStep}"`, async () => {
+            await renderScanProgress({ state, capturePhase });
+
+            expect(screen.getByLabelText(/in progress/)).toHaveTextContent(expectedStep, {
+                exact: false,
+            });
+        });
+
+        test('estimates the time to the results', async () => {
+            await renderScanProgress({ state, capturePhase });
+
+            expect(screen.getByText(/^Your results in about \d+ seconds$/)).toBeOnTheScreen();
+        });
     },
 );
 

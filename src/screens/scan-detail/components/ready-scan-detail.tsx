@@ -12,7 +12,6 @@ import { NavigationBar } from '@/components/layout/navigation-bar';
 import { Screen, ScreenBody } from '@/components/layout/screen';
 import { ScanDeletionSheet } from '@/components/overlays/scan-deletion-sheet';
 import { Sheet } from '@/components/overlays/sheet';
-import { getCurrentDate } from '@/helpers/dates';
 import { useFormatter } from '@/hooks/use-formatter';
 import type { ScanDeletion } from '@/hooks/use-scan-deletion';
 import { useSessionMode } from '@/session/hooks';
@@ -37,14 +36,12 @@ interface ReadyScanDetailProps {
 
 export function ReadyScanDetail({ scan, deletion }: ReadyScanDetailProps): ReactNode {
     const { t } = useTranslation('detail');
-    const { formatDate, formatTime } = useFormatter();
+    const { formatScanDate, formatTime } = useFormatter();
     const isEditable = useSessionMode() === 'account';
     const deletionMessage = useDeletionMessage(scan);
     const [openSheet, setOpenSheet] = useState<'menu' | 'deletion' | null>(null);
 
-    const isCurrentYear =
-        formatDate(scan.localDate, 'year') === formatDate(getCurrentDate(), 'year');
-    const title = formatDate(scan.localDate, isCurrentYear ? 'weekday' : 'medium');
+    const title = formatScanDate(scan.localDate);
     const closeSheet = (): void => setOpenSheet(null);
     const actions = (
         <ScanActions scan={scan} onDelete={() => setOpenSheet('deletion')} onDone={closeSheet} />

@@ -9,12 +9,14 @@ import type { ScanDeletion } from '@/hooks/use-scan-deletion';
 import { useServices } from '@/services/context';
 import { useIsOffline } from '@/session/hooks';
 
-import type { Progress } from '../progress';
+import type { Progress, Stage } from '../progress';
 import { useCurrentTimeMs } from '../use-current-time';
 import { CancelButton } from './cancel-button';
 import { ProgressHeader } from './progress-header';
 import { ProgressPanel } from './progress-panel';
 import { type ScanSource, StepList } from './step-list';
+
+const RESULT_STAGES: Stage[] = ['uploading', 'processing', 'done'];
 
 const styles = StyleSheet.create((theme, runtime) => ({
     screen: { flex: 1, paddingBottom: runtime.insets.bottom, backgroundColor: theme.colors.screen },
@@ -48,13 +50,17 @@ export function ProgressLayout({
     const { device } = useServices();
     const isOffline = useIsOffline();
     const progress = getProgress(useCurrentTimeMs());
-    const { estimate } = progress;
+    const { stage, estimate } = progress;
+    const isCaptureOver = source === 'capture' && RESULT_STAGES.includes(stage);
 
     useEffect(() => device.keepScreenAwake(), [device]);
 
     return (
         <View style={styles.screen}>
-            <ProgressHeader title={t(`sources.${source}.title`)} hasSpeech={source === 'capture'} />
+            <ProgressHeader
+                title={t(isCaptureOver ? 'preparingResults' : `sources.${source}.title`)}
+                hasSpeech={source === 'capture'}
+            />
             <ScrollView contentContainerStyle={styles.content} bounces={false} tabIndex={0}>
                 <ProgressPanel source={source} progress={progress} />
                 <View style={styles.details}>

@@ -32,7 +32,7 @@ export function ReminderCard({ dismissButton, ...rowProps }: ReminderCardProps):
     return (
         <View style={styles.card}>
             <View style={styles.link}>
-                <ListRow trailing={null} {...rowProps} />
+                <ListRow trailing={dismissButton ? null : undefined} {...rowProps} />
             </View>
             {dismissButton && <IconButton icon={X} variant="plain" {...dismissButton} />}
         </View>

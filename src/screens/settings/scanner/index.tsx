@@ -25,6 +25,7 @@ const skeleton = (
 
 export function ScannerSettingsScreen(): ReactNode {
     const { t } = useTranslation('setup', { keyPrefix: 'scanner' });
+    const { t: tCapture } = useTranslation('capture');
     const scannerQuery = useLiveScanner();
     const forgetScanner = useForgetScanner();
     const { openSheet, sheetProps } = useConfirmedMutation(forgetScanner);
@@ -43,10 +44,13 @@ export function ScannerSettingsScreen(): ReactNode {
                             illustration={
                                 <ScannerIllustration isPowered={false} screenFraction={0.32} />
                             }
-                            title={t('notPairedTitle')}
+                            title={tCapture('notPaired.title')}
                             message={t('notPairedMessage')}
                         >
-                            <Button label={t('setUp')} onPress={() => router.navigate('/setup')} />
+                            <Button
+                                label={tCapture('setUpScanner')}
+                                onPress={() => router.navigate('/setup')}
+                            />
                         </EmptyState>
                     )
                 }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/buttons/button';
 import { ConfirmationSheet } from '@/components/overlays/confirmation-sheet';
+import { Text } from '@/components/primitives/text';
 import { useHealthStoreName } from '@/hooks/use-health-store-name';
 import { useHealthConnection } from '@/queries/health';
 import { useUser } from '@/queries/profile';
@@ -14,13 +15,18 @@ import { useConfirmedMutation } from '../../use-confirmed-mutation';
 export function HealthDisconnectButton(): ReactNode {
     const { t } = useTranslation('settings', { keyPrefix: 'health' });
     const storeName = useHealthStoreName();
-    const { disconnect } = useHealthConnection();
+    const { status, disconnect } = useHealthConnection();
     const isConnected = useUser().data?.healthConnected;
     const isOffline = useIsOffline();
     const { openSheet, sheetProps } = useConfirmedMutation(disconnect);
 
     return (
         <>
+            {isConnected && status === 'unavailable' && (
+                <Text variant="caption" color="secondaryText">
+                    {t('connectedElsewhere')}
+                </Text>
+            )}
             {isConnected && (
                 <Button
                     label={t('disconnect')}
