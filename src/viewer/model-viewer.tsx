@@ -13,6 +13,7 @@ import type { Scan, Site } from '@/api/types';
 import { Glow } from '@/components/body/glow';
 import { IconButton } from '@/components/buttons/icon-button';
 import { Spinner } from '@/components/feedback/spinner';
+import { useLayoutSize } from '@/hooks/use-layout-size';
 import { useScanFileUri } from '@/queries/scan-files';
 import { useServices } from '@/services/context';
 
@@ -21,7 +22,6 @@ import { FileError, getFailedQueries } from './file-error';
 import { createViewerGesture } from './gestures';
 import type { SitePositions } from './messages';
 import { useCameraActions } from './use-camera-actions';
-import { useLayoutSize } from './use-layout-size';
 import { useViewerPage, type ViewerScene } from './use-viewer-page';
 import { ViewImage } from './view-image';
 import { ViewerError } from './viewer-error';

@@ -4,10 +4,10 @@ import { View } from 'react-native';
 import { Defs, G, Mask, Rect, Svg, Image as SvgImage } from 'react-native-svg';
 import { StyleSheet, useUnistyles } from 'react-native-unistyles';
 
+import { useLayoutSize } from '@/hooks/use-layout-size';
 import { useProfile } from '@/queries/profile';
 
 import { fitTorso, fitTypicalBody, getViewRectangle, type Rectangle } from './framing';
-import { useLayoutSize } from './use-layout-size';
 
 const ALPHA_MASK_STYLE = { maskType: 'alpha' } as const;
 /** The fraction of a stored view's height that is above its floor shadow. */

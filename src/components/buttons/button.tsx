@@ -28,7 +28,6 @@ const styles = StyleSheet.create((theme) => ({
                 large: { minHeight: theme.size.button, paddingHorizontal: theme.space(6) },
                 small: { minHeight: theme.size.touchTarget, paddingHorizontal: theme.space(4) },
             },
-            isDisabled: { true: { opacity: 0.4 }, false: {} },
         },
     },
     label: { flexShrink: 1 },
@@ -62,8 +61,9 @@ export function Button({
     isDisabled = false,
     isPending = false,
 }: ButtonProps): ReactNode {
-    styles.useVariants({ variant, size, isDisabled });
-    const color = CONTENT_COLORS[variant];
+    const disabledVariant = variant === 'text' ? 'text' : 'secondary';
+    styles.useVariants({ variant: isDisabled ? disabledVariant : variant, size });
+    const color = isDisabled ? 'secondaryText' : CONTENT_COLORS[variant];
     return (
         <Touchable
             aria-label={label}

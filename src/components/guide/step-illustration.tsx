@@ -28,7 +28,7 @@ const styles = StyleSheet.create((theme, runtime) => ({
         backgroundColor: theme.colors.card,
         variants: {
             layout: {
-                text: { flexGrow: 1, minHeight: Math.round(0.25 * runtime.screen.height) },
+                text: { flexGrow: 1, minHeight: Math.round(0.3 * runtime.screen.height) },
                 list: {
                     height: Math.max(
                         MINIMUM_CROPPED_HEIGHT,

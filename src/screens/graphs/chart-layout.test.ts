@@ -14,12 +14,14 @@ function createLayout({
     baselineValue,
     metric = 'weight',
     width = 338,
+    fontScale = 1,
 }) {
     return createChartLayout({
         series: values.map((value, index) => createPoint(dayIndices[index], value)),
         baselinePoint: baselineValue && createPoint(-400, baselineValue),
         metric,
         width,
+        fontScale,
     });
 }
 
@@ -34,6 +36,16 @@ describe('time axis', () => {
         });
 
         expect(points.map(({ x }) => Math.round(x))).toEqual([30, 31, 130]);
+    });
+
+    test('large text leaves room for fewer labels', () => {
+        const { timeTicks } = createLayout({ dayIndices: [0, 270], fontScale: 2 });
+
+        expect(timeTicks.map(({ date }) => date)).toEqual([
+            '2026-03-01',
+            '2026-06-01',
+            '2026-09-01',
+        ]);
     });
 
     test.each([

@@ -12,6 +12,8 @@ export const PLOT_LEFT = 20;
 const VALUE_AXIS_WIDTH = 40;
 /** Keeps a marker on an outermost point inside the drawing. */
 const PLOT_PADDING = 10;
+/** Larger axis labels would leave too little room for the line. */
+const MAXIMUM_LABEL_SCALE = 1.4;
 const VALUE_TICK_COUNT = 4;
 /** The axis extends to a distant baseline only while the line keeps this much of its height. */
 const MINIMUM_LINE_HEIGHT_FRACTION = 0.2;
@@ -22,6 +24,7 @@ type BaselinePosition = 'inside' | 'above' | 'below';
 /** The positions of everything in a chart, in points from its top left corner. */
 export interface ChartLayout {
     width: number;
+    labelScale: number;
     plotRight: number;
     points: ChartPoint[];
     valueTicks: { value: number; y: number }[];
@@ -34,6 +37,7 @@ interface ChartLayoutOptions {
     baselinePoint: SeriesPoint | undefined;
     metric: MetricKey;
     width: number;
+    fontScale: number;
 }
 
 function getAxisValues({ series, baselinePoint, metric }: ChartLayoutOptions): number[] {
@@ -57,10 +61,11 @@ function getBaselinePosition(y: number): BaselinePosition {
 
 /** Returns null if series is empty or width has no room for a plot, as before the first layout. */
 export function createChartLayout(options: ChartLayoutOptions): ChartLayout | null {
-    const { series, baselinePoint, metric, width } = options;
+    const { series, baselinePoint, metric, width, fontScale } = options;
+    const labelScale = Math.min(fontScale, MAXIMUM_LABEL_SCALE);
     const firstPoint = series.at(0);
     const lastPoint = series.at(-1);
-    const plotRight = width - VALUE_AXIS_WIDTH;
+    const plotRight = width - VALUE_AXIS_WIDTH * labelScale;
     const timeAxisWidth = plotRight - PLOT_LEFT - 2 * PLOT_PADDING;
     if (!firstPoint || !lastPoint || timeAxisWidth <= 0) {
         return null;
@@ -71,9 +76,10 @@ export function createChartLayout(options: ChartLayoutOptions): ChartLayout | nu
         PLOT_BOTTOM - PLOT_PADDING,
         PLOT_PADDING,
     ]).nice(VALUE_TICK_COUNT);
-    const timeTicks = getTimeTicks(firstPoint, lastPoint, timeAxisWidth);
+    const timeTicks = getTimeTicks(firstPoint, lastPoint, timeAxisWidth / labelScale);
     return {
         width,
+        labelScale,
         plotRight,
         points: series.map((point) => ({ ...point, x: getX(point.timeMs), y: getY(point.value) })),
         valueTicks: getY.ticks(VALUE_TICK_COUNT).map((value) => ({ value, y: getY(value) })),

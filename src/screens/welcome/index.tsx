@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import contourFigure from '@assets/figures/female-contours.webp';
+import { FloorDisc } from '@/components/body/floor-disc';
 import { Glow } from '@/components/body/glow';
 import { Button } from '@/components/buttons/button';
 import { Notice } from '@/components/feedback/notice';
@@ -27,6 +28,7 @@ export function WelcomeScreen(): ReactNode {
             <ScreenBody>
                 <View style={styles.figure}>
                     <Glow />
+                    <FloorDisc image="figure" />
                     <Image
                         source={contourFigure}
                         accessible

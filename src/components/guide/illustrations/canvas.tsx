@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { Circle, Defs, LinearGradient, RadialGradient, Stop, Svg } from 'react-native-svg';
 import { StyleSheet, useUnistyles } from 'react-native-unistyles';
 
+import { useLayoutSize } from '@/hooks/use-layout-size';
 import type { ColorName } from '@/theme/tokens';
 
 const styles = StyleSheet.create({
@@ -12,6 +13,12 @@ const styles = StyleSheet.create({
 type GradientName = 'shell' | 'shadow' | 'halo' | 'beam' | 'lamplight' | 'floor';
 
 const GradientPrefixContext = createContext('');
+const PointsPerUnitContext = createContext(0);
+
+/** Returns the enclosing Canvas's scale, which is 0 until its first layout. */
+export function usePointsPerUnit(): number {
+    return use(PointsPerUnitContext);
+}
 
 /** Returns the theme's colors and the enclosing Canvas's gradients, as fill or stroke values. */
 export function usePaints(): Record<ColorName | GradientName, string> {
@@ -40,9 +47,11 @@ interface CanvasProps extends PropsWithChildren {
 export function Canvas({ visibleHeight = 360, children }: CanvasProps): ReactNode {
     const { colors } = useUnistyles().theme;
     const prefix = useId();
+    const { size, handleLayout } = useLayoutSize();
+    const pointsPerUnit = Math.min(size.width / 360, size.height / visibleHeight);
     const viewBox = `0 ${(360 - visibleHeight) / 2} 360 ${visibleHeight}`;
     return (
-        <View aria-hidden style={styles.fill}>
+        <View aria-hidden onLayout={handleLayout} style={styles.fill}>
             <Svg
                 width="100%"
                 height="100%"
@@ -84,7 +93,9 @@ export function Canvas({ visibleHeight = 360, children }: CanvasProps): ReactNod
                     </RadialGradient>
                 </Defs>
                 <Circle cx={180} cy={180} r={180} fill={`url(#${prefix}glow)`} />
-                <GradientPrefixContext value={prefix}>{children}</GradientPrefixContext>
+                <GradientPrefixContext value={prefix}>
+                    <PointsPerUnitContext value={pointsPerUnit}>{children}</PointsPerUnitContext>
+                </GradientPrefixContext>
             </Svg>
         </View>
     );

@@ -64,8 +64,9 @@ export function PlaceScene(): ReactNode {
                 stroke={paints.accentText}
                 strokeWidth={2.5}
             />
-            <Rect x={89} y={301} width={64} height={32} rx={16} fill={paints.accent} />
-            <Label x={121} y={317} text={t(`wallDistance.${units}`)} fill={paints.onAccent} />
+            <Label x={121} y={317} text={t(`wallDistance.${units}`)} fill={paints.onAccent}>
+                <Rect x={-32} y={-16} width={64} height={32} rx={16} fill={paints.accent} />
+            </Label>
             <Callout tipNumber={1} x={108} y={186} target={{ x: 48, y: 186 }} />
             <Callout tipNumber={2} x={266} y={326} target={{ x: 266, y: 290 }} />
             <Callout tipNumber={3} x={254} y={62} target={{ x: 291, y: 99 }} />

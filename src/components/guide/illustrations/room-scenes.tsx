@@ -56,11 +56,10 @@ export function ProcessScene(): ReactNode {
                 <Path d="M78 300c-26 24 26 44 86 44 40 0 74-8 88-22M240 322l13-2-1 13" />
                 <Path d="M305 64a13 13 0 0 1 18 0M297 55a25 25 0 0 1 34 0" />
             </G>
-            <G transform="translate(58 64)">
+            <Label x={58} y={64} text={t('captureDuration')} fill={paints.text}>
                 <Circle r={32} stroke={paints.border} strokeWidth={6} />
                 <Path d="M0-32A32 32 0 1 1-32 0" stroke={paints.accentControl} strokeWidth={6} />
-                <Label x={0} y={0} text={t('captureDuration')} fill={paints.text} />
-            </G>
+            </Label>
             <Callout tipNumber={1} x={70} y={238} target={{ x: 124, y: 284 }} />
             <Callout tipNumber={2} x={32} y={314} target={{ x: 62, y: 314 }} />
             <Callout tipNumber={3} x={254} y={52} target={{ x: 286, y: 52 }} />

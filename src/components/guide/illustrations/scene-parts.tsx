@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { Circle, G, Image, Line, Rect, Text } from 'react-native-svg';
 import { useUnistyles } from 'react-native-unistyles';
 
@@ -12,7 +12,7 @@ import maleFront from '@assets/figures/male.webp';
 import femaleSide from '@assets/figures/female-side.webp';
 import maleSide from '@assets/figures/male-side.webp';
 
-import { usePaints } from './canvas';
+import { usePaints, usePointsPerUnit } from './canvas';
 
 const FIGURE_SOURCES = {
     front: { female: femaleFront, male: maleFront },
@@ -20,6 +20,7 @@ const FIGURE_SOURCES = {
     threeQuarter: { female: femaleThreeQuarter, male: maleThreeQuarter },
     clothing: { female: femaleClothing, male: maleClothing },
 };
+const LABEL_FONT_SIZE = 16;
 const FIGURE_ASPECT_RATIO = 2 / 3;
 /** The position of the soles in a figure, as a fraction of its height. */
 const SOLE_FRACTION = 0.96;
@@ -55,20 +56,29 @@ export function Floor({ y }: Pick<Point, 'y'>): ReactNode {
     return <Rect x={-180} y={y} width={720} height={200} fill={paints.floor} />;
 }
 
-/** Text centered on x, y. */
-export function Label({ x, y, text, fill }: Point & { text: string; fill: string }): ReactNode {
+interface LabelProps extends Point, PropsWithChildren {
+    text: string;
+    fill: string;
+}
+
+/** Text at x, y over children, which are centered on 0, 0. On a small Canvas, both are enlarged. */
+export function Label({ x, y, text, fill, children }: LabelProps): ReactNode {
     const { theme } = useUnistyles();
+    const sizePoints = LABEL_FONT_SIZE * usePointsPerUnit();
+    const scale = sizePoints > 0 ? Math.max(1, theme.typography.footnote.fontSize / sizePoints) : 1;
     return (
-        <Text
-            x={x}
-            y={y + 5.5}
-            fill={fill}
-            fontFamily={theme.fonts.bold}
-            fontSize={16}
-            textAnchor="middle"
-        >
-            {text}
-        </Text>
+        <G transform={`translate(${x} ${y}) scale(${scale})`}>
+            {children}
+            <Text
+                y={5.5}
+                fill={fill}
+                fontFamily={theme.fonts.bold}
+                fontSize={LABEL_FONT_SIZE}
+                textAnchor="middle"
+            >
+                {text}
+            </Text>
+        </G>
     );
 }
 
@@ -91,8 +101,9 @@ export function Callout({ tipNumber, x, y, target }: CalloutProps): ReactNode {
                 strokeWidth={1.5}
             />
             <Circle cx={target.x} cy={target.y} r={3} fill={paints.accentText} />
-            <Circle cx={x} cy={y} r={13} fill={paints.accent} />
-            <Label x={x} y={y} text={String(tipNumber)} fill={paints.onAccent} />
+            <Label x={x} y={y} text={String(tipNumber)} fill={paints.onAccent}>
+                <Circle r={13} fill={paints.accent} />
+            </Label>
         </G>
     );
 }

@@ -20,7 +20,11 @@ export function ChartAxes({ layout, metric }: ChartAxesProps): ReactNode {
     const formatter = useFormatter();
     const { fontFamily, fontSize } = typography.footnote;
     return (
-        <G fill={colors.secondaryText} fontFamily={fontFamily} fontSize={fontSize}>
+        <G
+            fill={colors.secondaryText}
+            fontFamily={fontFamily}
+            fontSize={fontSize * layout.labelScale}
+        >
             {layout.valueTicks.map(({ value, y }) => (
                 <Fragment key={value}>
                     <Line
@@ -30,7 +34,11 @@ export function ChartAxes({ layout, metric }: ChartAxesProps): ReactNode {
                         y2={y}
                         stroke={colors.control}
                     />
-                    <SvgText x={layout.width} y={y + LABEL_OFFSET} textAnchor="end">
+                    <SvgText
+                        x={layout.width}
+                        y={y + LABEL_OFFSET * layout.labelScale}
+                        textAnchor="end"
+                    >
                         {formatter.formatValue(value, metric)}
                     </SvgText>
                 </Fragment>

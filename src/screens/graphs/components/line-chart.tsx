@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type AccessibilityActionEvent, View } from 'react-native';
+import { type AccessibilityActionEvent, useWindowDimensions, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { StyleSheet } from 'react-native-unistyles';
 
@@ -38,12 +38,13 @@ interface LineChartProps {
 export function LineChart({ series, baselinePoint, metric }: LineChartProps): ReactNode {
     const { t } = useTranslation(['graphs', 'metrics']);
     const formatter = useFormatter();
+    const { fontScale } = useWindowDimensions();
     const [width, setWidth] = useState(0);
     const [selectedScanId, setSelectedScanId] = useState<string>();
 
     const layout = useMemo(
-        () => createChartLayout({ series, baselinePoint, metric, width }),
-        [series, baselinePoint, metric, width],
+        () => createChartLayout({ series, baselinePoint, metric, width, fontScale }),
+        [series, baselinePoint, metric, width, fontScale],
     );
     const gesture = useMemo(
         () =>

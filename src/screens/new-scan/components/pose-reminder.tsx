@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { Figure } from '@/components/body/figure';
+import { FloorDisc } from '@/components/body/floor-disc';
 import { Card } from '@/components/primitives/card';
 import { Text } from '@/components/primitives/text';
 import { useProfile } from '@/queries/profile';
@@ -28,6 +29,7 @@ export function PoseReminder(): ReactNode {
     return (
         <Card style={styles.card}>
             <View aria-hidden style={styles.figure}>
+                <FloorDisc image="figure" />
                 <Figure sex={profile?.sex} />
             </View>
             <View style={styles.reminders}>

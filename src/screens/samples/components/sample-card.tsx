@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import type { ReadyScan, SampleProfile } from '@/api/types';
+import { FloorDisc } from '@/components/body/floor-disc';
 import { ScanImage } from '@/components/body/scan-image';
 import { Badge } from '@/components/primitives/badge';
 import { Icon } from '@/components/primitives/icon';
@@ -81,6 +82,7 @@ export function SampleCard({ sample, onPress }: SampleCardProps): ReactNode {
     return (
         <Touchable onPress={onPress} style={styles.card}>
             <View style={styles.figure}>
+                <FloorDisc image="storedView" />
                 {latestScan && <ScanImage scan={latestScan} name="front.webp" />}
             </View>
             <View style={styles.details}>

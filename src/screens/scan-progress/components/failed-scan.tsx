@@ -10,6 +10,8 @@ import Weight from 'lucide-react-native/icons/weight';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
 
 import { isImportedScan } from '@/api/scan-state';
 import type { FailureReason, Scan } from '@/api/types';
@@ -18,7 +20,7 @@ import { Button } from '@/components/buttons/button';
 import { EmptyState } from '@/components/feedback/empty-state';
 import { ErrorNotice } from '@/components/feedback/error-notice';
 import { NavigationBar } from '@/components/layout/navigation-bar';
-import { Screen, ScreenBody, ScreenFooter } from '@/components/layout/screen';
+import { Screen, ScreenBody } from '@/components/layout/screen';
 import { ScanDeletionSheet } from '@/components/overlays/scan-deletion-sheet';
 import { IconTile } from '@/components/primitives/icon-tile';
 import { describeFailure } from '@/helpers/failures';
@@ -26,6 +28,10 @@ import { useAnnouncement } from '@/hooks/use-announcement';
 import type { ScanDeletion } from '@/hooks/use-scan-deletion';
 import { useRetryScan } from '@/queries/scan-actions';
 import { useIsOffline } from '@/session/hooks';
+
+const styles = StyleSheet.create((theme) => ({
+    actions: { gap: theme.space(2) },
+}));
 
 /** A failure with no icon shows a body in the correct pose. */
 const FAILURE_ICONS: Record<FailureReason, LucideIcon | null> = {
@@ -82,44 +88,44 @@ export function FailedScan({ scan, reason, deletion }: FailedScanProps): ReactNo
                     title={title}
                     message={message}
                 />
-            </ScreenBody>
-            <ScreenFooter>
-                <ErrorNotice error={retryScan.error} />
-                {isRetryable ? (
+                <View style={styles.actions}>
+                    <ErrorNotice error={retryScan.error} />
+                    {isRetryable ? (
+                        <Button
+                            label={t('common:actions.retry')}
+                            isDisabled={isOffline}
+                            isPending={retryScan.isPending}
+                            onPress={() => retryScan.mutate(scan.id)}
+                        />
+                    ) : (
+                        <Button
+                            label={t('importAgain')}
+                            onPress={() => router.replace(`/scan/import?failedScanId=${scan.id}`)}
+                        />
+                    )}
+                    {reason === 'scanner_unpaired' && (
+                        <Button
+                            label={t('setUpScanner')}
+                            variant="secondary"
+                            onPress={() => router.navigate('/setup?step=pair')}
+                        />
+                    )}
+                    {reason === 'height_mismatch' && (
+                        <Button
+                            label={t('checkHeight')}
+                            variant="secondary"
+                            onPress={() => router.navigate('/settings/profile')}
+                        />
+                    )}
                     <Button
-                        label={t('common:actions.retry')}
+                        label={t('detail:actions.delete')}
+                        variant="text"
+                        size="small"
                         isDisabled={isOffline}
-                        isPending={retryScan.isPending}
-                        onPress={() => retryScan.mutate(scan.id)}
+                        onPress={() => setIsConfirming(true)}
                     />
-                ) : (
-                    <Button
-                        label={t('importAgain')}
-                        onPress={() => router.replace(`/scan/import?failedScanId=${scan.id}`)}
-                    />
-                )}
-                {reason === 'scanner_unpaired' && (
-                    <Button
-                        label={t('setUpScanner')}
-                        variant="secondary"
-                        onPress={() => router.navigate('/setup?step=pair')}
-                    />
-                )}
-                {reason === 'height_mismatch' && (
-                    <Button
-                        label={t('checkHeight')}
-                        variant="secondary"
-                        onPress={() => router.navigate('/settings/profile')}
-                    />
-                )}
-                <Button
-                    label={t('detail:actions.delete')}
-                    variant="text"
-                    size="small"
-                    isDisabled={isOffline}
-                    onPress={() => setIsConfirming(true)}
-                />
-            </ScreenFooter>
+                </View>
+            </ScreenBody>
             <ScanDeletionSheet
                 deletion={deletion}
                 isOpen={isConfirming}

@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import type { LayoutChangeEvent } from 'react-native';
+import type { LayoutChangeEvent, LayoutRectangle } from 'react-native';
 
-import type { Size } from './framing';
+type Size = Pick<LayoutRectangle, 'width' | 'height'>;
 
 interface LayoutSize {
     /** 0 by 0 until the first layout. */
