@@ -16,20 +16,25 @@ const styles = StyleSheet.create((theme) => ({
         paddingHorizontal: theme.space(4),
         borderRadius: theme.radius.pill,
         variants: {
-            isSelected: {
-                true: { backgroundColor: theme.colors.primary },
-                false: { backgroundColor: theme.colors.card },
+            appearance: {
+                filled: { backgroundColor: theme.colors.card },
+                selected: { backgroundColor: theme.colors.primary },
+                outlined: {
+                    borderWidth: 1,
+                    borderStyle: 'dashed',
+                    borderColor: theme.colors.border,
+                },
             },
         },
     },
-    outlined: {
-        borderWidth: 1,
-        borderStyle: 'dashed',
-        borderColor: theme.colors.border,
-        backgroundColor: 'transparent',
-    },
     label: { flexShrink: 1 },
 }));
+
+const CONTENT_COLORS = {
+    filled: 'text',
+    selected: 'onPrimary',
+    outlined: 'secondaryText',
+} as const;
 
 interface ChipProps {
     label: string;
@@ -50,16 +55,17 @@ export function Chip({
     accessibleLabel = label,
     trailingIcon,
 }: ChipProps): ReactNode {
-    styles.useVariants({ isSelected: isSelected ?? false });
-    const unselectedColor = isOutlined ? 'secondaryText' : 'text';
-    const color = isSelected ? 'onPrimary' : unselectedColor;
+    const unselectedAppearance = isOutlined ? 'outlined' : 'filled';
+    const appearance = isSelected ? 'selected' : unselectedAppearance;
+    styles.useVariants({ appearance });
+    const color = CONTENT_COLORS[appearance];
     return (
         <Touchable
             role={isSelected === undefined ? 'button' : 'radio'}
             aria-checked={isSelected}
             aria-label={accessibleLabel}
             onPress={() => onPress()}
-            style={[styles.chip, isOutlined && styles.outlined]}
+            style={styles.chip}
         >
             <Text variant="captionStrong" color={color} numberOfLines={1} style={styles.label}>
                 {label}

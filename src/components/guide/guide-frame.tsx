@@ -12,14 +12,24 @@ import { useNavigateBack } from '@/hooks/use-navigate-back';
 
 const styles = StyleSheet.create((theme) => ({
     progress: { flexDirection: 'row', justifyContent: 'center', gap: theme.space(1.5) },
-    segment: (isReached: boolean) => ({
+    segment: {
         flex: 1,
         maxWidth: theme.space(8),
         height: theme.space(1),
         borderRadius: theme.radius.pill,
-        backgroundColor: isReached ? theme.colors.accentText : theme.colors.border,
-    }),
+        variants: {
+            isReached: {
+                true: { backgroundColor: theme.colors.accentText },
+                false: { backgroundColor: theme.colors.border },
+            },
+        },
+    },
 }));
+
+function ProgressSegment({ isReached }: { isReached: boolean }): ReactNode {
+    styles.useVariants({ isReached });
+    return <View style={styles.segment} />;
+}
 
 interface GuideFrameProps<Step> extends PropsWithChildren {
     steps: readonly Step[];
@@ -58,7 +68,7 @@ export function GuideFrame<Step extends string>({
             >
                 <View style={styles.progress}>
                     {steps.map((name, index) => (
-                        <View key={name} style={styles.segment(index <= stepIndex)} />
+                        <ProgressSegment key={name} isReached={index <= stepIndex} />
                     ))}
                 </View>
             </NavigationBar>

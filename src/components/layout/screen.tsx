@@ -10,12 +10,12 @@ const KEYBOARD_OFFSET = 56;
 const SCROLL_CONTAINER_STYLE = { flexGrow: 1 };
 
 const styles = StyleSheet.create((theme, runtime) => ({
-    screen: (isTab: boolean) => ({
+    screen: {
         flex: 1,
         paddingTop: runtime.insets.top,
-        paddingBottom: isTab ? 0 : runtime.insets.bottom,
         backgroundColor: theme.colors.screen,
-    }),
+        variants: { isTab: { true: {}, false: { paddingBottom: runtime.insets.bottom } } },
+    },
     body: {
         flexGrow: 1,
         gap: theme.space(3),
@@ -37,8 +37,9 @@ interface ScreenProps extends PropsWithChildren {
 
 /** The root of a screen: background, safe areas and the status banner. */
 export function Screen({ isTab = false, children }: ScreenProps): ReactNode {
+    styles.useVariants({ isTab });
     return (
-        <View style={styles.screen(isTab)}>
+        <View style={styles.screen}>
             <StatusBanner />
             {children}
         </View>

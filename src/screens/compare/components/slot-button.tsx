@@ -14,18 +14,31 @@ import type { ScanPair, Slot } from '../selection';
 import { SlotBadge } from './slot-badge';
 
 const styles = StyleSheet.create((theme) => ({
-    button: (isCompact: boolean) => ({
+    button: {
         flexGrow: 1,
         flexDirection: 'row',
         alignItems: 'center',
         minWidth: '48%',
         minHeight: theme.size.touchTarget,
         paddingLeft: theme.space(2),
-        paddingRight: theme.space(isCompact ? 1 : 2),
         borderRadius: theme.radius.pill,
         backgroundColor: theme.colors.card,
-    }),
-    label: (isCompact: boolean) => ({ flexGrow: 1, paddingLeft: theme.space(isCompact ? 1 : 2) }),
+        variants: {
+            isCompact: {
+                true: { paddingRight: theme.space(1) },
+                false: { paddingRight: theme.space(2) },
+            },
+        },
+    },
+    label: {
+        flexGrow: 1,
+        variants: {
+            isCompact: {
+                true: { paddingLeft: theme.space(1) },
+                false: { paddingLeft: theme.space(2) },
+            },
+        },
+    },
 }));
 
 interface SlotButtonProps {
@@ -38,19 +51,16 @@ export function SlotButton({ slot, pair, onPress }: SlotButtonProps): ReactNode 
     const { t } = useTranslation('compare');
     const formatter = useFormatter();
     const isCompact = useIsCompactLayout();
+    styles.useVariants({ isCompact });
     const scan = pair[slot];
     const label = t('picker.open', {
         slot: t(`slots.${slot}`),
         date: formatter.formatDate(scan.localDate, 'long'),
     });
     return (
-        <Touchable
-            aria-label={label}
-            onPress={() => onPress(slot)}
-            style={styles.button(isCompact)}
-        >
+        <Touchable aria-label={label} onPress={() => onPress(slot)} style={styles.button}>
             <SlotBadge slot={slot} />
-            <View style={styles.label(isCompact)}>
+            <View style={styles.label}>
                 <Text variant={isCompact ? 'footnoteStrong' : 'captionStrong'}>
                     {formatter.formatDate(scan.localDate, 'medium')}
                 </Text>

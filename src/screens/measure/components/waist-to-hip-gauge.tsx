@@ -18,10 +18,10 @@ const styles = StyleSheet.create((theme) => ({
     segment: (range: WaistToHipRange, widthPercent: number) => ({
         flex: widthPercent,
         height: theme.space(2),
-        marginHorizontal: range === 'moderate' ? theme.space(0.75) : 0,
         borderRadius: theme.radius.pill,
         backgroundColor: theme.colors[RANGE_COLORS[range]],
     }),
+    middleSegment: { marginHorizontal: theme.space(0.75) },
     marker: (leftPercent: number) => ({
         position: 'absolute',
         left: `${leftPercent}%`,
@@ -45,7 +45,12 @@ export function WaistToHipGauge({ ratio, sex }: { ratio: number; sex: Sex }): Re
     return (
         <View aria-hidden style={styles.gauge}>
             <View style={styles.segment('healthy', moderateStart)} />
-            <View style={styles.segment('moderate', highStart - moderateStart)} />
+            <View
+                style={[
+                    styles.segment('moderate', highStart - moderateStart),
+                    styles.middleSegment,
+                ]}
+            />
             <View style={styles.segment('high', 100 - highStart)} />
             <View style={styles.marker(getPercent(ratio))} />
         </View>

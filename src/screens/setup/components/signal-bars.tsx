@@ -2,15 +2,17 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
+import type { ColorName } from '@/theme/tokens';
+
 import type { SignalLevel } from '../use-scanner-search';
 
 const styles = StyleSheet.create((theme) => ({
     bars: { flexDirection: 'row', alignItems: 'flex-end', gap: theme.space(0.75) },
-    bar: (index: number, isFilled: boolean) => ({
+    bar: (index: number, color: ColorName) => ({
         width: theme.space(1.25),
         height: theme.space(2 + 1.5 * index),
         borderRadius: theme.radius.pill,
-        backgroundColor: isFilled ? theme.colors.accentText : theme.colors.border,
+        backgroundColor: theme.colors[color],
     }),
 }));
 
@@ -20,7 +22,13 @@ export function SignalBars({ level }: { level: SignalLevel }): ReactNode {
     return (
         <View style={styles.bars}>
             {LEVELS.map((barLevel, index) => (
-                <View key={barLevel} style={styles.bar(index, index <= LEVELS.indexOf(level))} />
+                <View
+                    key={barLevel}
+                    style={styles.bar(
+                        index,
+                        index <= LEVELS.indexOf(level) ? 'accentText' : 'border',
+                    )}
+                />
             ))}
         </View>
     );
