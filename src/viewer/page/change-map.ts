@@ -29,14 +29,9 @@ export function computeVertexChanges(
     const deltasMm = surface.vertexRayIndices.map((rayIndex) =>
         rayIndex === null ? null : getRayDeltaMm(surface, referenceSurface, rayIndex),
     );
-    const weightedDeltasMm = smoothValues(
-        deltasMm.map((deltaMm) => deltaMm ?? 0),
-        triangleIndices,
-    );
-    const comparedFractions = smoothValues(
-        deltasMm.map((deltaMm) => (deltaMm === null ? 0 : 1)),
-        triangleIndices,
-    );
+    const smoothValues = createSmoother(deltasMm.length, triangleIndices);
+    const weightedDeltasMm = smoothValues(deltasMm.map((deltaMm) => deltaMm ?? 0));
+    const comparedFractions = smoothValues(deltasMm.map((deltaMm) => (deltaMm === null ? 0 : 1)));
     // The division keeps vertices that were not compared from pulling a delta toward 0.
     return comparedFractions.map((fraction, vertexIndex) => ({
         deltaMm: fraction > 0 ? (weightedDeltasMm[vertexIndex] ?? 0) / fraction : 0,
@@ -74,15 +69,20 @@ function sumNeighborhoods(values: Float64Array, triangleIndices: ArrayLike<numbe
     return sums;
 }
 
-/** Each pass replaces a vertex's value with the mean of its neighborhood. */
-function smoothValues(initialValues: number[], triangleIndices: ArrayLike<number>): number[] {
-    const ones = new Float64Array(initialValues.length).fill(1);
+/** Returns a function whose every pass replaces a vertex's value with its neighborhood's mean. */
+function createSmoother(
+    vertexCount: number,
+    triangleIndices: ArrayLike<number>,
+): (values: number[]) => number[] {
+    const ones = new Float64Array(vertexCount).fill(1);
     const neighborhoodSizes = sumNeighborhoods(ones, triangleIndices);
-    let values = new Float64Array(initialValues);
-    for (let pass = 0; pass < SMOOTHING_PASS_COUNT; pass++) {
-        values = sumNeighborhoods(values, triangleIndices).map(
-            (sum, vertexIndex) => sum / (neighborhoodSizes[vertexIndex] ?? 1),
-        );
-    }
-    return [...values];
+    return (initialValues) => {
+        let values = new Float64Array(initialValues);
+        for (let pass = 0; pass < SMOOTHING_PASS_COUNT; pass++) {
+            values = sumNeighborhoods(values, triangleIndices).map(
+                (sum, vertexIndex) => sum / (neighborhoodSizes[vertexIndex] ?? 1),
+            );
+        }
+        return [...values];
+    };
 }

@@ -2,24 +2,11 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { Circle, G, Image, Line, Rect, Text } from 'react-native-svg';
 import { useUnistyles } from 'react-native-unistyles';
 
+import { type FigureView, getFigureSource } from '@/components/body/figure-sources';
 import { useProfile } from '@/queries/profile';
-import femaleClothing from '@assets/figures/female-clothing.webp';
-import femaleThreeQuarter from '@assets/figures/female-three-quarter.webp';
-import femaleFront from '@assets/figures/female.webp';
-import maleClothing from '@assets/figures/male-clothing.webp';
-import maleThreeQuarter from '@assets/figures/male-three-quarter.webp';
-import maleFront from '@assets/figures/male.webp';
-import femaleSide from '@assets/figures/female-side.webp';
-import maleSide from '@assets/figures/male-side.webp';
 
 import { usePaints, usePointsPerUnit } from './canvas';
 
-const FIGURE_SOURCES = {
-    front: { female: femaleFront, male: maleFront },
-    side: { female: femaleSide, male: maleSide },
-    threeQuarter: { female: femaleThreeQuarter, male: maleThreeQuarter },
-    clothing: { female: femaleClothing, male: maleClothing },
-};
 const LABEL_FONT_SIZE = 16;
 const FIGURE_ASPECT_RATIO = 2 / 3;
 /** The position of the soles in a figure, as a fraction of its height. */
@@ -31,17 +18,17 @@ interface Point {
 }
 
 interface PersonProps extends Point {
-    view: keyof typeof FIGURE_SOURCES;
+    view: FigureView;
     height: number;
 }
 
 /** A body of the profile's sex, standing at x, y. */
 export function Person({ view, x, y, height }: PersonProps): ReactNode {
-    const sex = useProfile()?.sex ?? 'female';
+    const sex = useProfile()?.sex;
     const width = height * FIGURE_ASPECT_RATIO;
     return (
         <Image
-            href={FIGURE_SOURCES[view][sex]}
+            href={getFigureSource(view, sex)}
             x={x - width / 2}
             y={y - height * SOLE_FRACTION}
             width={width}

@@ -1,4 +1,3 @@
-import Flag from 'lucide-react-native/icons/flag';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -6,7 +5,7 @@ import { StyleSheet } from 'react-native-unistyles';
 
 import type { ReadyScan } from '@/api/types';
 import { ScanImage } from '@/components/body/scan-image';
-import { Badge } from '@/components/primitives/badge';
+import { BaselineBadge } from '@/components/metrics/baseline-badge';
 import { Text } from '@/components/primitives/text';
 import { Touchable } from '@/components/primitives/touchable';
 import { useFormatter } from '@/hooks/use-formatter';
@@ -62,7 +61,7 @@ export function ScanOption({
     isBaseline,
     onPress,
 }: ScanOptionProps): ReactNode {
-    const { t } = useTranslation(['compare', 'common']);
+    const { t } = useTranslation('compare');
     const formatter = useFormatter();
     styles.useVariants({ isSelected });
     const summary = t('picker.summary', {
@@ -82,9 +81,7 @@ export function ScanOption({
                         <Text variant="label">
                             {formatter.formatDate(scan.localDate, 'medium')}
                         </Text>
-                        {isBaseline && (
-                            <Badge label={t('common:baseline')} fill="accent" icon={Flag} />
-                        )}
+                        {isBaseline && <BaselineBadge />}
                     </View>
                     <Text variant="caption" color="secondaryText">
                         {summary}

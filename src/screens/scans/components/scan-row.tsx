@@ -1,6 +1,5 @@
 import { type Href, router } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import Flag from 'lucide-react-native/icons/flag';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { memo, type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,6 +10,7 @@ import { isReadyScan, SLOW_RESULT_MS } from '@/api/scan-state';
 import type { ReadyScan, Scan } from '@/api/types';
 import { ScanImage } from '@/components/body/scan-image';
 import { Spinner } from '@/components/feedback/spinner';
+import { BaselineBadge } from '@/components/metrics/baseline-badge';
 import { Badge } from '@/components/primitives/badge';
 import { Icon } from '@/components/primitives/icon';
 import { Text } from '@/components/primitives/text';
@@ -96,7 +96,7 @@ function ReadyRow({
     isBaseline,
     isTimeShown,
 }: ScanRowProps & { scan: ReadyScan }): ReactNode {
-    const { t } = useTranslation(['scans', 'common']);
+    const { t } = useTranslation('scans');
     const { formatScanValue, formatTime, getUnit } = useFormatter();
     const hiddenTagCount = scan.tags.length - MAXIMUM_VISIBLE_TAG_COUNT;
     return (
@@ -128,7 +128,7 @@ function ReadyRow({
             )}
             {(isBaseline || scan.tags.length > 0) && (
                 <View style={styles.badges}>
-                    {isBaseline && <Badge label={t('common:baseline')} fill="accent" icon={Flag} />}
+                    {isBaseline && <BaselineBadge />}
                     {scan.tags.slice(0, MAXIMUM_VISIBLE_TAG_COUNT).map((tag) => (
                         <Badge key={tag} label={tag} numberOfLines={1} />
                     ))}
@@ -142,11 +142,22 @@ function ReadyRow({
 /** A running or failed scan. */
 function StatusRow({ scan }: { scan: Scan }): ReactNode {
     const { t } = useTranslation(['scans', 'capture']);
-    const { failureReason } = scan;
+    const { state, failureReason } = scan;
     const elapsedMs =
         useScanProgress(failureReason ? null : scan.id).data?.scan.phaseElapsedMs ?? 0;
-    const stateText =
-        elapsedMs < SLOW_RESULT_MS ? t(`row.states.${scan.state}`) : t('capture:stages.slow.title');
+
+    function getStatusText(): string {
+        if (failureReason) {
+            return t(`capture:failures.${failureReason}.title`);
+        }
+        if (elapsedMs >= SLOW_RESULT_MS) {
+            return t('capture:stages.slow.title');
+        }
+        return t(
+            `row.states.${state === 'capturing' || state === 'uploading' ? state : 'processing'}`,
+        );
+    }
+
     return (
         <RowLayout
             scan={scan}
@@ -160,7 +171,7 @@ function StatusRow({ scan }: { scan: Scan }): ReactNode {
             }
         >
             <Text variant="captionStrong" color={failureReason ? 'dangerText' : 'accentText'}>
-                {failureReason ? t(`capture:failures.${failureReason}.title`) : stateText}
+                {getStatusText()}
             </Text>
         </RowLayout>
     );
