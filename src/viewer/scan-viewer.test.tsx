@@ -67,6 +67,7 @@ describe('loading', () => {
         viewer.loadPage();
 
         expect(screen.queryByText('This view didn’t download')).toBeNull();
+        expect(getModel()).not.toBeBusy();
     });
 
     test('an uncached model says so offline and loads on reconnect', async () => {
@@ -80,6 +81,7 @@ describe('loading', () => {
         viewer.loadPage();
 
         expect(screen.queryByText('Not on this phone yet')).toBeNull();
+        expect(getModel()).not.toBeBusy();
     });
 
     test('caches the change map data of the opened scan', async () => {

@@ -73,6 +73,11 @@ describe('metrics', () => {
         fireChartGesture('chart-tap', [338]);
 
         expect(screen.getAllByText('175.4 lb')).toHaveLength(2);
+    });
+
+    test('the baseline legend is in imperial units', async () => {
+        await renderChart({ user: { units: 'imperial' } });
+
         expect(screen.getByText('Baseline 198.4 lb · Jan 6, 2025')).toBeOnTheScreen();
     });
 });

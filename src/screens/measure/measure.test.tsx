@@ -194,10 +194,15 @@ describe('states', () => {
         expect(getButton('Start first scan')).toBeDisabled();
     });
 
-    test('a single scan shows no change and one contour', async () => {
+    test('a single scan shows no change', async () => {
         await renderMeasure({ scans: [SCANS[2]] });
 
         expect(getButton('Waist, 80.0 cm')).toBeOnTheScreen();
+    });
+
+    test('a single scan has one contour', async () => {
+        await renderMeasure({ scans: [SCANS[2]] });
+
         expect(within(getCrossSection()).UNSAFE_getAllByType(Polygon)).toHaveLength(1);
     });
 

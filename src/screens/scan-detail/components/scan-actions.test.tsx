@@ -1,4 +1,5 @@
 import { screen, userEvent, within } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 import { buildScan } from '@test/factories';
 import { getButton, pressButton } from '@test/interactions';
@@ -75,9 +76,11 @@ describe('deletion', () => {
 
         await pressButton('Delete scan');
 
-        expect(
-            screen.getByText(/shared with (Apple Health|Health Connect) stay there/),
-        ).toBeOnTheScreen();
+        const expectedText = Platform.select({
+            ios: /shared with Apple Health stay there/,
+            android: /shared with Health Connect stay there/,
+        });
+        expect(screen.getByText(expectedText)).toBeOnTheScreen();
     });
 
     test('names no other consequence for an ordinary scan', async () => {

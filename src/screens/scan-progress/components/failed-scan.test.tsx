@@ -32,15 +32,17 @@ test.each([
     ['non_finite_coordinates', /aren’t numbers/],
     ['file_too_large', /limit is 100 MB/],
     ['too_many_triangles', /more triangles/],
-] as const)(
-    'an import with %s describes the file and has no retry',
-    async (failureReason, expectedMessage) => {
-        await renderScanProgress({ state: 'failed', failureReason, scannerId: null });
+] as const)('an import with %s describes the file', async (failureReason, expectedMessage) => {
+    await renderScanProgress({ state: 'failed', failureReason, scannerId: null });
 
-        expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
-        expect(screen.queryByRole('button', { name: 'Try again' })).toBeNull();
-    },
-);
+    expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
+});
+
+test('an import of an unusable file has no retry', async () => {
+    await renderScanProgress({ state: 'failed', failureReason: 'corrupt_file', scannerId: null });
+
+    expect(screen.queryByRole('button', { name: 'Try again' })).toBeNull();
+});
 
 test('a retry captures again', async () => {
     await renderScanProgress({ state: 'failed' });

@@ -39,12 +39,19 @@ test('Health Connect is named, with its three metrics', async () => {
     expect(screen.queryByText('Waist')).toBeNull();
 });
 
-test('a denial leaves the account disconnected and explains how to allow sharing', async () => {
+test('a denial leaves the account disconnected', async () => {
     const { account } = await renderHealthCard({ allowedMetrics: [] });
 
     await pressButton('Connect to Apple Health');
 
     expect(account.user.healthConnected).toBe(false);
+});
+
+test('a denial explains how to allow sharing', async () => {
+    await renderHealthCard({ allowedMetrics: [] });
+
+    await pressButton('Connect to Apple Health');
+
     expect(screen.getByRole('alert')).toHaveTextContent(/In the Health app, tap your picture/);
 });
 
