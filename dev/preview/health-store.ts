@@ -5,34 +5,35 @@ import {
     type HealthStore,
 } from '@/services/health-store';
 
-function readValue<Value>(name: string, defaultValue: Value): Value {
-    const json = localStorage.getItem(`health.${name}`);
-    return json === null ? defaultValue : JSON.parse(json);
-}
+import { readValue, writeValue } from './local-values';
 
-function writeValue(name: string, value: unknown): void {
-    localStorage.setItem(`health.${name}`, JSON.stringify(value));
-}
+const provider = readValue<HealthStore['provider']>('health.provider', 'appleHealth');
+const supportedMetrics = HEALTH_METRICS.filter(
+    (metric) => provider === 'appleHealth' || metric !== 'waist',
+);
 
 /**
  * Keeps its state in localStorage. Read `health.samples` to see what the app wrote; set
- * `health.allowedMetrics` or `health.isAvailable` to script the system's responses.
+ * `health.provider`, `health.allowedMetrics` or `health.isAvailable` to script the system.
  */
 export const healthStore: HealthStore = {
-    provider: 'appleHealth',
-    supportedMetrics: HEALTH_METRICS,
-    isAvailable: async () => readValue('isAvailable', true),
+    provider,
+    supportedMetrics,
+    isAvailable: async () => readValue('health.isAvailable', true),
     async requestPermission() {
-        const allowedMetrics = readValue('allowedMetrics', [...HEALTH_METRICS]);
-        writeValue('grantedMetrics', allowedMetrics);
+        const allowedMetrics = readValue('health.allowedMetrics', supportedMetrics);
+        writeValue('health.grantedMetrics', allowedMetrics);
         return allowedMetrics;
     },
-    getGrantedMetrics: async () => readValue<HealthMetric[]>('grantedMetrics', []),
+    getGrantedMetrics: async () => readValue<HealthMetric[]>('health.grantedMetrics', []),
     async writeSample(sample) {
-        const samples = readValue<Record<string, Pick<HealthSample, 'version'>>>('samples', {});
+        const samples = readValue<Record<string, Pick<HealthSample, 'version'>>>(
+            'health.samples',
+            {},
+        );
         const storedSample = samples[sample.id];
         if (!storedSample || sample.version > storedSample.version) {
-            writeValue('samples', { ...samples, [sample.id]: sample });
+            writeValue('health.samples', { ...samples, [sample.id]: sample });
         }
     },
     openSettings: async () => console.info('healthStore.openSettings has no browser equivalent'),

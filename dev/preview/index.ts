@@ -12,12 +12,12 @@ import { fileCache } from './file-cache';
 import { fileExchange } from './file-exchange';
 import { overrideFontScale } from './font-scale';
 import { healthStore } from './health-store';
+import { mailComposer } from './mail-composer';
 import { PreviewScannerLink } from './scanner-link';
 import { screenReader } from './screen-reader';
 import { openStorage } from './storage';
 import { ViewerHost } from './viewer-host';
 
-/** Services for the browser preview, which behaves like a phone with no mail app. */
 export function createPreviewServices(): Services {
     overrideFontScale();
     return {
@@ -32,10 +32,7 @@ export function createPreviewServices(): Services {
         device,
         speech,
         screenReader,
-        mailComposer: {
-            isAvailable: async () => false,
-            composeSupportMail: () => Promise.reject(new Error('the preview has no mail app')),
-        },
+        mailComposer,
         ViewerHost,
         DatePicker,
     };

@@ -7,18 +7,12 @@ import { API_URL } from '../e2e/support/stack';
 
 import { captureState } from './capture-state';
 import { holdRequests } from './hold-requests';
+import { setLocalValue } from './local-values';
 import { replaceScans } from './replace-scans';
-
-async function setHealthValue(page: Page, name: string, value: unknown) {
-    await page.evaluate(({ key, json }) => localStorage.setItem(key, json), {
-        key: `health.${name}`,
-        json: JSON.stringify(value),
-    });
-}
 
 async function captureHealthState(page: Page, statusText: string, name: string) {
     await page.getByText(statusText, { exact: true }).waitFor();
-    await captureState(page, name, page.getByText('Apple Health', { exact: true }));
+    await captureState(page, name, page.getByText(/^(Apple Health|Health Connect)$/));
 }
 
 test('account online and offline', async ({ page }) => {
@@ -81,12 +75,12 @@ test('health store connection', async ({ page, account }) => {
     const scanUrl = `${API_URL}/scans/${(await account.importScan('2026-06-12', 70)).id}`;
     await logIn(page, account);
     await openAccount(page);
-    await setHealthValue(page, 'allowedMetrics', []);
+    await setLocalValue(page, 'health.allowedMetrics', []);
     await pressButton(page, 'Connect to Apple Health');
     await captureHealthState(page, 'Permission denied', 'health-denied');
 
     await holdRequests(page, scanUrl);
-    await setHealthValue(page, 'allowedMetrics', ['weight', 'bodyFat', 'leanMass', 'waist']);
+    await setLocalValue(page, 'health.allowedMetrics', ['weight', 'bodyFat', 'leanMass', 'waist']);
     await pressButton(page, 'Connect to Apple Health');
     await captureHealthState(page, 'Sharing your scans…', 'health-syncing');
 
@@ -111,10 +105,24 @@ test('health store permissions of a connected account', async ({ page, account }
         ['grantedMetrics', [], 'Needs permission', 'health-revoked'],
         ['isAvailable', false, 'Not available', 'health-unavailable'],
     ] as const) {
-        await setHealthValue(page, valueName, value);
+        await setLocalValue(page, `health.${valueName}`, value);
         await page.goto('/settings/account');
         await captureHealthState(page, statusText, name);
     }
+});
+
+test('Health Connect', async ({ page, account }) => {
+    await logIn(page, account);
+    await setLocalValue(page, 'health.provider', 'healthConnect');
+    await setLocalValue(page, 'health.isAvailable', false);
+    await page.goto('/settings/account');
+    await captureHealthState(page, 'Not available', 'health-connect-unavailable');
+
+    await setLocalValue(page, 'health.isAvailable', true);
+    await setLocalValue(page, 'health.allowedMetrics', ['weight']);
+    await page.reload();
+    await pressButton(page, 'Connect to Health Connect');
+    await captureHealthState(page, 'Partly connected', 'health-connect-partial');
 });
 
 test('password change', async ({ page, account }) => {

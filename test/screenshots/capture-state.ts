@@ -1,6 +1,6 @@
-import { AxeBuilder } from '@axe-core/playwright';
-import { expect, type Locator, type Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 
+import { checkAxeRules, checkFocusOrder } from './accessibility';
 import { runWithFontScale } from './font-scale';
 
 const SMALLEST_VIEWPORT = { width: 320, height: 568 };
@@ -23,20 +23,8 @@ async function saveScreenshot(page: Page, name: string, variant: string) {
     }
 }
 
-async function checkAccessibility(page: Page, name: string) {
-    const { violations } = await new AxeBuilder({ page })
-        .exclude('iframe')
-        .setLegacyMode()
-        .options({ iframes: false })
-        .analyze();
-    const findings = violations
-        .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-        .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
-    expect.soft(findings, `axe findings in ${name}`).toEqual([]);
-}
-
 /**
- * Saves the current state in both themes, at each size and with large text, and runs axe on it.
+ * Saves the current state in both themes, at each size and with large text, and checks its accessibility.
  * scrollTarget is scrolled to the top after each layout change.
  */
 export async function captureState(page: Page, name: string, scrollTarget?: Locator) {
@@ -48,8 +36,9 @@ export async function captureState(page: Page, name: string, scrollTarget?: Loca
             await scrollToTarget();
             await saveScreenshot(page, name, `${colorScheme}-${viewport.width}`);
         }
-        await checkAccessibility(page, `${name} (${colorScheme})`);
+        await checkAxeRules(page, `${name} (${colorScheme})`);
     }
+    await checkFocusOrder(page, name);
     await runWithFontScale(page, 2, async () => {
         for (const viewport of [SMALLEST_VIEWPORT, DEFAULT_VIEWPORT]) {
             await page.setViewportSize(viewport);

@@ -44,11 +44,6 @@ test('compare modes', async ({ page }) => {
 });
 
 test('compare picker and table', async ({ page }) => {
-    await replaceScans(page, (scans) => [
-        scans[0],
-        ...buildDailyScans(1000, '2026-12-31'),
-        ...scans.slice(1),
-    ]);
     await openCompare(page);
     await pressButton(page, /^Scan A/);
     await expect(page.getByRole('radio', { name: /Baseline/, checked: true })).toBeInViewport();
@@ -57,6 +52,18 @@ test('compare picker and table', async ({ page }) => {
     await pressButton(page, 'Close');
     await page.getByRole('button', { name: /^Weight, kg/ }).evaluate((row) => row.scrollIntoView());
     await captureState(page, 'compare-table');
+});
+
+test('compare picker with 1,000 scans that have no thumbnails', async ({ page }) => {
+    await replaceScans(page, (scans) => [
+        scans[0],
+        ...buildDailyScans(1000, '2026-12-31'),
+        ...scans.slice(1),
+    ]);
+    await openCompare(page);
+    await pressButton(page, /^Scan A/);
+    await expect(page.getByRole('radio', { name: /Baseline/, checked: true })).toBeInViewport();
+    await captureState(page, 'compare-picker-long');
 });
 
 test('compare offline', async ({ page }) => {

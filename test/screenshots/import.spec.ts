@@ -7,6 +7,16 @@ import { holdRequests } from './hold-requests';
 
 const buffer = Buffer.alloc(4_200_000);
 
+/** Runs in the page. A held request reports no progress of its own. */
+function reportPartialUploads() {
+    const { send } = XMLHttpRequest.prototype;
+    XMLHttpRequest.prototype.send = function (body) {
+        send.call(this, body);
+        const progress = { lengthComputable: true, loaded: 62, total: 100 };
+        this.upload.dispatchEvent(new ProgressEvent('progress', progress));
+    };
+}
+
 test('import form', async ({ page }) => {
     await logIn(page, DEV_ACCOUNT);
     await pressButton(page, 'Import a scan');
@@ -27,6 +37,7 @@ test.describe('import upload', () => {
 
     test('running', async ({ page }) => {
         await holdRequests(page, `${API_URL}/scans/import`);
+        await page.evaluate(reportPartialUploads);
         await pressButton(page, 'Import scan');
         await captureState(page, 'import-uploading');
 

@@ -11,6 +11,7 @@ import { API_URL } from '../e2e/support/stack';
 
 import { captureState } from './capture-state';
 import { holdRequests } from './hold-requests';
+import { setLocalValue } from './local-values';
 
 test.describe('with an account', () => {
     test.beforeEach(async ({ page }) => {
@@ -96,4 +97,14 @@ test('contact', async ({ page }) => {
     await pressButton(page, 'Send message');
     await expect(page.getByRole('heading', { name: 'Message sent' })).toBeVisible();
     await captureState(page, 'contact-sent');
+});
+
+test('contact through the mail app', async ({ page }) => {
+    await page.goto('/welcome');
+    await setLocalValue(page, 'mail.isAvailable', true);
+    await page.goto('/settings/contact');
+    await page.getByLabel('Subject').fill('Scanning on a carpet');
+    await page.getByRole('textbox', { name: 'Message' }).fill('Does it change my weight?');
+    await pressButton(page, 'Continue in your mail app');
+    await captureState(page, 'contact-mail-app');
 });

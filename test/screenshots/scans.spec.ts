@@ -1,3 +1,5 @@
+import dayjs from 'dayjs';
+
 import { DEV_ACCOUNT, expect, logIn, pressButton, setOffline, test } from '../e2e/support/fixtures';
 import { API_URL } from '../e2e/support/stack';
 import { buildUnfinishedScan } from '../factories';
@@ -5,6 +7,8 @@ import { buildUnfinishedScan } from '../factories';
 import { captureState } from './capture-state';
 import { holdRequests } from './hold-requests';
 import { replaceScans, SCAN_LIST_URL } from './replace-scans';
+
+const TODAY = dayjs().format('YYYY-MM-DD');
 
 test('scans list', async ({ page }) => {
     await logIn(page, DEV_ACCOUNT);
@@ -18,8 +22,8 @@ test('scans list', async ({ page }) => {
 });
 
 test('scans with running and failed rows', async ({ page }) => {
-    const runningScan = buildUnfinishedScan({ state: 'processing', localDate: '2030-01-08' });
-    const failedScan = buildUnfinishedScan({ state: 'failed', localDate: '2030-01-07' });
+    const runningScan = buildUnfinishedScan({ state: 'processing', localDate: TODAY });
+    const failedScan = buildUnfinishedScan({ state: 'failed', localDate: TODAY });
     await page.route(`${API_URL}/scans/${runningScan.id}`, (route) =>
         route.fulfill({ json: runningScan }),
     );
@@ -33,7 +37,7 @@ test('scans that share a date, below a slow one', async ({ page }) => {
     const slowScan = buildUnfinishedScan({
         state: 'processing',
         phaseElapsedMs: 300_000,
-        localDate: '2030-01-08',
+        localDate: TODAY,
     });
     await page.route(`${API_URL}/scans/${slowScan.id}`, (route) =>
         route.fulfill({ json: slowScan }),

@@ -146,7 +146,7 @@ describe('selection', () => {
     test('the value at the end of a drag opens its scan', async () => {
         await renderChart();
 
-        fireChartGesture('chart-pan', [30, 60, 160, 250]);
+        fireChartGesture('chart-pan', [30, 60, 160, 240]);
         await pressButton('Open scan: 84.0 kg on April 1, 2026');
 
         expect(screen).toHavePathname('/scan/third');
