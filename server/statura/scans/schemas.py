@@ -26,13 +26,16 @@ from statura.web.uploads import MeshFile
 
 MINIMUM_WEIGHT_KG = 25
 MAXIMUM_WEIGHT_KG = 300
-MAXIMUM_CLOCK_SKEW = timedelta(minutes=5)
+# A clock that was set by hand in the wrong time zone is off by hours.
+MAXIMUM_CLOCK_SKEW = timedelta(hours=12)
 
 
-def _reject_future(instant: datetime) -> datetime:
-    if instant > get_current_time() + MAXIMUM_CLOCK_SKEW:
+def _clamp_to_current_time(instant: datetime) -> datetime:
+    """Replace the current time of a client's fast clock with the server's."""
+    now = get_current_time()
+    if instant > now + MAXIMUM_CLOCK_SKEW:
         raise PydanticCustomError(ErrorCode.DATE_IN_FUTURE, "is in the future")
-    return instant
+    return min(instant, now)
 
 
 def normalize_tag(label: str) -> str:
@@ -49,7 +52,7 @@ def _remove_duplicate_tags(labels: list[str]) -> list[str]:
 
 WeightKg = Annotated[float, Field(strict=True, ge=MINIMUM_WEIGHT_KG, le=MAXIMUM_WEIGHT_KG)]
 CapturedAt = Annotated[
-    Instant, AfterValidator(_reject_future), Field(examples=["2026-06-12T07:30:00Z"])
+    Instant, AfterValidator(_clamp_to_current_time), Field(examples=["2026-06-12T07:30:00Z"])
 ]
 SequenceNumber = Annotated[int, Field(strict=True, ge=0, le=2**31 - 1)]
 EditSequenceNumber = Annotated[

@@ -22,7 +22,7 @@ def test_format_comes_from_the_extension(create_scan, pipeline, filename):
     ("field", "value", "expected_code"),
     [
         ("file", (BytesIO(b"mesh"), "body.fbx"), "unsupported_format"),
-        ("capturedAt", "2026-07-01T12:06:00Z", "date_in_future"),
+        ("capturedAt", "2026-07-02T00:01:00Z", "date_in_future"),
         ("capturedAt", "2008-06-11T12:00:00Z", "under_age"),
         ("capturedAt", "0001-01-01T00:00:00+14:00", "out_of_range"),
         ("capturedAt", "2026-01-01T08:00:00", "invalid_value"),
@@ -40,8 +40,17 @@ def test_refusal_names_its_cause_and_stores_nothing(client, storage, field, valu
     assert storage.objects == {}
 
 
-def test_phone_clock_may_be_slightly_ahead(client):
-    assert client.import_scan(capturedAt="2026-07-01T12:04:00Z").status_code == 201
+@pytest.mark.parametrize("phone_time", ["2026-07-01T12:06:00Z", "2026-07-02T00:00:00Z"])
+def test_import_from_a_phone_with_a_fast_clock_gets_the_servers_time(create_scan, phone_time):
+    assert create_scan(capturedAt=phone_time)["capturedAt"] == "2026-07-01T12:00:00Z"
+
+
+def test_correction_from_a_phone_with_a_fast_clock_gets_the_servers_time(client, create_scan):
+    correction = {"capturedAt": "2026-07-01T13:00:00Z"}
+
+    scan = client.patch(f"/scans/{create_scan()['id']}", json=correction).json
+
+    assert scan["capturedAt"] == "2026-07-01T12:00:00Z"
 
 
 def test_repeated_import_makes_one_scan(client, storage):
