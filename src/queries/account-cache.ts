@@ -67,7 +67,12 @@ export class AccountCache {
 
     /** updateScan returns its argument for a scan that stays as it is. */
     updateScans(updateScan: (scan: Scan) => Scan): void {
-        this.setScans((scans) => scans.map(updateScan));
+        if (this.getScans()) {
+            this.setScans((scans) => scans.map(updateScan));
+        } else {
+            // The first download can predate the change and has no list to merge with: restart it.
+            void this.queryClient.resetQueries({ queryKey: queryKeys.scans(this.userId) });
+        }
     }
 
     /** Fetches one scan and stores it if it changed. Resolves with null if it is deleted. */

@@ -1,4 +1,4 @@
-import { buildScan, buildUser, TEST_EMAIL, TEST_PASSWORD } from '@test/factories';
+import { buildScan, buildScanner, buildUser, TEST_EMAIL, TEST_PASSWORD } from '@test/factories';
 import { renderSessionHook } from '@test/render-session';
 
 import { useExportCsv } from '@/queries/account';
@@ -167,5 +167,21 @@ describe('when the session expires with an unsent edit', () => {
         await runAction(() => result.current.logIn({ email: TEST_EMAIL, password: TEST_PASSWORD }));
 
         expect(api.getScan('private-scan').tags).toEqual(['unsent']);
+    });
+
+    test.each([
+        ['with', buildScanner()],
+        ['without', null],
+    ])('a download that predates the edit does not hide it, %s a scanner', async (_, scanner) => {
+        const { result, api, account, runAction, advanceTime } = await expireSession();
+        account.scanner = scanner;
+        api.failRequests('PATCH /scans/:id', { status: 429, count: 1 });
+        const releaseResponses = api.holdResponses('GET /scans');
+        await runAction(() => result.current.logIn({ email: TEST_EMAIL, password: TEST_PASSWORD }));
+        await advanceTime(10_000);
+
+        await runAction(releaseResponses);
+
+        expect(result.current.shownData[1]).toMatchObject([{ tags: ['unsent'] }]);
     });
 });
