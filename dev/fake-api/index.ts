@@ -5,7 +5,7 @@ import type { ErrorBody, ErrorCode } from '@/api/types';
 import { createAccountHandlers } from './account-handlers';
 import { createScanHandlers } from './scan-handlers';
 import { FakeState } from './state';
-import { ResponseError, type Handlers, type Route } from './types';
+import { ResponseError, type FakeRequest, type Handlers, type Route } from './types';
 
 interface Failure {
     status: number;
@@ -47,7 +47,12 @@ function encodeError({ status, code, message, fieldErrors }: ResponseError): Enc
 /** The HTTP API in memory, as an axios adapter, with network fault injection. */
 export class FakeApi extends FakeState {
     /** Each request that reached the server. */
-    readonly requests: { route: string; path: string; body: unknown }[] = [];
+    readonly requests: {
+        route: string;
+        path: string;
+        query: FakeRequest['query'];
+        body: unknown;
+    }[] = [];
     /** The time from the handling of a request to the arrival of its response. */
     delayMs = 0;
     isReachable = true;
@@ -146,7 +151,7 @@ export class FakeApi extends FakeState {
         const token = String(config.headers.Authorization).replace('Bearer ', '');
         const clientId = config.headers['X-Client-Id'];
         const body = JSON.parse(config.data ?? 'null');
-        this.requests.push({ route, path, body });
+        this.requests.push({ route, path, query, body });
         try {
             this.throwScriptedFailure(route);
             return encodeResult(handleRoute({ pathValues, query, token, clientId, body }));

@@ -1,8 +1,8 @@
 import { createHash } from 'node:crypto';
 
 import { isImportedScan, isReadyScan } from '@/api/scan-state';
-import type { Scan, ScanPage, ScanPatch, Tag } from '@/api/types';
-import { sortScans } from '@/queries/scan-list';
+import type { Scan, ScanPage, ScanPatch, ScanRevision, Tag } from '@/api/types';
+import { getIdPrefix, sortScans } from '@/queries/scan-list';
 
 import { buildUnfinishedScan } from './factories';
 import { createCsv, getFileContent } from './scan-content';
@@ -28,13 +28,29 @@ function getSampleScans(state: FakeState, { pathValues }: FakeRequest): Scan[] {
 }
 
 function getPage(scans: Iterable<Scan>, { query }: FakeRequest): ScanPage {
-    const sortedScans = sortScans(scans);
+    const idPrefixes = query.idPrefixes?.split(',');
+    const sortedScans = sortScans(scans).filter(
+        ({ id }) => !idPrefixes || idPrefixes.includes(getIdPrefix(id)),
+    );
     const startIndex = Number(query.cursor ?? 0);
     const endIndex = startIndex + (query.limit ?? 100);
     return {
         items: sortedScans.slice(startIndex, endIndex),
         nextCursor: endIndex < sortedScans.length ? String(endIndex) : null,
     };
+}
+
+function hashScans(scans: Scan[]): string {
+    return createHash('md5').update(JSON.stringify(scans)).digest('hex');
+}
+
+function computeRevision(scans: Scan[]): ScanRevision {
+    const idPrefixes = new Set(scans.map(({ id }) => getIdPrefix(id)));
+    const entries = [...idPrefixes].map((idPrefix) => [
+        idPrefix,
+        hashScans(scans.filter(({ id }) => getIdPrefix(id) === idPrefix)),
+    ]);
+    return { revision: hashScans(scans), revisionsByIdPrefix: Object.fromEntries(entries) };
 }
 
 function countTags({ user, scans }: FakeAccount): Tag[] {
@@ -128,10 +144,8 @@ function retryScan(state: FakeState, account: FakeAccount, scan: Scan): Scan {
 export function createScanHandlers(state: FakeState): ScanHandlers {
     return {
         'GET /scans': (request) => getPage(state.getAccount(request.token).scans.values(), request),
-        'GET /scans/revision': ({ token }) => {
-            const json = JSON.stringify([...state.getAccount(token).scans.values()]);
-            return { revision: createHash('md5').update(json).digest('hex') };
-        },
+        'GET /scans/revision': ({ token }) =>
+            computeRevision([...state.getAccount(token).scans.values()]),
         'POST /scans': ({ token, body }) => {
             const account = state.getAccount(token);
             return createScan(account, body.id, () => {

@@ -32,7 +32,7 @@ type ResponseBody<Operation> = Operation extends {
 export interface FakeRequest<Body = unknown> {
     /** The values of the route's `:name` segments, in order. */
     pathValues: string[];
-    query: { limit?: number; cursor?: string };
+    query: { limit?: number; cursor?: string; idPrefixes?: string };
     token: string;
     clientId: string | undefined;
     body: Body;

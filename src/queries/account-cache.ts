@@ -6,7 +6,7 @@ import { isReadyScan } from '@/api/scan-state';
 import type { Scan, Scanner, User, UserPatch } from '@/api/types';
 
 import { queryKeys } from './keys';
-import { keepAnnotations, sortScans, type ScanList } from './scan-list';
+import { keepAnnotations, replaceItems, sortScans, type ScanList } from './scan-list';
 
 export interface ScanProgress {
     scan: Scan;
@@ -105,11 +105,10 @@ export class AccountCache {
         });
     }
 
-    /** Clears revision, because adding and then deleting a scan restores the server's old value. */
     private setScans(getItems: (scans: Scan[]) => Scan[]): void {
         this.queryClient.setQueryData<ScanList>(
             queryKeys.scans(this.userId),
-            (list) => list && { items: getItems(list.items), revision: null },
+            (list) => list && replaceItems(list, getItems(list.items)),
         );
     }
 

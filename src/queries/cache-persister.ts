@@ -3,7 +3,7 @@ import type { QueryClient, QueryKey } from '@tanstack/react-query';
 import type { Scan } from '@/api/types';
 import type { RecordStore } from '@/stores/record-store';
 
-import { indexScans, sortScans, type ScanList } from './scan-list';
+import { indexScans, replaceItems, sortScans, type ScanList } from './scan-list';
 
 const CACHE_PREFIX = 'cache/';
 const QUERY_PREFIX = `${CACHE_PREFIX}query/`;
@@ -12,6 +12,7 @@ const SCAN_LIST_PREFIX = `${CACHE_PREFIX}scanList/`;
 /** First key elements of the queries that are stored as one record each. */
 const SINGLE_RECORD_QUERIES: unknown[] = ['user', 'tags', 'samples'];
 const SCAN_LIST_QUERY = 'scans';
+const EMPTY_LIST: ScanList = { items: [], revisions: {} };
 
 interface QueryRecord {
     queryKey: QueryKey;
@@ -20,7 +21,8 @@ interface QueryRecord {
 
 interface ScanListRecord {
     queryKey: QueryKey;
-    revision: ScanList['revision'];
+    /** A record without it has all of its scans downloaded again. */
+    revisions?: ScanList['revisions'];
 }
 
 function getScanPrefix(queryKey: QueryKey): string {
@@ -68,9 +70,10 @@ export class CachePersister {
             this.queryClient.setQueryData(queryKey, data, { updatedAt: 0 });
         }
         const listRecords = this.records.readRecords<ScanListRecord>(SCAN_LIST_PREFIX);
-        for (const { queryKey, revision } of listRecords) {
+        for (const { queryKey, revisions } of listRecords) {
             const scanPrefix = getScanPrefix(queryKey);
-            const list = { items: sortScans(this.records.readRecords<Scan>(scanPrefix)), revision };
+            const items = sortScans(this.records.readRecords<Scan>(scanPrefix));
+            const list = revisions ? { items, revisions } : replaceItems(EMPTY_LIST, items);
             this.savedLists.set(scanPrefix, list);
             this.queryClient.setQueryData(queryKey, list, { updatedAt: 0 });
         }
@@ -103,8 +106,8 @@ export class CachePersister {
         if (remainingScans.size > 0) {
             this.onScansRemoved([...remainingScans.keys()]);
         }
-        // Written last: after an interrupted save, the old revision causes a new download.
-        const record: ScanListRecord = { queryKey, revision: list.revision };
+        // Written last: after an interrupted save, the old revisions cause a new download.
+        const record: ScanListRecord = { queryKey, revisions: list.revisions };
         this.records.writeRecord(`${SCAN_LIST_PREFIX}${queryKey[1]}`, record);
         this.savedLists.set(scanPrefix, list);
     }

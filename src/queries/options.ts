@@ -1,12 +1,14 @@
 import { skipToken, type QueryKey, type QueryOptions } from '@tanstack/react-query';
 import type { AxiosInstance } from 'axios';
+import { shallow } from 'zustand/shallow';
 
 import { getOptionalData } from '@/api/requests';
 import type { SampleProfile, Scanner } from '@/api/types';
 import type { Account } from '@/session/account';
 
 import { queryKeys } from './keys';
-import { fetchAllScans, fetchScanList, type ScanList } from './scan-list';
+import { fetchAllPages, fetchScanList } from './scan-download';
+import type { ScanList } from './scan-list';
 
 /** The key and fetch function of a query that has more than one caller. */
 type QueryDefinition<Data> = { queryKey: QueryKey } & Pick<QueryOptions<Data>, 'queryFn'>;
@@ -22,7 +24,7 @@ export function getAccountScansOptions(account: Account | null): QueryDefinition
             const getCachedList = (): ScanList | undefined => client.getQueryData(queryKey);
             const list = await fetchScanList(account.http, getCachedList);
             const cachedList = getCachedList();
-            if (cachedList && cachedList.revision !== list.revision) {
+            if (cachedList && !shallow(cachedList.revisions, list.revisions)) {
                 // A scan that finished or was deleted elsewhere can have moved the baseline.
                 void account.cache.invalidateQuery('user');
             }
@@ -38,8 +40,8 @@ export function getSampleScansOptions(
     return {
         queryKey: queryKeys.scans(sampleId),
         queryFn: async () => ({
-            items: await fetchAllScans(publicHttp, `/samples/${sampleId}/scans`),
-            revision: null,
+            items: await fetchAllPages(publicHttp, `/samples/${sampleId}/scans`),
+            revisions: {},
         }),
     };
 }

@@ -1,7 +1,7 @@
 import { QueryClient } from '@tanstack/react-query';
 import { shallow } from 'zustand/shallow';
 
-import { UnmergedScanList } from './scan-list';
+import { UnmergedScanList } from './scan-merge';
 
 const STALE_TIME_MS = 60_000;
 

@@ -146,7 +146,7 @@ test('deleting a scan that is already deleted succeeds', async () => {
 describe('a list response that predates a change', () => {
     async function runDuringRefetch(action) {
         const { result, api, runAction } = await renderSubject();
-        api.updateScan('january', { note: 'Changes the revision' });
+        api.updateScan('march', { note: 'Changes the revision' });
         const releaseResponses = api.holdResponses('GET /scans');
         await runAction(() => result.current.refetch());
         await runAction(() => action(result.current));

@@ -1,17 +1,18 @@
-import { replaceEqualDeep } from '@tanstack/react-query';
-import type { AxiosInstance } from 'axios';
-
 import { isReadyScan } from '@/api/scan-state';
-import type { ReadyScan, Scan, ScanPage, ScanRevision } from '@/api/types';
+import type { ReadyScan, Scan } from '@/api/types';
 
-/** The server's maximum. */
-const PAGE_SIZE = 500;
+/** The length of the keys of the server's revisionsByIdPrefix. */
+const ID_PREFIX_LENGTH = 2;
 
 export interface ScanList {
     /** Every scan of one owner, newest first. */
     items: Scan[];
-    /** The server's revision of items, or null if items has changed since its download. */
-    revision: string | null;
+    /** The server's revision of items by id prefix; null where items differs from the download. */
+    revisions: Record<string, string | null>;
+}
+
+export function getIdPrefix(scanId: string): string {
+    return scanId.slice(0, ID_PREFIX_LENGTH);
 }
 
 function compareNewestFirst(first: Scan, second: Scan): number {
@@ -34,104 +35,29 @@ export function keepAnnotations(scan: Scan, cachedScan: Scan | undefined): Scan 
     return cachedScan ? { ...scan, note: cachedScan.note, tags: cachedScan.tags } : scan;
 }
 
-export async function fetchAllScans(http: AxiosInstance, path: string): Promise<Scan[]> {
-    async function fetchPage(cursor?: string): Promise<ScanPage> {
-        return (await http.get<ScanPage>(path, { params: { limit: PAGE_SIZE, cursor } })).data;
-    }
-    let page = await fetchPage();
-    const scans = [...page.items];
-    while (page.nextCursor !== null) {
-        page = await fetchPage(page.nextCursor);
-        scans.push(...page.items);
-    }
-    // A scan whose date is corrected between two requests can be on both pages.
-    return sortScans(indexScans(scans).values());
+/** Returns the ids of the scans that were added, removed or replaced by another object. */
+export function listChangedIds(earlierScans: Scan[], laterScans: Scan[]): string[] {
+    const earlierScansById = indexScans(earlierScans);
+    const laterScansById = indexScans(laterScans);
+    return [...new Set([...earlierScansById.keys(), ...laterScansById.keys()])].filter(
+        (scanId) => earlierScansById.get(scanId) !== laterScansById.get(scanId),
+    );
 }
 
 /**
- * A three-way merge. A scan that differs between baseList and cachedList was added, changed or
- * deleted during the download, so fetchedList can be out of date for it. Equal scans keep their
- * identity, which avoids a render of their rows and a write of their records.
+ * Clears the revisions of the changed scans, so that the next refetch downloads them. The server's
+ * revision alone would not always cause that: adding and then deleting a scan restores its value.
  */
-function mergeScanLists(baseList: ScanList, cachedList: ScanList, fetchedList: ScanList): ScanList {
-    const baseScans = indexScans(baseList.items);
-    const cachedScans = indexScans(cachedList.items);
-    const mergedScans = indexScans(
-        fetchedList.items.map((scan) => replaceEqualDeep(cachedScans.get(scan.id), scan)),
-    );
-    const changedIds = [...new Set([...baseScans.keys(), ...cachedScans.keys()])].filter(
-        (scanId) => baseScans.get(scanId) !== cachedScans.get(scanId),
-    );
-    for (const scanId of changedIds) {
-        const cachedScan = cachedScans.get(scanId);
-        const fetchedScan = mergedScans.get(scanId);
-        if (!cachedScan) {
-            mergedScans.delete(scanId);
-        } else if (fetchedScan && fetchedScan.metricsVersion > cachedScan.metricsVersion) {
-            mergedScans.set(scanId, keepAnnotations(fetchedScan, cachedScan));
-        } else {
-            mergedScans.set(scanId, cachedScan);
-        }
+export function replaceItems(list: ScanList, items: Scan[]): ScanList {
+    const revisions = { ...list.revisions };
+    for (const scanId of listChangedIds(list.items, items)) {
+        revisions[getIdPrefix(scanId)] = null;
     }
-    return {
-        items: sortScans(mergedScans.values()),
-        revision: changedIds.length === 0 ? fetchedList.revision : null,
-    };
+    return { items, revisions };
 }
 
 export function hasRecomputingScan(list: ScanList): boolean {
     return list.items.some((scan) => scan.isRecomputing);
-}
-
-/**
- * Keeps the cached values until the server has recomputed every scan. A mix of earlier and
- * corrected values would show as a change in the body.
- */
-function deferRecomputedScans(cachedList: ScanList, fetchedList: ScanList): ScanList {
-    if (!hasRecomputingScan(fetchedList)) {
-        return fetchedList;
-    }
-    const cachedScans = indexScans(selectReadyScans(cachedList));
-    const items = fetchedList.items.map((scan) => {
-        const cachedScan = cachedScans.get(scan.id);
-        const isRecomputed = cachedScan && scan.metricsVersion > cachedScan.metricsVersion;
-        return isRecomputed ? { ...cachedScan, isRecomputing: true } : scan;
-    });
-    return { items, revision: null };
-}
-
-/**
- * A query result whose merge is deferred to the moment it is stored. TanStack Query stores a
- * result several microtasks after queryFn returns, and another response can write in between.
- */
-export class UnmergedScanList implements ScanList {
-    constructor(
-        readonly items: Scan[],
-        readonly revision: string,
-        private readonly baseList: ScanList,
-        private readonly getCachedList: () => ScanList | undefined,
-    ) {}
-
-    mergeWithCache(): ScanList {
-        const cachedList = this.getCachedList() ?? this.baseList;
-        return this.revision === this.baseList.revision
-            ? cachedList
-            : mergeScanLists(this.baseList, cachedList, deferRecomputedScans(cachedList, this));
-    }
-}
-
-/** Fetches the account's scans. An unchanged list costs one small request. */
-export async function fetchScanList(
-    http: AxiosInstance,
-    getCachedList: () => ScanList | undefined,
-): Promise<ScanList> {
-    const baseList = getCachedList();
-    const { revision } = (await http.get<ScanRevision>('/scans/revision')).data;
-    const items =
-        revision === baseList?.revision ? baseList.items : await fetchAllScans(http, '/scans');
-    return baseList
-        ? new UnmergedScanList(items, revision, baseList, getCachedList)
-        : { items, revision };
 }
 
 export function selectReadyScans(list: ScanList): ReadyScan[] {

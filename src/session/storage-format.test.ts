@@ -16,25 +16,29 @@ test.each([
     expect(Object.keys(storedRecord).sort()).toEqual(Object.keys(currentRecord).sort());
 });
 
-test('storage in format version 1 opens without the network', async () => {
-    const { result } = await renderSessionHook(
-        () => ({
-            mode: useSessionMode(),
-            preferences: usePreferences(),
-            user: useUser().data,
-            scan: useScan('scan-1').data,
-        }),
-        {
-            mode: 'signedOut',
-            prepareApp({ api, services: { storage } }) {
-                api.isReachable = false;
-                storage.tokenStore.refreshToken = 'stored-token';
-                for (const [key, record] of Object.entries(version1Records)) {
-                    storage.keyValueStore.setItem(key, JSON.stringify(record));
-                }
-            },
+function useSubject() {
+    return {
+        mode: useSessionMode(),
+        preferences: usePreferences(),
+        user: useUser().data,
+        scan: useScan('scan-1').data,
+    };
+}
+
+function renderVersion1Storage({ isReachable }) {
+    return renderSessionHook(useSubject, {
+        prepareApp({ api, services: { storage } }) {
+            api.isReachable = isReachable;
+            storage.keyValueStore.items.clear();
+            for (const [key, record] of Object.entries(version1Records)) {
+                storage.keyValueStore.setItem(key, JSON.stringify(record));
+            }
         },
-    );
+    });
+}
+
+test('storage in format version 1 opens without the network', async () => {
+    const { result } = await renderVersion1Storage({ isReachable: false });
 
     expect(result.current).toMatchObject({
         mode: 'account',
@@ -42,4 +46,10 @@ test('storage in format version 1 opens without the network', async () => {
         user: { name: 'Alex Rivera' },
         scan: { weightKg: 79.5, note: 'Unsent' },
     });
+});
+
+test('a scan in format version 1 disappears when the server no longer has it', async () => {
+    const { result } = await renderVersion1Storage({ isReachable: true });
+
+    expect(result.current).toMatchObject({ mode: 'account', scan: null });
 });

@@ -83,7 +83,7 @@ test('a refetch keeps an unsent edit', async () => {
 
 test('a stale list response keeps an edit that was acknowledged meanwhile', async () => {
     const { result, api, runAction } = await renderSubject();
-    api.updateScan('scan-2', { note: 'Changes the revision' });
+    api.updateScan('scan-1', { note: 'Changes the revision' });
     const releaseResponses = api.holdResponses('GET /scans');
     await runAction(() => result.current.refetch());
     await runAction(() => result.current.setTags(['fasted']));

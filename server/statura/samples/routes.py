@@ -18,7 +18,7 @@ def list_samples() -> Response:
 @blueprint.get("/samples/<id>/scans", responses={200: ScanPage})
 def list_sample_scans(path: schemas.SamplePath, query: PageQuery) -> Response:
     """Return a page of a sample's scans, newest first."""
-    page = list_scans(queries.get_sample_user_id(path.id), query.cursor, query.limit)
+    page = list_scans(queries.get_sample_user_id(path.id), query)
     return ScanPage.model_validate(page).to_response()
 
 

@@ -6,17 +6,18 @@ from dataclasses import dataclass
 from uuid import UUID
 
 from pydantic import TypeAdapter
-from sqlalchemy import func, literal_column, select, tuple_
+from sqlalchemy import Text, func, literal_column, select, tuple_
 
 from statura.errors import ErrorCode, InvalidInputError, NotFoundError
 from statura.extensions import db
 from statura.scans.models import Scan
-from statura.scans.schemas import Tag, normalize_tag
+from statura.scans.schemas import ID_PREFIX_LENGTH, PageQuery, ScanRevision, Tag, normalize_tag
 from statura.web.schemas import Instant
 
 # The captured_at and id of the previous page's last scan.
 SortKey = tuple[Instant, UUID]
 SORT_KEY_ADAPTER = TypeAdapter(SortKey)
+ID_PREFIX = func.left(Scan.id.cast(Text), ID_PREFIX_LENGTH)
 
 
 @dataclass(frozen=True)
@@ -37,23 +38,37 @@ def find_repeated_scan(user_id: UUID, scan_id: UUID) -> Scan | None:
     return get_scan(user_id, scan_id) if db.session.get(Scan, scan_id) else None
 
 
-def list_scans(user_id: UUID, cursor: str | None, limit: int) -> Page:
+def list_scans(user_id: UUID, query: PageQuery) -> Page:
+    limit = query.limit
     statement = (
         select(Scan)
         .where(Scan.user_id == user_id)
         .order_by(Scan.captured_at.desc(), Scan.id.desc())
         .limit(limit + 1)
     )
-    if cursor is not None:
-        statement = statement.where(tuple_(Scan.captured_at, Scan.id) < _decode_cursor(cursor))
+    if query.cursor is not None:
+        statement = statement.where(
+            tuple_(Scan.captured_at, Scan.id) < _decode_cursor(query.cursor)
+        )
+    if query.id_prefixes is not None:
+        statement = statement.where(ID_PREFIX.in_(query.id_prefixes.split(",")))
     scans = db.session.scalars(statement).all()
     return Page(scans[:limit], _encode_cursor(scans[limit - 1]) if len(scans) > limit else None)
 
 
-def compute_scan_revision(user_id: UUID) -> str:
-    # xmin is the id of the transaction that last wrote the row.
-    row_hash = func.uuid_hash_extended(Scan.id, literal_column("xmin::text::bigint"))
-    return str(db.session.scalar(select(func.sum(row_hash)).where(Scan.user_id == user_id)) or 0)
+def compute_scan_revision(user_id: UUID) -> ScanRevision:
+    # xmin, the transaction that last wrote the row, distinguishes an edit that was undone. The
+    # row's values distinguish a restored database, whose transaction ids repeat earlier ones.
+    row_hash = func.hash_record_extended(
+        Scan.__table__.table_valued(), literal_column("xmin::text::bigint")
+    )
+    rows = db.session.execute(
+        select(ID_PREFIX, func.sum(row_hash)).where(Scan.user_id == user_id).group_by(ID_PREFIX)
+    ).all()
+    return ScanRevision(
+        revision=str(sum(hash_sum for _, hash_sum in rows)),
+        revisions_by_id_prefix={id_prefix: str(hash_sum) for id_prefix, hash_sum in rows},
+    )
 
 
 def list_tags(user_id: UUID) -> list[Tag]:

@@ -12,15 +12,14 @@ blueprint = Blueprint("scans", security=ACCESS_TOKEN)
 @blueprint.get("/scans", responses={200: schemas.ScanPage})
 def list_scans(query: schemas.PageQuery) -> Response:
     """Return a page of scans, newest first."""
-    page = queries.list_scans(get_current_user().id, query.cursor, query.limit)
+    page = queries.list_scans(get_current_user().id, query)
     return schemas.ScanPage.model_validate(page).to_response()
 
 
 @blueprint.get("/scans/revision", responses={200: schemas.ScanRevision})
 def get_scan_revision() -> Response:
-    """Return a value that changes whenever one of the user's scans is added, changed or deleted."""
-    revision = queries.compute_scan_revision(get_current_user().id)
-    return schemas.ScanRevision(revision=revision).to_response()
+    """Return values that change whenever one of the user's scans is added, changed or deleted."""
+    return queries.compute_scan_revision(get_current_user().id).to_response()
 
 
 @blueprint.post("/scans", responses={201: schemas.Scan})

@@ -3,7 +3,8 @@ from datetime import date, datetime, timedelta
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import AfterValidator, BaseModel, Field, RootModel, StringConstraints
+from pydantic import AfterValidator, BaseModel, ConfigDict, Field, RootModel, StringConstraints
+from pydantic.alias_generators import to_camel
 from pydantic_core import PydanticCustomError
 from typing_extensions import TypedDict
 
@@ -26,6 +27,9 @@ from statura.web.uploads import MeshFile
 
 MINIMUM_WEIGHT_KG = 25
 MAXIMUM_WEIGHT_KG = 300
+# Two hexadecimal digits divide a history into at most 256 parts, which all fit in one URL.
+ID_PREFIX_LENGTH = 2
+ID_PREFIX_PATTERN = f"[0-9a-f]{{{ID_PREFIX_LENGTH}}}"
 # A clock that was set by hand in the wrong time zone is off by hours.
 MAXIMUM_CLOCK_SKEW = timedelta(hours=12)
 
@@ -65,6 +69,13 @@ EditSequenceNumber = Annotated[
         "one is refused with stale_edit.",
     ),
 ]
+IdPrefixes = Annotated[
+    str,
+    Field(
+        pattern=f"^{ID_PREFIX_PATTERN}(,{ID_PREFIX_PATTERN})*$",
+        description="Comma-separated. Only scans whose id starts with one of these are listed.",
+    ),
+]
 Note = Annotated[str, Field(max_length=2000), WithoutNul]
 TagLabel = Annotated[
     str, StringConstraints(strip_whitespace=True, min_length=1, max_length=30), WithoutNul
@@ -81,8 +92,11 @@ class ScanFilePath(ScanPath):
 
 
 class PageQuery(BaseModel):
+    model_config = ConfigDict(alias_generator=to_camel)
+
     cursor: str | Omitted = OMITTED
     limit: int = Field(default=100, ge=1, le=500)
+    id_prefixes: IdPrefixes | Omitted = OMITTED
 
 
 class CaptureRequest(RequestSchema):
@@ -166,6 +180,10 @@ class ScanPage(ResponseSchema):
 
 class ScanRevision(ResponseSchema):
     revision: str
+    revisions_by_id_prefix: dict[str, str] = Field(
+        description=f"The revision of the scans whose ids share their first {ID_PREFIX_LENGTH} "
+        "characters. A prefix with no scan is absent."
+    )
 
 
 class Tag(ResponseSchema):

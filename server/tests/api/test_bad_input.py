@@ -99,7 +99,10 @@ def test_huge_form_value_is_a_bad_request(client, weight):
     assert client.import_scan(weightKg=weight).status_code == 400
 
 
-@pytest.mark.parametrize("query", ["cursor=x", "cursor=%00", "cursor=é", "limit=0", "limit=501"])
+@pytest.mark.parametrize(
+    "query",
+    ["cursor=x", "cursor=%00", "cursor=é", "limit=0", "limit=501", "idPrefixes=", "idPrefixes=%00"],
+)
 def test_invalid_page_query_is_refused(client, query):
     assert client.get(f"/scans?{query}").status_code == 422
 

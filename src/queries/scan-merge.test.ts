@@ -1,13 +1,13 @@
 import { buildScan } from '@test/factories';
 
-import { UnmergedScanList } from './scan-list';
+import { UnmergedScanList } from './scan-merge';
 
 const oldestScan = buildScan({ localDate: '2026-01-01', bodyFatPct: 30, metricsVersion: 1 });
 const latestScan = buildScan({ localDate: '2026-02-01', bodyFatPct: 29, metricsVersion: 1 });
 
 function getMergedBodyFat(fetchedScans) {
-    const cachedList = { items: [latestScan, oldestScan], revision: 'first' };
-    const list = new UnmergedScanList(fetchedScans, 'second', cachedList, () => cachedList);
+    const cachedList = { items: [latestScan, oldestScan], revisions: {} };
+    const list = new UnmergedScanList(fetchedScans, {}, cachedList, () => cachedList);
     return list.mergeWithCache().items.map((scan) => scan.bodyFatPct);
 }
 
