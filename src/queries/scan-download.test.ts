@@ -115,7 +115,7 @@ describe('an acknowledged edit that a restore of the database undoes disappears'
     });
 });
 
-test('a scan recomputed ahead of the others gets its values when the last is done', async () => {
+test('scans that are recomputed one after another show their new values together', async () => {
     const { result, api, refetchScans, advanceTime } = await renderSubject();
     api.updateScan('ff-1', { isRecomputing: true });
     api.completeScan('0a-1', { bodyFatPct: 28 });
@@ -124,5 +124,8 @@ test('a scan recomputed ahead of the others gets its values when the last is don
     api.completeScan('ff-1', { bodyFatPct: 27 });
     await advanceTime(3000);
 
-    expect(result.current.scans.map((scan) => scan.bodyFatPct)).toEqual([28, 30, 30, 27]);
+    const shownValues = result.values.flatMap(({ scans }) =>
+        scans ? scans.map((scan) => scan.bodyFatPct).join() : [],
+    );
+    expect([...new Set(shownValues)]).toEqual(['30,30,30,30', '28,30,30,27']);
 });
