@@ -66,7 +66,7 @@ def export_scans(user: User) -> str:
             Scan.waist_to_hip,
         )
         .where(Scan.user_id == user.id, Scan.state == ScanState.READY)
-        .order_by(Scan.captured_at)
+        .order_by(Scan.captured_at, Scan.id)
     )
     csv_rows = []
     for captured_at, time_zone, circumferences_cm, *metrics in rows:

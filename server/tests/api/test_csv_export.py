@@ -43,6 +43,13 @@ def test_export_lists_only_ready_scans_oldest_first(client, create_scan):
     assert [row["Date"] for row in read_rows(client)] == ["2026-01-01", "2026-02-01", "2026-03-01"]
 
 
+def test_scans_of_one_instant_are_in_the_reverse_order_of_the_list(client, create_scan):
+    for digit in "213":
+        create_scan(id=f"00000000-0000-4000-8000-00000000000{digit}", weightKg=f"7{digit}")
+
+    assert [row["Weight (kg)"] for row in read_rows(client)] == ["71.0", "72.0", "73.0"]
+
+
 def test_export_uses_the_users_units(client, create_scan):
     create_scan(weightKg="79.56")
     client.patch("/me", json={"units": "imperial"})
