@@ -10,7 +10,7 @@ interface AccountClientOptions extends HttpClientOptions {
     tokenStore: TokenStore;
     /** Null after a relaunch: the access token is kept in memory only. */
     accessToken: string | null;
-    /** Tells the server that a refresh which arrives late is this phone's, not a thief's. */
+    /** Lets the server tell this phone's delayed refresh from token reuse by another client. */
     clientId: string;
     onSessionExpired(): void;
 }

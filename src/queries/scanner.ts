@@ -7,7 +7,6 @@ import {
 import type { AxiosInstance } from 'axios';
 
 import { hasErrorCode } from '@/api/errors';
-import { getOptionalData } from '@/api/requests';
 import type { PairingRequest, Scanner } from '@/api/types';
 import { useAccount, useSession } from '@/session/context';
 
@@ -62,7 +61,7 @@ export function useForgetScanner(): UseMutationResult<void, Error, void> {
     return useMutation({
         mutationFn: async () => {
             const { http, cache } = session.getAccount();
-            await getOptionalData(http.delete('/scanner'), 'scanner_not_paired');
+            await http.delete('/scanner');
             await cache.saveScanner(null);
         },
     });

@@ -7,7 +7,7 @@ from pydantic import ConfigDict, Field
 from statura.accounts.enums import Sex
 from statura.scanners.enums import ScannerStatus
 from statura.scans.enums import CapturePhase, FailureReason
-from statura.scans.schemas import SequenceNumber, WeightKg
+from statura.scans.schemas import NonNegativeInt32, WeightKg
 from statura.web.schemas import RequestSchema, ResponseSchema, WithoutNul
 from statura.web.uploads import MeshFile
 
@@ -49,7 +49,7 @@ class Heartbeat(DeviceRequestSchema):
     firmware: Identifier
     weight_kg: Annotated[float, Field(strict=True, ge=-1000, le=1000)] | None = None
     scan_id: UUID | None = None
-    attempt_number: SequenceNumber | None = None
+    attempt_number: NonNegativeInt32 | None = None
     capture_phase: CapturePhase | None = None
 
 
@@ -65,11 +65,11 @@ class HeartbeatResult(ResponseSchema):
 
 
 class CaptureUpload(DeviceRequestSchema):
-    attempt_number: SequenceNumber
+    attempt_number: NonNegativeInt32
     weight_kg: WeightKg
     file: MeshFile
 
 
 class CaptureFailure(DeviceRequestSchema):
-    attempt_number: SequenceNumber
+    attempt_number: NonNegativeInt32
     reason: Literal[FailureReason.UNSTABLE_WEIGHT, FailureReason.CAPTURE_FAILED]

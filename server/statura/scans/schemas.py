@@ -58,7 +58,7 @@ WeightKg = Annotated[float, Field(strict=True, ge=MINIMUM_WEIGHT_KG, le=MAXIMUM_
 CapturedAt = Annotated[
     Instant, AfterValidator(_clamp_to_current_time), Field(examples=["2026-06-12T07:30:00Z"])
 ]
-SequenceNumber = Annotated[int, Field(strict=True, ge=0, le=2**31 - 1)]
+NonNegativeInt32 = Annotated[int, Field(strict=True, ge=0, le=2**31 - 1)]
 EditSequenceNumber = Annotated[
     int,
     Field(
@@ -120,7 +120,7 @@ class ScanPatch(PatchSchema):
     tags: TagLabels | Omitted = OMITTED
     sequence_number: EditSequenceNumber | Omitted = OMITTED
     health_synced_at: Instant | Omitted = OMITTED
-    metrics_version: SequenceNumber | Omitted = OMITTED
+    metrics_version: NonNegativeInt32 | Omitted = OMITTED
     weight_kg: WeightKg | Omitted = OMITTED
     captured_at: CapturedAt | Omitted = OMITTED
     time_zone: TimeZone | Omitted = OMITTED
