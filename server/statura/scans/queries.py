@@ -60,7 +60,7 @@ def compute_scan_revision(user_id: UUID) -> ScanRevision:
     # xmin, the transaction that last wrote the row, distinguishes an edit that was undone. The
     # row's values distinguish a restored database, whose transaction ids repeat earlier ones.
     row_hash = func.hash_record_extended(
-        Scan.__table__.table_valued(), literal_column("xmin::text::bigint")
+        literal_column(Scan.__tablename__), literal_column("xmin::text::bigint")
     )
     rows = db.session.execute(
         select(ID_PREFIX, func.sum(row_hash)).where(Scan.user_id == user_id).group_by(ID_PREFIX)
