@@ -21,7 +21,7 @@ interface QueryRecord {
 
 interface ScanListRecord {
     queryKey: QueryKey;
-    /** A record without it has all of its scans downloaded again. */
+    /** Absent during a save, so that an interrupted one has all scans downloaded again. */
     revisions?: ScanList['revisions'];
 }
 
@@ -95,6 +95,8 @@ export class CachePersister {
         if (!list || list === savedList) {
             return;
         }
+        const listKey = `${SCAN_LIST_PREFIX}${queryKey[1]}`;
+        this.records.writeRecord(listKey, { queryKey } satisfies ScanListRecord);
         const remainingScans = indexScans(savedList?.items);
         for (const scan of list.items) {
             if (remainingScans.get(scan.id) !== scan) {
@@ -106,9 +108,8 @@ export class CachePersister {
         if (remainingScans.size > 0) {
             this.onScansRemoved([...remainingScans.keys()]);
         }
-        // Written last: after an interrupted save, the old revisions cause a new download.
         const record: ScanListRecord = { queryKey, revisions: list.revisions };
-        this.records.writeRecord(`${SCAN_LIST_PREFIX}${queryKey[1]}`, record);
+        this.records.writeRecord(listKey, record);
         this.savedLists.set(scanPrefix, list);
     }
 }

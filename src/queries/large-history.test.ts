@@ -90,8 +90,8 @@ test('an acknowledged edit writes one scan', async () => {
 
     expect(app.getWrittenKeys()).toEqual([
         'v1/account/user-1/edits',
-        'v1/cache/scans/user-1/scan-500',
         'v1/cache/scanList/user-1',
+        'v1/cache/scans/user-1/scan-500',
     ]);
 });
 

@@ -129,3 +129,17 @@ test('scans that are recomputed one after another show their new values together
     );
     expect([...new Set(shownValues)]).toEqual(['30,30,30,30', '28,30,30,27']);
 });
+
+test('a scan that was added during a download disappears once it is deleted', async () => {
+    const { result, api, account, runAction, refetchScans } = await renderSubject();
+    api.updateScan('0a-1', { tags: ['remote'] });
+    const releaseResponses = api.holdResponses('GET /scans/revision');
+    await refetchScans();
+    account.scans.set('0a-3', buildScan({ id: '0a-3' }));
+    await runAction(releaseResponses);
+    account.scans.delete('0a-3');
+
+    await refetchScans();
+
+    expect(result.current.scanIds).toEqual(['0a-1', '0a-2', '1b-1', 'ff-1']);
+});

@@ -9,6 +9,8 @@ import { UnmergedScanList } from './scan-merge';
 /** The server's maximum. */
 const PAGE_SIZE = 500;
 
+type Revisions = ScanRevision['revisionsByIdPrefix'];
+
 export async function fetchAllPages(
     http: AxiosInstance,
     path: string,
@@ -32,7 +34,7 @@ export async function fetchAllPages(
 async function fetchUpdatedScans(
     http: AxiosInstance,
     baseList: ScanList,
-    revisions: ScanRevision['revisionsByIdPrefix'],
+    revisions: Revisions,
 ): Promise<Scan[]> {
     const isCurrent = (idPrefix: string): boolean =>
         idPrefix in revisions && revisions[idPrefix] === baseList.revisions[idPrefix];
@@ -43,21 +45,35 @@ async function fetchUpdatedScans(
         : [...currentScans, ...(await fetchAllPages(http, '/scans', staleIdPrefixes))];
 }
 
-/**
- * Fetches the account's scans. The revisions are read first, so a write during the download
- * leaves its revision out of date, and the next refetch downloads it.
- */
+async function fetchRevisions(http: AxiosInstance): Promise<Revisions> {
+    return (await http.get<ScanRevision>('/scans/revision')).data.revisionsByIdPrefix;
+}
+
+/** Clears each revision that changed during a download, whose scans can match neither value. */
+function confirmRevisions(earlier: Revisions, later: Revisions): ScanList['revisions'] {
+    return Object.fromEntries(
+        Object.keys({ ...earlier, ...later }).map((idPrefix) => [
+            idPrefix,
+            earlier[idPrefix] === later[idPrefix] ? (later[idPrefix] ?? null) : null,
+        ]),
+    );
+}
+
+/** Fetches the account's scans. An unchanged list costs one small request. */
 export async function fetchScanList(
     http: AxiosInstance,
     getCachedList: () => ScanList | undefined,
 ): Promise<ScanList> {
     const baseList = getCachedList();
-    const revisions = (await http.get<ScanRevision>('/scans/revision')).data.revisionsByIdPrefix;
-    if (!baseList) {
-        return { items: await fetchAllPages(http, '/scans'), revisions };
+    const initialRevisions = await fetchRevisions(http);
+    if (baseList && shallow(baseList.revisions, initialRevisions)) {
+        return new UnmergedScanList(baseList.items, initialRevisions, baseList, getCachedList);
     }
-    const items = shallow(baseList.revisions, revisions)
-        ? baseList.items
-        : await fetchUpdatedScans(http, baseList, revisions);
-    return new UnmergedScanList(items, revisions, baseList, getCachedList);
+    const items = baseList
+        ? await fetchUpdatedScans(http, baseList, initialRevisions)
+        : await fetchAllPages(http, '/scans');
+    const revisions = confirmRevisions(initialRevisions, await fetchRevisions(http));
+    return baseList
+        ? new UnmergedScanList(items, revisions, baseList, getCachedList)
+        : { items, revisions };
 }
