@@ -121,7 +121,7 @@ export function SiteLabels({
         position: ((sitePositions[site] ?? 0) - originY) * zoom + offset / zoom,
     })).filter(({ position }) => position > MINIMUM_POSITION && position < MAXIMUM_POSITION);
     if (selectedSite && !labels.some(({ site }) => site === selectedSite)) {
-        labels.push({ site: selectedSite, side: 'right', position: CORNER_POSITION });
+        labels.unshift({ site: selectedSite, side: 'right', position: CORNER_POSITION });
     }
 
     return labels.map(({ site, side, position }) => (

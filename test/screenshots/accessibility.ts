@@ -21,6 +21,8 @@ function findBackwardSteps() {
         ...root.querySelectorAll('[tabindex="0"][role], [role=heading], input, textarea'),
     ]
         .filter((element) => !element.closest('[aria-hidden=true]'))
+        // FlashList recycles rows out of order. A phone's screen reader sorts them by position.
+        .filter((element) => element.parentElement.style.position !== 'absolute')
         .map((element) => ({
             element,
             name: element.ariaLabel ?? element.textContent,
@@ -34,7 +36,8 @@ function findBackwardSteps() {
     return stops.slice(1).flatMap(({ name, box }, index) => {
         const previous = stops[index];
         const isAbove = box.bottom <= previous.box.top;
-        const isLeftInRow = box.top < previous.box.bottom && box.right <= previous.box.left;
+        const isLeftInRow =
+            box.y + box.height / 2 < previous.box.bottom && box.right <= previous.box.left;
         return isAbove || isLeftInRow ? [`"${name}" follows "${previous.name}"`] : [];
     });
 }

@@ -4,6 +4,8 @@ import { checkAxeRules, checkFocusOrder } from './accessibility';
 import { runWithFontScale } from './font-scale';
 
 const SMALLEST_VIEWPORT = { width: 320, height: 568 };
+/** Shows what large text pushes below the first screen. */
+const TALL_VIEWPORT = { width: 320, height: 1800 };
 const DEFAULT_VIEWPORT = { width: 390, height: 844 };
 const VIEWPORTS = [SMALLEST_VIEWPORT, { width: 430, height: 932 }, DEFAULT_VIEWPORT];
 
@@ -40,10 +42,11 @@ export async function captureState(page: Page, name: string, scrollTarget?: Loca
     }
     await checkFocusOrder(page, name);
     await runWithFontScale(page, 2, async () => {
-        for (const viewport of [SMALLEST_VIEWPORT, DEFAULT_VIEWPORT]) {
+        for (const viewport of [SMALLEST_VIEWPORT, TALL_VIEWPORT]) {
             await page.setViewportSize(viewport);
             await scrollToTarget();
-            await saveScreenshot(page, name, `large-text-${viewport.width}`);
+            await saveScreenshot(page, name, `large-text-${viewport.height}`);
         }
+        await page.setViewportSize(DEFAULT_VIEWPORT);
     });
 }

@@ -46,7 +46,10 @@ test.describe('import upload', () => {
     });
 
     test('offline', async ({ page }) => {
-        await setOffline(page, true);
+        await page.route(`${API_URL}/scans/import`, async (route) => {
+            await setOffline(page, true);
+            await route.abort('internetdisconnected');
+        });
         await pressButton(page, 'Import scan');
         await expect(page.getByRole('alert')).toBeVisible();
         await captureState(page, 'import-offline');

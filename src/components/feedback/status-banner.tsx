@@ -7,7 +7,7 @@ import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { Icon } from '@/components/primitives/icon';
-import { Text } from '@/components/primitives/text';
+import { MAXIMUM_PINNED_FONT_SCALE, Text } from '@/components/primitives/text';
 import { Touchable } from '@/components/primitives/touchable';
 import { useAccount } from '@/session/context';
 import { useIsOffline, useSampleMode } from '@/session/hooks';
@@ -63,7 +63,12 @@ export function StatusBanner(): ReactNode {
     return (
         <View style={styles.banner}>
             <Icon icon={isOffline ? WifiOff : FlaskConical} color={color} size={16} />
-            <Text variant="captionStrong" color={color} style={styles.message}>
+            <Text
+                variant="captionStrong"
+                color={color}
+                maxFontSizeMultiplier={MAXIMUM_PINNED_FONT_SCALE}
+                style={styles.message}
+            >
                 {message}
             </Text>
             {sample && (
@@ -72,7 +77,11 @@ export function StatusBanner(): ReactNode {
                     onPress={leaveSample}
                     style={styles.exitLink}
                 >
-                    <Text variant="captionStrong" color={isOffline ? color : 'accentText'}>
+                    <Text
+                        variant="captionStrong"
+                        color={isOffline ? color : 'accentText'}
+                        maxFontSizeMultiplier={MAXIMUM_PINNED_FONT_SCALE}
+                    >
                         {t('banner.exit')}
                     </Text>
                 </Touchable>

@@ -8,6 +8,7 @@ import { Icon } from '@/components/primitives/icon';
 import { IconTile } from '@/components/primitives/icon-tile';
 import { Text } from '@/components/primitives/text';
 import { Touchable } from '@/components/primitives/touchable';
+import { useHasLargeText } from '@/hooks/use-has-large-text';
 
 const styles = StyleSheet.create((theme) => ({
     row: {
@@ -56,11 +57,12 @@ export function ListRow({
     isDisabled = false,
     trailing = onPress && !isDisabled && <Icon icon={ChevronRight} color="secondaryText" />,
 }: ListRowProps): ReactNode {
+    const hasLargeText = useHasLargeText();
     const enabledColor = isDestructive ? 'dangerText' : 'text';
     const color = isDisabled ? 'secondaryText' : enabledColor;
     const content = (
         <>
-            {icon && <IconTile icon={icon} color={color} />}
+            {icon && !hasLargeText && <IconTile icon={icon} color={color} />}
             <View style={styles.labels}>
                 <View style={styles.titleLine}>
                     <Text variant="label" color={color} style={styles.text}>

@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { IconButton } from '@/components/buttons/icon-button';
-import { Text } from '@/components/primitives/text';
+import { MAXIMUM_PINNED_FONT_SCALE, Text } from '@/components/primitives/text';
 import { useNavigateBack } from '@/hooks/use-navigate-back';
 
 const styles = StyleSheet.create((theme) => ({
@@ -51,12 +51,23 @@ export function NavigationBar({
             />
             <View style={styles.center}>
                 {title !== undefined && (
-                    <Text role="heading" variant="label" isCentered numberOfLines={2}>
+                    <Text
+                        role="heading"
+                        variant="label"
+                        isCentered
+                        numberOfLines={2}
+                        maxFontSizeMultiplier={MAXIMUM_PINNED_FONT_SCALE}
+                    >
                         {title}
                     </Text>
                 )}
                 {subtitle !== undefined && (
-                    <Text variant="footnote" color="secondaryText" isCentered>
+                    <Text
+                        variant="footnote"
+                        color="secondaryText"
+                        isCentered
+                        maxFontSizeMultiplier={MAXIMUM_PINNED_FONT_SCALE}
+                    >
                         {subtitle}
                     </Text>
                 )}

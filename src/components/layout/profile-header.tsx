@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { Text } from '@/components/primitives/text';
+import { useHasLargeText } from '@/hooks/use-has-large-text';
 
 const styles = StyleSheet.create((theme) => ({
     header: { flexDirection: 'row', alignItems: 'center', gap: theme.space(3.5) },
@@ -24,15 +25,18 @@ interface ProfileHeaderProps extends PropsWithChildren {
 
 /** The user's initial and name. children follow them in the same row. */
 export function ProfileHeader({ name, subtitle, children }: ProfileHeaderProps): ReactNode {
+    const hasLargeText = useHasLargeText();
     // Spreading yields code points, whereas name[0] can be half of a surrogate pair.
     const initial = [...name][0]?.toUpperCase();
     return (
         <View style={styles.header}>
-            <View aria-hidden style={styles.avatar}>
-                <Text variant="heading" color="onAccent">
-                    {initial}
-                </Text>
-            </View>
+            {!hasLargeText && (
+                <View aria-hidden style={styles.avatar}>
+                    <Text variant="heading" color="onAccent">
+                        {initial}
+                    </Text>
+                </View>
+            )}
             <View style={styles.labels}>
                 <Text variant="subheading" numberOfLines={2}>
                     {name}

@@ -21,6 +21,9 @@ const MAXIMUM_FONT_SCALES: Partial<Record<TextVariant, number>> = {
     heading: 1.6,
 };
 
+/** For text that stays on screen while content scrolls, and would crowd that content out. */
+export const MAXIMUM_PINNED_FONT_SCALE = 1.4;
+
 interface TextProps extends NativeTextProps {
     ref?: Ref<NativeText>;
     variant?: TextVariant;

@@ -16,6 +16,7 @@ import { ValueText } from '@/components/primitives/value-text';
 import type { MetricKey } from '@/helpers/metrics';
 import { getWaistToHipRange } from '@/helpers/waist-to-hip';
 import { useFormatter } from '@/hooks/use-formatter';
+import { useHasLargeText } from '@/hooks/use-has-large-text';
 
 import type { History } from '../history';
 
@@ -29,8 +30,17 @@ const INITIALLY_EXPANDED_METRIC: MetricKey = 'waist';
 const styles = StyleSheet.create((theme) => ({
     card: { gap: theme.space(2), paddingVertical: theme.space(4) },
     header: { flexDirection: 'row', alignItems: 'center', marginRight: -theme.space(2.5) },
-    summary: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: theme.space(2) },
-    texts: { flex: 1 },
+    summary: {
+        flex: 1,
+        gap: theme.space(2),
+        variants: {
+            hasLargeText: {
+                true: { alignItems: 'flex-start' },
+                false: { flexDirection: 'row', alignItems: 'center' },
+            },
+        },
+    },
+    texts: { variants: { hasLargeText: { true: { alignSelf: 'stretch' }, false: { flex: 1 } } } },
     labelRow: { flexDirection: 'row', alignItems: 'center', gap: theme.space(1) },
     label: { flexShrink: 1 },
     valueRow: {
@@ -56,6 +66,8 @@ export const MetricCard = memo(function MetricCard({
 }: MetricCardProps): ReactNode {
     const { t } = useTranslation(['measure', 'common', 'metrics']);
     const formatter = useFormatter();
+    const hasLargeText = useHasLargeText();
+    styles.useVariants({ hasLargeText });
     const [isExpanded, setIsExpanded] = useState(metric === INITIALLY_EXPANDED_METRIC);
 
     const { latestScan, earlierBaselineScan, sparklineScans } = history;

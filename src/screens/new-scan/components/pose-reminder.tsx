@@ -11,10 +11,10 @@ import { useProfile } from '@/queries/profile';
 
 const REMINDERS = ['arms', 'feet', 'clothing'] as const;
 
-const styles = StyleSheet.create((theme) => ({
+const styles = StyleSheet.create((theme, runtime) => ({
     card: {
         flexGrow: 1,
-        maxHeight: theme.space(100),
+        maxHeight: theme.space(100) * runtime.fontScale,
         flexDirection: 'row',
         alignItems: 'center',
         gap: theme.space(4),

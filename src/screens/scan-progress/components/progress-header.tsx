@@ -9,7 +9,7 @@ import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { IconButton } from '@/components/buttons/icon-button';
-import { Text } from '@/components/primitives/text';
+import { MAXIMUM_PINNED_FONT_SCALE, Text } from '@/components/primitives/text';
 import { usePreferences } from '@/session/preferences';
 
 const styles = StyleSheet.create((theme, runtime) => ({
@@ -45,7 +45,14 @@ export const ProgressHeader = memo(function ProgressHeader({
                 variant="onAccent"
                 onPress={() => router.dismissTo('/')}
             />
-            <Text role="heading" variant="label" color="onAccent" isCentered style={styles.title}>
+            <Text
+                role="heading"
+                variant="label"
+                color="onAccent"
+                isCentered
+                maxFontSizeMultiplier={MAXIMUM_PINNED_FONT_SCALE}
+                style={styles.title}
+            >
                 {title}
             </Text>
             <View style={styles.trailing}>

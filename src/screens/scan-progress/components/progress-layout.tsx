@@ -4,7 +4,7 @@ import { ScrollView, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { Notice } from '@/components/feedback/notice';
-import { Text } from '@/components/primitives/text';
+import { MAXIMUM_PINNED_FONT_SCALE, Text } from '@/components/primitives/text';
 import type { ScanDeletion } from '@/hooks/use-scan-deletion';
 import { useServices } from '@/services/context';
 import { useIsOffline } from '@/session/hooks';
@@ -70,7 +70,12 @@ export function ProgressLayout({
             </ScrollView>
             <View style={styles.footer}>
                 {estimate && !isOffline && (
-                    <Text variant="caption" color="secondaryText" isCentered>
+                    <Text
+                        variant="caption"
+                        color="secondaryText"
+                        isCentered
+                        maxFontSizeMultiplier={MAXIMUM_PINNED_FONT_SCALE}
+                    >
                         {t(`estimates.${estimate.kind}`, { count: estimate.count })}
                     </Text>
                 )}

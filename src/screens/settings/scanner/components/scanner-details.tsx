@@ -12,6 +12,7 @@ import { Card } from '@/components/primitives/card';
 import { Text } from '@/components/primitives/text';
 import { formatIsoDate } from '@/helpers/dates';
 import { useFormatter } from '@/hooks/use-formatter';
+import { useHasLargeText } from '@/hooks/use-has-large-text';
 import { useIsOffline } from '@/session/hooks';
 
 const styles = StyleSheet.create((theme) => ({
@@ -22,6 +23,7 @@ const styles = StyleSheet.create((theme) => ({
 export function ScannerDetails({ scanner }: { scanner: Scanner }): ReactNode {
     const { t } = useTranslation('setup', { keyPrefix: 'scanner' });
     const { formatDate, formatTime } = useFormatter();
+    const hasLargeText = useHasLargeText();
     const { serial, firmware, lastSeenAt } = scanner;
     const status = useIsOffline() ? 'unknown' : scanner.status;
 
@@ -36,7 +38,9 @@ export function ScannerDetails({ scanner }: { scanner: Scanner }): ReactNode {
                         {t(`statusMessage.${status}`)}
                     </Text>
                 </View>
-                <ScannerIllustration isPowered={status === 'online'} screenFraction={0.17} />
+                {!hasLargeText && (
+                    <ScannerIllustration isPowered={status === 'online'} screenFraction={0.17} />
+                )}
             </Card>
             <ListGroup>
                 <ListRow title={t('serial')} value={serial} />
