@@ -20,7 +20,7 @@ const CIRCUMFERENCES_CM: Record<Site, number> = {
     rightCalf: 36.5,
 };
 
-export type ScanOverrides = Partial<ReadyScan> & {
+export type ScanOverrides = Partial<Scan & ReadyScan> & {
     circumferencesCm?: Partial<Record<Site, number>>;
 };
 
@@ -102,7 +102,10 @@ export function buildUnfinishedScan(overrides: Partial<Scan> = {}): Scan {
 }
 
 /** Returns scan in the state ready, with masses and ratios derived from overrides. */
-export function addMetrics(scan: Scan, { circumferencesCm, ...fields }: ScanOverrides): ReadyScan {
+export function addMetrics(
+    scan: Scan,
+    { circumferencesCm, ...fields }: ScanOverrides,
+): Scan & ReadyScan {
     const { weightKg = scan.weightKg ?? 70, bodyFatPct = scan.bodyFatPct ?? 30 } = fields;
     const valuesCm = { ...CIRCUMFERENCES_CM };
     for (const { site, valueCm } of fields.measurements ?? scan.measurements) {
@@ -134,7 +137,7 @@ export function addMetrics(scan: Scan, { circumferencesCm, ...fields }: ScanOver
     };
 }
 
-export function buildScan(overrides: ScanOverrides = {}): ReadyScan {
+export function buildScan(overrides: ScanOverrides = {}): Scan & ReadyScan {
     const { circumferencesCm, ...fields } = overrides;
     return addMetrics(buildUnfinishedScan(fields), overrides);
 }

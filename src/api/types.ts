@@ -30,7 +30,10 @@ export type Units = Schemas['Units'];
 export type User = Schemas['User'];
 export type UserPatch = Schemas['UserPatch'];
 
-export interface ReadyScan extends Scan {
+/** A scan of a list. Lists do not follow note edits, so only useScan has the note. */
+export type ListedScan = Omit<Scan, 'note'>;
+
+export interface ReadyScan extends ListedScan {
     state: 'ready';
     weightKg: number;
     bodyFatPct: number;

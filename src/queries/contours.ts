@@ -1,7 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { z } from 'zod';
 
-import type { Scan } from '@/api/types';
+import type { ListedScan } from '@/api/types';
 import { SITES } from '@/helpers/metrics';
 
 import { useScanFileJson } from './scan-files';
@@ -19,6 +19,6 @@ function parseContours(json: unknown): Contour[] {
     return contoursFileSchema.parse(json).contours;
 }
 
-export function useContours(scan: Scan | undefined): UseQueryResult<Contour[]> {
+export function useContours(scan: ListedScan | undefined): UseQueryResult<Contour[]> {
     return useScanFileJson(scan, 'contours.json', parseContours);
 }

@@ -1,6 +1,6 @@
 import type { QueryKey } from '@tanstack/react-query';
 
-import type { Scan, ScanFileName } from '@/api/types';
+import type { ListedScan, ScanFileName } from '@/api/types';
 
 /** An id is undefined in a mode that has no such owner; that query never runs. */
 export const queryKeys = {
@@ -12,13 +12,17 @@ export const queryKeys = {
     scans: (ownerId: string | undefined): QueryKey => ['scans', ownerId],
     allScanProgress: (): QueryKey => ['scanProgress'],
     scanProgress: (scanId: string | null): QueryKey => ['scanProgress', scanId],
-    scanFile: (scan: Scan | undefined, name: ScanFileName, format: string): QueryKey => [
+    scanFile: (scan: ListedScan | undefined, name: ScanFileName, format: string): QueryKey => [
         'scanFile',
         scan?.id,
         scan?.metricsVersion,
         name,
         format,
     ],
-    scanFilePrefetch: (scan: Scan): QueryKey => ['scanFilePrefetch', scan.id, scan.metricsVersion],
+    scanFilePrefetch: (scan: ListedScan): QueryKey => [
+        'scanFilePrefetch',
+        scan.id,
+        scan.metricsVersion,
+    ],
     grantedMetrics: (userId: string | undefined): QueryKey => ['grantedMetrics', userId],
 };

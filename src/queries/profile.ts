@@ -5,7 +5,6 @@ import {
     type UseMutationResult,
     type UseQueryResult,
 } from '@tanstack/react-query';
-import { useMemo } from 'react';
 import { useStore } from 'zustand';
 
 import type { Units, User, UserPatch } from '@/api/types';
@@ -16,7 +15,7 @@ import { getAccountScansOptions } from './options';
 import { hasRecomputingScan } from './scan-list';
 
 /** The person whose scans are shown: the account's user or a sample. */
-type Profile = Pick<User, 'name' | 'sex' | 'heightCm' | 'baselineScanId'>;
+type Profile = Pick<User, 'sex' | 'heightCm' | 'baselineScanId'>;
 
 type ProfilePatch = Pick<UserPatch, 'name' | 'sex' | 'birthDate' | 'heightCm'>;
 
@@ -31,7 +30,7 @@ export function useUser(): UseQueryResult<User> {
 export function useProfile(): Profile | undefined {
     const sample = useSessionState((state) => state.sample);
     const { data: user } = useUser();
-    return useMemo(() => (sample ? { ...sample, name: sample.displayName } : user), [sample, user]);
+    return sample ?? user;
 }
 
 export function useUnits(): Units {

@@ -1,7 +1,7 @@
 import { skipToken, useQueries, useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { downloadBytes } from '@/api/requests';
-import type { Scan, ScanFileName } from '@/api/types';
+import type { ListedScan, ScanFileName } from '@/api/types';
 import { useServices } from '@/services/context';
 import { useSession } from '@/session/context';
 import type { Session } from '@/session/session';
@@ -35,7 +35,7 @@ async function downloadSampleFile(
     return downloadBytes(publicHttp, `/samples/${sample.id}/scans/${scanId}/files/${name}`);
 }
 
-function loadScanFile(session: Session, scan: Scan, name: ScanFileName): Promise<string> {
+function loadScanFile(session: Session, scan: ListedScan, name: ScanFileName): Promise<string> {
     return session.fileStore.loadScanFile(scan, name, () =>
         scan.isSample
             ? downloadSampleFile(session, scan.id, name)
@@ -44,7 +44,7 @@ function loadScanFile(session: Session, scan: Scan, name: ScanFileName): Promise
 }
 
 function useScanFile<Content>(
-    scan: Scan | undefined,
+    scan: ListedScan | undefined,
     name: ScanFileName,
     format: 'uri' | 'base64' | 'json',
     readContent: (file: { cacheName: string; uri: string }) => Content | Promise<Content>,
@@ -64,12 +64,15 @@ function useScanFile<Content>(
     });
 }
 
-export function useScanFileUri(scan: Scan | undefined, name: ScanFileName): UseQueryResult<string> {
+export function useScanFileUri(
+    scan: ListedScan | undefined,
+    name: ScanFileName,
+): UseQueryResult<string> {
     return useScanFile(scan, name, 'uri', ({ uri }) => uri);
 }
 
 export function useScanFileBase64(
-    scan: Scan | undefined,
+    scan: ListedScan | undefined,
     name: ScanFileName,
 ): UseQueryResult<string> {
     const { fileCache } = useServices();
@@ -78,7 +81,7 @@ export function useScanFileBase64(
 
 /** Callers share the parsed result, so all callers for one name must pass the same parseJson. */
 export function useScanFileJson<Content>(
-    scan: Scan | undefined,
+    scan: ListedScan | undefined,
     name: ScanFileName,
     parseJson: (json: unknown) => Content,
 ): UseQueryResult<Content> {
@@ -89,7 +92,7 @@ export function useScanFileJson<Content>(
 }
 
 /** Downloads every file of the ready scans into the file cache, for use offline. */
-export function usePrefetchScanFiles(scans: Scan[]): void {
+export function usePrefetchScanFiles(scans: ListedScan[]): void {
     const session = useSession();
     useQueries({
         queries: [...new Set(scans)].map((scan) => ({

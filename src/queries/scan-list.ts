@@ -60,6 +60,6 @@ export function hasRecomputingScan(list: ScanList): boolean {
     return list.items.some((scan) => scan.isRecomputing);
 }
 
-export function selectReadyScans(list: ScanList): ReadyScan[] {
+export function selectReadyScans(list: ScanList): (Scan & ReadyScan)[] {
     return list.items.filter(isReadyScan);
 }

@@ -2,7 +2,7 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useCallback, useRef } from 'react';
 import { shallow } from 'zustand/shallow';
 
-import type { ReadyScan, Scan } from '@/api/types';
+import type { ListedScan, ReadyScan, Scan } from '@/api/types';
 import { useAccount, useSession, useSessionState } from '@/session/context';
 import { applyEdits } from '@/sync/edit-queue';
 
@@ -37,7 +37,7 @@ function areEqualExceptNotes(firstScans: Scan[], secondScans: Scan[]): boolean {
 
 /**
  * Keeps its selection while only notes change. A note is saved at each pause in typing, which
- * would otherwise render every mounted screen. Only useScan has a scan's current note.
+ * would otherwise render every mounted screen.
  */
 function useSelectionIgnoringNotes<Selection>(
     select: (list: ScanList) => Selection,
@@ -57,7 +57,7 @@ function useSelectionIgnoringNotes<Selection>(
 }
 
 /** Every scan, newest first, with pending tag edits. */
-export function useScans(): UseQueryResult<Scan[]> {
+export function useScans(): UseQueryResult<ListedScan[]> {
     const edits = usePendingEdits((edit) => edit.field === 'tags');
     return useSelectionIgnoringNotes(
         useCallback((list) => list.items.map((scan) => applyEdits(scan, edits)), [edits]),

@@ -1,7 +1,7 @@
 import { buildScan, buildScanner, TEST_EMAIL, TEST_PASSWORD } from '@test/factories';
 import { renderSessionHook } from '@test/render-session';
 
-import { useProfile, useSetUnits, useUnits } from '@/queries/profile';
+import { useProfile, useSetUnits, useUnits, useUser } from '@/queries/profile';
 import { useSamples } from '@/queries/samples';
 import { useScans } from '@/queries/scans';
 
@@ -23,7 +23,8 @@ function useSubject() {
         isSessionExpired: useIsSessionExpired(),
         signUp: useSignUp().mutate,
         logIn: useLogIn().mutate,
-        name: useProfile()?.name,
+        name: useUser().data?.name,
+        profile: useProfile(),
         scanIds: useScans().data?.map((scan) => scan.id),
         samples: useSamples().data,
         units: useUnits(),
@@ -129,7 +130,7 @@ describe.each(['account', 'signedOut'])('sample mode, entered from %s', (mode) =
 
         expect(result.current).toMatchObject({
             mode: 'sample',
-            name: 'Jonas',
+            profile: { id: 'jonas' },
             scanIds: ['jonas-2', 'jonas-1'],
         });
     });

@@ -1,4 +1,4 @@
-import type { Scan, ScanFileName } from '@/api/types';
+import type { ListedScan, ScanFileName } from '@/api/types';
 import type { CachedFile, FileCache } from '@/services/files';
 
 const MAXIMUM_CACHE_BYTES = 200_000_000;
@@ -21,7 +21,7 @@ export class FileStore {
 
     /** Resolves with the file's URI, after a download if it is absent or was evicted. */
     loadScanFile(
-        scan: Scan,
+        scan: ListedScan,
         fileName: ScanFileName,
         downloadFile: () => Promise<Bytes>,
     ): Promise<string> {
@@ -94,6 +94,6 @@ export class FileStore {
 }
 
 /** A recomputation can change a scan's files, so the name includes metricsVersion. */
-export function getCacheName(scan: Scan, fileName: ScanFileName): string {
+export function getCacheName(scan: ListedScan, fileName: ScanFileName): string {
     return `${scan.id}_${scan.metricsVersion}_${fileName}`;
 }

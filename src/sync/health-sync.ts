@@ -99,7 +99,7 @@ export class HealthSync {
         }
     }
 
-    private async writeScans(scans: ReadyScan[], metrics: HealthMetric[]): Promise<void> {
+    private async writeScans(scans: (Scan & ReadyScan)[], metrics: HealthMetric[]): Promise<void> {
         const markedScans = new Map<string, Scan | null>();
         try {
             for (const scan of scans) {

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
-import type { Scan } from '@/api/types';
+import type { ListedScan } from '@/api/types';
 import { Spinner } from '@/components/feedback/spinner';
 import { Icon } from '@/components/primitives/icon';
 import { Text } from '@/components/primitives/text';
@@ -50,7 +50,7 @@ const styles = StyleSheet.create((theme) => ({
     },
 }));
 
-function useViewQueries(scan: Scan | undefined): Record<ViewName, UseQueryResult<string>> {
+function useViewQueries(scan: ListedScan | undefined): Record<ViewName, UseQueryResult<string>> {
     return {
         front: useScanFileUri(scan, 'front.webp'),
         back: useScanFileUri(scan, 'back.webp'),
@@ -60,9 +60,9 @@ function useViewQueries(scan: Scan | undefined): Record<ViewName, UseQueryResult
 }
 
 interface FourViewsProps {
-    scan: Scan;
+    scan: ListedScan;
     /** Overlaid with scan. The grid then shows the torso, where a difference is visible. */
-    referenceScan?: Scan;
+    referenceScan?: ListedScan;
 }
 
 /** The stored views in a grid that fills its parent. Pressing a view enlarges it. */

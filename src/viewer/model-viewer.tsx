@@ -9,7 +9,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { StyleSheet } from 'react-native-unistyles';
 import { useStore } from 'zustand';
 
-import type { Scan, Site } from '@/api/types';
+import type { ListedScan, Site } from '@/api/types';
 import { Glow } from '@/components/body/glow';
 import { IconButton } from '@/components/buttons/icon-button';
 import { Spinner } from '@/components/feedback/spinner';
@@ -39,7 +39,7 @@ const styles = StyleSheet.create((theme) => ({
     corner: { position: 'absolute', right: theme.space(2), bottom: theme.space(1) },
 }));
 
-function FrontImage({ scan }: { scan: Scan }): ReactNode {
+function FrontImage({ scan }: { scan: ListedScan }): ReactNode {
     const { data: uri } = useScanFileUri(scan, 'front.webp');
     return <View style={styles.fill}>{uri !== undefined && <ViewImage uri={uri} />}</View>;
 }
@@ -48,7 +48,7 @@ interface ModelViewerProps {
     /** The text equivalent of the scene. */
     label: string;
     /** The scan in each viewport, from left to right. */
-    scans: Scan[];
+    scans: ListedScan[];
     scene: ViewerScene;
     /** The queries that scene.bodies is made from. */
     fileQueries: UseQueryResult[];

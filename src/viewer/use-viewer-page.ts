@@ -1,7 +1,7 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { useUnistyles } from 'react-native-unistyles';
 
-import type { Scan, Site } from '@/api/types';
+import type { ListedScan, Site } from '@/api/types';
 import type { ViewerHostHandle, ViewerHostProps } from '@/services/services';
 
 import type { ViewportPoint } from './camera';
@@ -19,7 +19,7 @@ export interface ViewerScene {
     bodies: BodyContent[] | undefined;
 }
 
-export function getSceneKey(sceneType: string, scans: Scan[]): string {
+export function getSceneKey(sceneType: string, scans: ListedScan[]): string {
     return [sceneType, ...scans.map((scan) => `${scan.id}@${scan.metricsVersion}`)].join(' ');
 }
 

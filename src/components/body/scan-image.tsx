@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
-import type { Scan, ScanFileName } from '@/api/types';
+import type { ListedScan, ScanFileName } from '@/api/types';
 import { Icon } from '@/components/primitives/icon';
 import { useScanFileUri } from '@/queries/scan-files';
 
@@ -15,7 +15,7 @@ const styles = StyleSheet.create({
 });
 
 interface ScanImageProps {
-    scan: Scan;
+    scan: ListedScan;
     name: Extract<ScanFileName, `${string}.webp`>;
 }
 

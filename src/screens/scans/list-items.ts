@@ -1,12 +1,12 @@
-import type { Scan } from '@/api/types';
+import type { ListedScan } from '@/api/types';
 import { normalizeTag } from '@/helpers/tags';
 
 export type ListItem =
     | { type: 'month'; key: string; firstDate: string }
-    | { type: 'scan'; key: string; scan: Scan; hasSharedDate: boolean };
+    | { type: 'scan'; key: string; scan: ListedScan; hasSharedDate: boolean };
 
 /** scans is sorted by time, so scans of one date are adjacent. */
-function hasSharedDate(scans: Scan[], index: number): boolean {
+function hasSharedDate(scans: ListedScan[], index: number): boolean {
     return [scans[index - 1], scans[index + 1]].some(
         (neighbor) => neighbor?.localDate === scans[index]?.localDate,
     );
@@ -16,7 +16,7 @@ function hasSharedDate(scans: Scan[], index: number): boolean {
  * Returns the scans that have selectedTag (all of them for null), each month under its heading.
  * Scans from different time zones can interleave two months, so equal months are merged.
  */
-export function buildListItems(scans: Scan[], selectedTag: string | null): ListItem[] {
+export function buildListItems(scans: ListedScan[], selectedTag: string | null): ListItem[] {
     const itemsByMonth = new Map<string, ListItem[]>();
     for (const [index, scan] of scans.entries()) {
         if (selectedTag !== null && !scan.tags.some((tag) => normalizeTag(tag) === selectedTag)) {
@@ -45,7 +45,7 @@ export interface TagOption {
 }
 
 /** Returns the distinct tags of scans, most used first. */
-export function listTagOptions(scans: Scan[]): TagOption[] {
+export function listTagOptions(scans: ListedScan[]): TagOption[] {
     const options = new Map<string, TagOption>();
     for (const label of scans.flatMap((scan) => scan.tags)) {
         const value = normalizeTag(label);

@@ -3,7 +3,7 @@ import { type ReactElement, type ReactNode, useCallback, useMemo, useState } fro
 import { RefreshControl } from 'react-native';
 import { StyleSheet, useUnistyles } from 'react-native-unistyles';
 
-import type { Scan } from '@/api/types';
+import type { ListedScan } from '@/api/types';
 import { Text } from '@/components/primitives/text';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useUser } from '@/queries/profile';
@@ -35,7 +35,7 @@ function getItemType(item: ListItem): string {
 }
 
 interface ScanListProps {
-    scans: Scan[];
+    scans: ListedScan[];
     refetchScans(): Promise<unknown>;
 }
 

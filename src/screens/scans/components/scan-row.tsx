@@ -7,7 +7,7 @@ import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { isReadyScan, SLOW_RESULT_MS } from '@/api/scan-state';
-import type { ReadyScan, Scan } from '@/api/types';
+import type { ListedScan, ReadyScan } from '@/api/types';
 import { ScanImage } from '@/components/body/scan-image';
 import { Spinner } from '@/components/feedback/spinner';
 import { BaselineBadge } from '@/components/metrics/baseline-badge';
@@ -61,7 +61,7 @@ const styles = StyleSheet.create((theme) => ({
 }));
 
 interface RowLayoutProps extends PropsWithChildren {
-    scan: Scan;
+    scan: ListedScan;
     href: Href;
     thumbnail: ReactNode;
     trailing?: ReactNode;
@@ -140,7 +140,7 @@ function ReadyRow({
 }
 
 /** A running or failed scan. */
-function StatusRow({ scan }: { scan: Scan }): ReactNode {
+function StatusRow({ scan }: { scan: ListedScan }): ReactNode {
     const { t } = useTranslation(['scans', 'capture']);
     const { state, failureReason } = scan;
     const elapsedMs =
@@ -178,7 +178,7 @@ function StatusRow({ scan }: { scan: Scan }): ReactNode {
 }
 
 interface ScanRowProps {
-    scan: Scan;
+    scan: ListedScan;
     isBaseline: boolean;
     isTimeShown: boolean;
 }
