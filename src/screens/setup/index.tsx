@@ -70,6 +70,14 @@ export function SetupScreen(): ReactNode {
                     step={step}
                     layout={isInteractive ? INTERACTIVE_LAYOUTS[step] : 'text'}
                 />
+                {step === 'unbox' && (
+                    <Button
+                        label={t('actions.import')}
+                        variant="text"
+                        size="small"
+                        onPress={openImport}
+                    />
+                )}
                 {step === 'pair' && <ScannerPicker onConnected={handleConnected} />}
                 {step === 'wifi' && deviceId !== null && (
                     <WifiForm form={wifiForm} deviceId={deviceId} onPaired={handlePaired} />
@@ -77,14 +85,6 @@ export function SetupScreen(): ReactNode {
             </ScreenBody>
             {!isInteractive && nextStep && (
                 <ScreenFooter>
-                    {step === 'unbox' && (
-                        <Button
-                            label={t('actions.import')}
-                            variant="text"
-                            size="small"
-                            onPress={openImport}
-                        />
-                    )}
                     <Button label={t('common:actions.next')} onPress={() => setStep(nextStep)} />
                 </ScreenFooter>
             )}
