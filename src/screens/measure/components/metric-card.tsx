@@ -112,9 +112,8 @@ export const MetricCard = memo(function MetricCard({
                             {delta !== undefined && <Text variant="captionStrong">{delta}</Text>}
                         </View>
                     </View>
-                    {isWaistToHip ? (
-                        <WaistToHipBadge ratio={value} />
-                    ) : (
+                    {isWaistToHip && <WaistToHipBadge ratio={value} />}
+                    {!isWaistToHip && !hasLargeText && (
                         <Sparkline scans={sparklineScans} metric={metric} />
                     )}
                 </Touchable>

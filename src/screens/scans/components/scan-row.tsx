@@ -17,6 +17,7 @@ import { Text } from '@/components/primitives/text';
 import { Touchable } from '@/components/primitives/touchable';
 import { ValueText } from '@/components/primitives/value-text';
 import { useFormatter } from '@/hooks/use-formatter';
+import { useHasLargeText } from '@/hooks/use-has-large-text';
 import { useScanProgress } from '@/queries/scan-progress';
 
 const MAXIMUM_VISIBLE_TAG_COUNT = 2;
@@ -51,30 +52,26 @@ const styles = StyleSheet.create((theme) => ({
     },
     content: {
         flex: 1,
-        flexDirection: 'row',
-        alignItems: 'center',
         gap: theme.space(2),
+        variants: {
+            hasLargeText: { true: {}, false: { flexDirection: 'row', alignItems: 'center' } },
+        },
     },
-    summary: { flex: 1, gap: theme.space(1) },
+    summary: { gap: theme.space(1), variants: { hasLargeText: { true: {}, false: { flex: 1 } } } },
     badges: { flexDirection: 'row', flexWrap: 'wrap', gap: theme.space(1) },
-    bodyFat: { alignItems: 'flex-end' },
+    bodyFat: { variants: { hasLargeText: { true: {}, false: { alignItems: 'flex-end' } } } },
 }));
 
 interface RowLayoutProps extends PropsWithChildren {
     scan: ListedScan;
     href: Href;
     thumbnail: ReactNode;
-    trailing?: ReactNode;
+    trailing: ReactNode;
 }
 
-function RowLayout({
-    scan,
-    href,
-    thumbnail,
-    trailing = <Icon icon={ChevronRight} color="secondaryText" />,
-    children,
-}: RowLayoutProps): ReactNode {
+function RowLayout({ scan, href, thumbnail, trailing, children }: RowLayoutProps): ReactNode {
     const { formatDate } = useFormatter();
+    styles.useVariants({ hasLargeText: useHasLargeText() });
     return (
         <Touchable onPress={() => router.navigate(href)} style={styles.row}>
             <View aria-hidden style={styles.thumbnail}>
@@ -98,6 +95,7 @@ function ReadyRow({
 }: ScanRowProps & { scan: ReadyScan }): ReactNode {
     const { t } = useTranslation('scans');
     const { formatScanValue, formatTime, getUnit } = useFormatter();
+    styles.useVariants({ hasLargeText: useHasLargeText() });
     const hiddenTagCount = scan.tags.length - MAXIMUM_VISIBLE_TAG_COUNT;
     return (
         <RowLayout
@@ -142,6 +140,7 @@ function ReadyRow({
 /** A running or failed scan. */
 function StatusRow({ scan }: { scan: ListedScan }): ReactNode {
     const { t } = useTranslation(['scans', 'capture']);
+    const hasLargeText = useHasLargeText();
     const { state, failureReason } = scan;
     const elapsedMs =
         useScanProgress(failureReason ? null : scan.id).data?.scan.phaseElapsedMs ?? 0;
@@ -162,6 +161,7 @@ function StatusRow({ scan }: { scan: ListedScan }): ReactNode {
         <RowLayout
             scan={scan}
             href={`/scan/${scan.id}/progress`}
+            trailing={!hasLargeText && <Icon icon={ChevronRight} color="secondaryText" />}
             thumbnail={
                 failureReason ? (
                     <Icon icon={TriangleAlert} color="dangerText" size={24} />

@@ -6,6 +6,7 @@ import { Spinner } from '@/components/feedback/spinner';
 import { StatusMark } from '@/components/feedback/status-mark';
 import { Text } from '@/components/primitives/text';
 import { Touchable } from '@/components/primitives/touchable';
+import { useHasLargeText } from '@/hooks/use-has-large-text';
 
 const styles = StyleSheet.create((theme) => ({
     group: { gap: theme.space(3) },
@@ -58,6 +59,7 @@ export function OptionCard({
     isDisabled = false,
     onSelect,
 }: OptionCardProps): ReactNode {
+    const hasLargeText = useHasLargeText();
     styles.useVariants({ isSelected });
     return (
         <Touchable
@@ -68,7 +70,7 @@ export function OptionCard({
             onPress={onSelect}
             style={styles.card}
         >
-            <View aria-hidden>{preview}</View>
+            {!hasLargeText && <View aria-hidden>{preview}</View>}
             <View style={styles.labels}>
                 <Text variant="subheading" color={isDisabled ? 'secondaryText' : 'text'}>
                     {title}
