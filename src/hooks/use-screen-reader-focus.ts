@@ -8,7 +8,7 @@ interface ScreenReaderFocus<Element> {
     moveFocus(): void;
 }
 
-/** moveFocus sends the screen reader to the element that has targetRef, if it is mounted. */
+/** moveFocus sends the screen reader to the element that has targetRef. */
 export function useScreenReaderFocus<Element extends HostInstance>(): ScreenReaderFocus<Element> {
     const { screenReader } = useServices();
     const targetRef = useRef<Element>(null);

@@ -6,15 +6,15 @@ import { API_URL } from './support/stack';
 const FRAME_COUNT = 30;
 
 /** Counts the combinations of position and opacity that the element shows in the next frames. */
-function countAppearances(locator: Locator) {
+function countDistinctFrames(locator: Locator) {
     return locator.evaluate(async (element, frameCount) => {
-        const appearances = new Set<string>();
+        const frames = new Set<string>();
         for (let frameIndex = 0; frameIndex < frameCount; frameIndex++) {
             await new Promise(requestAnimationFrame);
             const { opacity } = getComputedStyle(element);
-            appearances.add(`${element.getBoundingClientRect().top} ${opacity}`);
+            frames.add(`${element.getBoundingClientRect().top} ${opacity}`);
         }
-        return appearances.size;
+        return frames.size;
     }, FRAME_COUNT);
 }
 
@@ -46,13 +46,13 @@ test.describe('with reduced motion', () => {
 
         await page.goto('/samples');
 
-        expect(await countAppearances(page.getByRole('progressbar'))).toBe(1);
+        expect(await countDistinctFrames(page.getByRole('progressbar'))).toBe(1);
     });
 
     test('a sheet does not slide', async ({ page }) => {
         await openLogOutSheet(page);
 
         // The sheet is measured below the screen, and then moves to its position.
-        expect(await countAppearances(page.getByRole('dialog'))).toBeLessThanOrEqual(2);
+        expect(await countDistinctFrames(page.getByRole('dialog'))).toBeLessThanOrEqual(2);
     });
 });

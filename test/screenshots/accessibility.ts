@@ -15,7 +15,7 @@ export async function checkAxeRules(page: Page, name: string) {
 }
 
 /** Runs in the page. Returns each visible control or heading that is before its predecessor. */
-function findBackwardSteps() {
+function findFocusOrderViolations() {
     const root = document.querySelector('[role=dialog]') ?? document.body;
     const stops = [
         ...root.querySelectorAll('[tabindex="0"][role], [role=heading], input, textarea'),
@@ -44,5 +44,7 @@ function findBackwardSteps() {
 
 /** Fails the test, without stopping it, unless the focus runs left to right and top to bottom. */
 export async function checkFocusOrder(page: Page, name: string) {
-    expect.soft(await page.evaluate(findBackwardSteps), `focus order in ${name}`).toEqual([]);
+    expect
+        .soft(await page.evaluate(findFocusOrderViolations), `focus order in ${name}`)
+        .toEqual([]);
 }

@@ -1,9 +1,10 @@
+import { usePathname } from 'expo-router';
 import { type PropsWithChildren, type ReactNode, useEffect } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { createStore, useStore } from 'zustand';
 
-import { getLastPressedRef } from '@/components/primitives/touchable';
+import { getLastPressedRef, setLastPressedRef } from '@/components/primitives/last-pressed';
 import { useServices } from '@/services/context';
 
 const styles = StyleSheet.create({
@@ -27,6 +28,10 @@ export function useHiddenUnderlay(isSheetOpen: boolean): void {
 export function SheetUnderlay({ children }: PropsWithChildren): ReactNode {
     const isHidden = useStore(openSheetCountStore, (count) => count > 0);
     const { screenReader } = useServices();
+    const pathname = usePathname();
+
+    // A press on the previous screen did not open a sheet on this one.
+    useEffect(() => setLastPressedRef(null), [pathname]);
 
     // After the last sheet closes, the focus returns to the control that opened the first.
     useEffect(() => {

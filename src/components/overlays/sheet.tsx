@@ -90,7 +90,7 @@ interface SheetProps extends PropsWithChildren {
     onClose(): void;
     /** Gives a fixed height and no padding to children that are their own scrolling list. */
     hasList?: boolean;
-    /** Keeps the user from closing the sheet. */
+    /** Keeps the user from closing the sheet. After a swipe, it opens again. */
     isLocked?: boolean;
 }
 
@@ -135,7 +135,13 @@ export function Sheet({
     }
 
     function handleDismiss(): void {
-        if (isPresentedRef.current) {
+        if (!isPresentedRef.current) {
+            return;
+        }
+        if (isLocked) {
+            // A swipe stays possible: without it, a drag could leave an unmounted sheet open permanently.
+            modalRef.current?.present();
+        } else {
             isPresentedRef.current = false;
             onClose();
         }
@@ -177,7 +183,6 @@ export function Sheet({
             // Content panning holds a list at offset 0 while the sheet opens.
             enableContentPanningGesture={!hasList}
             enableDynamicSizing={!hasList}
-            enablePanDownToClose={!isLocked}
             snapPoints={hasList ? LIST_SNAP_POINTS : undefined}
             stackBehavior="push"
             topInset={runtime.insets.top + theme.space(4)}

@@ -1,4 +1,4 @@
-import { type ReactNode, type RefObject, useRef } from 'react';
+import { type ReactNode, useCallback, useRef } from 'react';
 import {
     type GestureResponderEvent,
     Pressable,
@@ -8,18 +8,12 @@ import {
     type ViewStyle,
 } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
-import { createStore } from 'zustand';
+
+import { setLastPressedRef } from './last-pressed';
 
 const styles = StyleSheet.create({
     pressed: { opacity: 0.6 },
 });
-
-const lastPressedStore = createStore<{ ref: RefObject<View | null> | null }>(() => ({ ref: null }));
-
-/** React Native does not report the screen reader's focus, but a press happens where it is. */
-export function getLastPressedRef(): RefObject<View | null> | null {
-    return lastPressedStore.getState().ref;
-}
 
 interface TouchableProps extends Omit<PressableProps, 'style'> {
     style?: StyleProp<ViewStyle>;
@@ -28,15 +22,22 @@ interface TouchableProps extends Omit<PressableProps, 'style'> {
 /** A pressable area that dims while pressed. Its role is button unless given. */
 export function Touchable({ style, onPress, ...props }: TouchableProps): ReactNode {
     const ref = useRef<View>(null);
+    // Unistyles does not reset an object ref on unmount, but it calls a callback's cleanup.
+    const attachRef = useCallback((view: View | null) => {
+        ref.current = view;
+        return () => {
+            ref.current = null;
+        };
+    }, []);
 
     function handlePress(event: GestureResponderEvent): void {
-        lastPressedStore.setState({ ref });
+        setLastPressedRef(ref);
         onPress?.(event);
     }
 
     return (
         <Pressable
-            ref={ref}
+            ref={attachRef}
             role="button"
             onPress={handlePress}
             style={({ pressed }) => [style, pressed && styles.pressed]}

@@ -149,6 +149,15 @@ describe('running upload', () => {
 
         expect(screen.getByText('No scans yet')).toBeOnTheScreen();
     });
+
+    test('says offline that a file already sent still becomes a scan', async () => {
+        const app = await startUpload();
+        await app.setOffline(true);
+
+        await pressButton('Cancel import');
+
+        expect(screen.getByText(/the scan appears once you’re back online/)).toBeOnTheScreen();
+    });
 });
 
 describe('failed upload', () => {

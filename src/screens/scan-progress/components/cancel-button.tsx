@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/buttons/button';
 import { ScanDeletionSheet } from '@/components/overlays/scan-deletion-sheet';
 import type { ScanDeletion } from '@/hooks/use-scan-deletion';
+import { useIsOffline } from '@/session/hooks';
 
 import type { ScanSource } from './step-list';
 
@@ -19,6 +20,7 @@ export const CancelButton = memo(function CancelButton({
     isDisabled,
 }: CancelButtonProps): ReactNode {
     const { t } = useTranslation('capture');
+    const isOfflineUpload = useIsOffline() && source === 'import';
     const [isConfirming, setIsConfirming] = useState(false);
     return (
         <>
@@ -33,7 +35,11 @@ export const CancelButton = memo(function CancelButton({
                 deletion={deletion}
                 isOpen={isConfirming}
                 title={t(`sources.${source}.cancelTitle`)}
-                message={t(`sources.${source}.cancelMessage`)}
+                message={t(
+                    isOfflineUpload
+                        ? 'cancellation.offlineUpload'
+                        : `sources.${source}.cancelMessage`,
+                )}
                 confirmLabel={t('cancellation.confirm')}
                 cancelLabel={t('cancellation.dismiss')}
                 onClose={() => setIsConfirming(false)}

@@ -51,14 +51,14 @@ export function ProgressLayout({
     const isOffline = useIsOffline();
     const progress = getProgress(useCurrentTimeMs());
     const { stage, estimate } = progress;
-    const isCaptureOver = source === 'capture' && RESULT_STAGES.includes(stage);
+    const isCaptureFinished = source === 'capture' && RESULT_STAGES.includes(stage);
 
     useEffect(() => device.keepScreenAwake(), [device]);
 
     return (
         <View style={styles.screen}>
             <ProgressHeader
-                title={t(isCaptureOver ? 'preparingResults' : `sources.${source}.title`)}
+                title={t(isCaptureFinished ? 'preparingResults' : `sources.${source}.title`)}
                 hasSpeech={source === 'capture'}
             />
             <ScrollView contentContainerStyle={styles.content} bounces={false} tabIndex={0}>
