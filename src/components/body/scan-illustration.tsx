@@ -18,7 +18,10 @@ const VIEWFINDER_PATH = [
 
 const styles = StyleSheet.create((theme, runtime) => ({
     frame: {
-        height: Math.round(0.45 * runtime.screen.height) - theme.space(28),
+        height: Math.min(
+            Math.round(0.45 * runtime.screen.height) - theme.space(28),
+            runtime.screen.width,
+        ),
         aspectRatio: 3 / 4,
     },
     figure: { flex: 1, margin: theme.space(2), opacity: 0.45 },

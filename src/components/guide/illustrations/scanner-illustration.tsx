@@ -10,7 +10,7 @@ const TOWER_TRANSFORM = 'translate(274 322) scale(1.25)';
 const styles = StyleSheet.create((_theme, runtime) => ({
     frame: (screenFraction: number) => ({
         alignSelf: 'center',
-        height: Math.round(screenFraction * runtime.screen.height),
+        height: Math.round(Math.min(screenFraction * runtime.screen.height, runtime.screen.width)),
         aspectRatio: 1,
     }),
 }));

@@ -8,10 +8,14 @@ import type { MetricKey } from '@/helpers/metrics';
 import type { SeriesPoint } from '@/helpers/series';
 import { useFormatter } from '@/hooks/use-formatter';
 
-const styles = StyleSheet.create({
-    row: { flexDirection: 'row' },
-    statistic: { flex: 1, alignItems: 'center' },
-});
+const styles = StyleSheet.create((theme, runtime) => ({
+    row: { flexDirection: 'row', flexWrap: 'wrap', gap: theme.space(2) },
+    statistic: {
+        flexGrow: 1,
+        flexBasis: theme.space(16) * runtime.fontScale,
+        alignItems: 'center',
+    },
+}));
 
 function Statistic({ label, value }: { label: string; value: string }): ReactNode {
     return (

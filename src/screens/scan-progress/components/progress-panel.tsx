@@ -14,6 +14,7 @@ import { CLOCK_INTERVAL_MS } from '../use-current-time';
 import type { ScanSource } from './step-list';
 
 const DIAMETER_PER_WINDOW_HEIGHT = 0.3;
+const MAXIMUM_DIAMETER_PER_WINDOW_WIDTH = 0.8;
 
 const styles = StyleSheet.create((theme, runtime) => ({
     panel: {
@@ -39,7 +40,11 @@ interface ProgressPanelProps {
 export function ProgressPanel({ source, progress }: ProgressPanelProps): ReactNode {
     const { t } = useTranslation('capture');
     const { theme } = useUnistyles();
-    const { height: windowHeight } = useWindowDimensions();
+    const { width, height } = useWindowDimensions();
+    const diameter = Math.min(
+        DIAMETER_PER_WINDOW_HEIGHT * height,
+        MAXIMUM_DIAMETER_PER_WINDOW_WIDTH * width,
+    );
     const isMotionReduced = useReducedMotion();
     const isCompact = useIsCompactLayout();
     const { stage, fraction, remainingSeconds, estimate } = progress;
@@ -70,7 +75,7 @@ export function ProgressPanel({ source, progress }: ProgressPanelProps): ReactNo
                 <AnimatedCircularProgress
                     key={stage}
                     prefill={100 * fraction}
-                    size={Math.round(DIAMETER_PER_WINDOW_HEIGHT * windowHeight)}
+                    size={Math.round(diameter)}
                     width={theme.space(4)}
                     fill={100 * fraction}
                     rotation={0}

@@ -32,11 +32,12 @@ const styles = StyleSheet.create((theme, runtime) => ({
     step: {
         flexDirection: 'row',
         alignItems: 'center',
-        gap: theme.space(3.5),
+        flexWrap: 'wrap',
+        columnGap: theme.space(3.5),
         minHeight: Math.round(0.062 * runtime.screen.height),
         paddingHorizontal: theme.space(2),
     },
-    label: { flex: 1 },
+    label: { flexGrow: 1 },
 }));
 
 function getStepStatus(step: Step, stage: Stage): StepStatus {
