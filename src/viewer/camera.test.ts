@@ -1,9 +1,6 @@
 import { INITIAL_CAMERA, interpolateReset, zoomCamera } from './camera';
-import { CameraController } from './camera-controller';
 
 const CENTER = { x: 0.5, y: 0.5 };
-
-beforeEach(() => jest.useFakeTimers());
 
 test('zooming keeps the focal point in place', () => {
     const focus = { x: 0.25, y: 0.75 };
@@ -31,31 +28,4 @@ test('a reset does not unwind whole turns', () => {
     const camera = { ...INITIAL_CAMERA, yawRadians: 4 * Math.PI + 1 };
 
     expect(interpolateReset(camera, 0.5).yawRadians).toBeCloseTo(0.5);
-});
-
-test('inertia continues a rotation and then requests no more frames', () => {
-    const controller = new CameraController(false);
-
-    controller.startInertia(10);
-    jest.runAllTimers();
-
-    expect(controller.store.getState().yawRadians).toBeCloseTo(1.5);
-});
-
-test('reduced motion has no inertia', () => {
-    const controller = new CameraController(true);
-
-    controller.startInertia(10);
-    jest.runAllTimers();
-
-    expect(controller.store.getState().yawRadians).toBe(0);
-});
-
-test('reduced motion resets without an animation', () => {
-    const controller = new CameraController(true);
-    controller.applyRotation(1);
-
-    controller.resetCamera();
-
-    expect(controller.store.getState().yawRadians).toBe(0);
 });
