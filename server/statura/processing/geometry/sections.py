@@ -30,6 +30,10 @@ class Section:
     def points(self) -> FloatArray:
         return self.edges.reshape(-1, 2)
 
+    @property
+    def length(self) -> float:
+        return float(np.linalg.norm(self.edges[:, 1] - self.edges[:, 0], axis=1).sum())
+
 
 @dataclass(frozen=True)
 class Contour:

@@ -12,6 +12,7 @@ from statura.processing.sites import Site
 # A site is the largest contour in a (first, last) range of fractions of the body's height.
 SEARCH_STEP_H = 0.005
 ILIAC_CREST_LEVEL_H = 0.607
+BICEP_DISTANCE_H = 0.095
 
 # Ranges of the level at which the plane meets the segment's axis.
 SITE_LEVELS_H = {
@@ -26,8 +27,8 @@ SITE_LEVELS_H = {
 
 # Ranges of the distance along the arm.
 SITE_DISTANCES_H = {
-    Site.LEFT_BICEP: (SegmentName.LEFT_UPPER_ARM, (0.095, 0.095)),
-    Site.RIGHT_BICEP: (SegmentName.RIGHT_UPPER_ARM, (0.095, 0.095)),
+    Site.LEFT_BICEP: (SegmentName.LEFT_UPPER_ARM, (BICEP_DISTANCE_H, BICEP_DISTANCE_H)),
+    Site.RIGHT_BICEP: (SegmentName.RIGHT_UPPER_ARM, (BICEP_DISTANCE_H, BICEP_DISTANCE_H)),
     Site.LEFT_FOREARM: (SegmentName.LEFT_FOREARM, (0.18, 0.23)),
     Site.RIGHT_FOREARM: (SegmentName.RIGHT_FOREARM, (0.18, 0.23)),
 }

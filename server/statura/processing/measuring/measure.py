@@ -3,6 +3,7 @@
 from dataclasses import dataclass
 
 from statura.processing.geometry.sections import Contour
+from statura.processing.measuring.arm_contact import check_arm_contact
 from statura.processing.measuring.contours import find_iliac_crest_contour, find_site_contours
 from statura.processing.measuring.segments import Segment, SegmentName, split_segments
 from statura.processing.mesh import Mesh
@@ -36,11 +37,13 @@ def measure_body(mesh: Mesh, height_cm: float | None) -> MeasuredBody:
     body = prepare_body(mesh, profile_height_m)
     height_m = profile_height_m or body.height
     segments = split_segments(body, height_m)
+    contours = find_site_contours(body, segments, height_m)
+    check_arm_contact(segments, height_m)
     iliac_crest = find_iliac_crest_contour(segments, height_m)
     return MeasuredBody(
         mesh=body,
         height_m=height_m,
         segments=segments,
-        contours=find_site_contours(body, segments, height_m),
+        contours=contours,
         iliac_crest_cm=iliac_crest.circumference * CENTIMETERS_PER_METER,
     )

@@ -48,7 +48,7 @@ def measure_part(mesh, is_part_vertex, contour):
         pytest.param({"height_cm": 140, "bmi": 16}, 0.3, id="short and thin"),
         pytest.param({"sex": "male", "height_cm": 210, "arm_angle_degrees": 50}, 0.3, id="tall"),
         pytest.param({"height_cm": 165, "bmi": 50, "stance_ratio": 0.14}, 2, id="merged thighs"),
-        pytest.param({"height_cm": 175, "bmi": 32, "arm_angle_degrees": 15}, 2, id="merged arms"),
+        pytest.param({"height_cm": 175, "bmi": 32, "arm_angle_degrees": 15}, 2, id="arms at sides"),
         pytest.param({"height_cm": 170, "bmi": 22, "arm_angle_degrees": 8}, 2, id="hands at hips"),
     ],
 )

@@ -1,0 +1,47 @@
+"""Refuse a body whose arms are merged with the trunk over too much of their surface to measure.
+
+The suffix _H marks a fraction of the body's height.
+"""
+
+import numpy as np
+
+from statura.processing.errors import MeshRejectedError, RejectionReason
+from statura.processing.geometry.sections import compute_sections
+from statura.processing.measuring.contours import BICEP_DISTANCE_H
+from statura.processing.measuring.segments import Segment, SegmentName
+
+ARM_SEGMENT_NAMES = (
+    (SegmentName.LEFT_UPPER_ARM, SegmentName.LEFT_FOREARM),
+    (SegmentName.RIGHT_UPPER_ARM, SegmentName.RIGHT_FOREARM),
+)
+UPPER_FOREARM_DISTANCE_H = 0.195
+# Hidden shares of a circumference. A large upper arm exceeds its limit in the A pose too, so only
+# an arm that exceeds both is refused.
+MAXIMUM_HIDDEN_BICEP_RATIO = 0.3
+MAXIMUM_HIDDEN_FOREARM_RATIO = 0.05
+
+
+def check_arm_contact(segments: dict[SegmentName, Segment], height_m: float) -> None:
+    """Raise MeshRejectedError if an arm presses against the trunk down to the forearm."""
+    for upper_arm_name, forearm_name in ARM_SEGMENT_NAMES:
+        bicep_ratio = compute_hidden_ratio(segments[upper_arm_name], BICEP_DISTANCE_H * height_m)
+        forearm_ratio = compute_hidden_ratio(
+            segments[forearm_name], UPPER_FOREARM_DISTANCE_H * height_m
+        )
+        if (
+            bicep_ratio > MAXIMUM_HIDDEN_BICEP_RATIO
+            and forearm_ratio > MAXIMUM_HIDDEN_FOREARM_RATIO
+        ):
+            raise MeshRejectedError(
+                RejectionReason.UNSUPPORTED_POSE,
+                f"the trunk hides {bicep_ratio:.0%} of {upper_arm_name} "
+                f"and {forearm_ratio:.0%} of {forearm_name}",
+            )
+
+
+def compute_hidden_ratio(segment: Segment, distance: float) -> float:
+    """Return the share of the contour at distance that has no surface, or at most 0."""
+    distances = np.array([distance])
+    [section] = compute_sections(segment.mesh, segment.axis, distances)
+    [contour] = segment.compute_contours(distances)
+    return 1 - section.length / contour.circumference
