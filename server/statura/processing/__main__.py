@@ -17,7 +17,7 @@ UNREADABLE_FILE_ERROR = "unreadable_file"
 @click.option(
     "--height-cm",
     type=click.FloatRange(50, 300),
-    help="The person's height, which positions the sites. Default: the height of each mesh.",
+    help="The person's height, which positions the sites. Default: estimated from each mesh.",
 )
 @click.argument("files", nargs=-1, required=True)
 def measure_files(height_cm: float | None, files: tuple[str, ...]) -> None:

@@ -28,7 +28,7 @@ def test_command_prints_every_site(body_path):
     assert (exit_code, list(line["measurements"])) == (0, list(Site))
 
 
-def test_height_defaults_to_the_mesh_height(body_path):
+def test_height_defaults_to_the_body_height(body_path):
     _, [line] = run_command(body_path)
 
     assert line["heightCm"] == pytest.approx(170, abs=0.2)

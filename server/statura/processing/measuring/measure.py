@@ -5,6 +5,7 @@ from dataclasses import dataclass
 from statura.processing.geometry.sections import Contour
 from statura.processing.measuring.arm_contact import check_arm_contact
 from statura.processing.measuring.contours import find_iliac_crest_contour, find_site_contours
+from statura.processing.measuring.height import estimate_height
 from statura.processing.measuring.segments import Segment, SegmentName, split_segments
 from statura.processing.mesh import Mesh
 from statura.processing.preparation.prepare import prepare_body
@@ -32,10 +33,10 @@ class MeasuredBody:
 
 
 def measure_body(mesh: Mesh, height_cm: float | None) -> MeasuredBody:
-    """Measure every site, or raise MeshRejectedError. height_cm defaults to the mesh's height."""
+    """Measure every site, or raise MeshRejectedError. height_cm defaults to an estimate."""
     profile_height_m = None if height_cm is None else height_cm / CENTIMETERS_PER_METER
     body = prepare_body(mesh, profile_height_m)
-    height_m = profile_height_m or body.height
+    height_m = profile_height_m or estimate_height(body)
     segments = split_segments(body, height_m)
     contours = find_site_contours(body, segments, height_m)
     check_arm_contact(segments, height_m)
