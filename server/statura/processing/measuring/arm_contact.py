@@ -19,12 +19,16 @@ UPPER_FOREARM_DISTANCE_H = 0.195
 # an arm that exceeds both is refused.
 MAXIMUM_HIDDEN_BICEP_RATIO = 0.3
 MAXIMUM_HIDDEN_FOREARM_RATIO = 0.05
+# Half a circle hides 0.39. A flat patch of the trunk, where an arm is cropped, hides 0.5.
+MISSING_ARM_HIDDEN_RATIO = 0.45
 
 
 def check_arm_contact(segments: dict[SegmentName, Segment], height_m: float) -> None:
-    """Raise MeshRejectedError if an arm presses against the trunk down to the forearm."""
+    """Refuse an arm that is missing, or that is merged with the trunk down to the forearm."""
     for upper_arm_name, forearm_name in ARM_SEGMENT_NAMES:
         bicep_ratio = compute_hidden_ratio(segments[upper_arm_name], BICEP_DISTANCE_H * height_m)
+        if bicep_ratio > MISSING_ARM_HIDDEN_RATIO:
+            raise MeshRejectedError(RejectionReason.INCOMPLETE_BODY, f"{upper_arm_name} is flat")
         forearm_ratio = compute_hidden_ratio(
             segments[forearm_name], UPPER_FOREARM_DISTANCE_H * height_m
         )

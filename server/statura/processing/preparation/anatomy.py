@@ -1,29 +1,16 @@
 """Refuse a mesh that is not one whole standing body.
 
-The checks use proportions alone, because the unit is a guess until the anatomy is confirmed. The
-suffix _H marks a fraction of the mesh's height. A slice selects rows, one for each percent of it.
+The checks use proportions, because the unit is a guess until the anatomy is confirmed. The suffix
+_H marks a fraction of the mesh's height. A slice selects rows, one for each percent of it.
 """
-
-from dataclasses import dataclass
 
 import numpy as np
 
-from statura.processing.arrays import FloatArray
 from statura.processing.errors import MeshRejectedError, RejectionReason
-from statura.processing.geometry.axis import VERTICAL_AXIS
-from statura.processing.geometry.depth_map import compute_depth_map, find_gaps
-from statura.processing.geometry.sections import compute_sections
-from statura.processing.geometry.topology import compute_half_edge_lengths
 from statura.processing.mesh import Mesh
-
-ROW_COUNT = 100
-COLUMN_STEP_H = 0.0025
-COLUMNS_H = np.arange(-0.75, 0.75, COLUMN_STEP_H)
-
-# Several times a body's values. They bound the time and memory that sections take.
-MAXIMUM_EXTENT_H = 3
-MAXIMUM_AREA_H2 = 8
-MAXIMUM_EDGE_LENGTH_TO_EXTENT_RATIO = 20_000
+from statura.processing.preparation.extremities import Extremity, find_extremities
+from statura.processing.preparation.proportions import Proportions, compute_proportions
+from statura.processing.preparation.surface_limits import check_edge_length, check_surface_size
 
 FOOT_ROWS = slice(0, 4)
 ANKLE_ROWS = slice(4, 13)
@@ -34,9 +21,9 @@ CHEST_ROWS = slice(65, 80)
 TORSO_ROWS = slice(52, 76)
 SHOULDER_ROWS = slice(74, 86)
 HEAD_ROWS = slice(91, 96)
+CROWN_ROWS = slice(97, 100)
 
-MINIMUM_HEAD_TO_NECK_RATIO = 1.1
-MINIMUM_SHOULDER_TO_HEAD_RATIO = 1.6
+MINIMUM_FOOT_LENGTH_H = 0.09
 MINIMUM_FOOT_TO_ANKLE_RATIO = 1.25
 MINIMUM_CALVES_WIDTH_TO_DEPTH_RATIO = 1.35
 MINIMUM_CHEST_TO_KNEES_RATIO = 1.5
@@ -47,72 +34,45 @@ BARE_HEAD_DEPTH_H = 0.15
 MAXIMUM_HEAD_WIDTH_H = 0.19
 CALF_DEPTH_RANGE_H = (0.035, 0.15)
 TORSO_DEPTH_RANGE_H = (0.08, 0.4)
+# The size of the top crown row over the lowest: about 0.3 on a whole head, and 1 on a cropped one.
+MAXIMUM_CROWN_SIZE_RATIO = 0.8
+# A head that is cropped above this fraction of the profile's height leaves the neck measurable.
+LOWEST_HEAD_CROP_RATIO = 0.94
 
 
-@dataclass(frozen=True)
-class Proportions:
-    """Dimensions of each horizontal section, from the floor up, as fractions of the height."""
+def check_anatomy(mesh: Mesh, source_mesh: Mesh, profile_height_m: float | None) -> None:
+    """Raise MeshRejectedError unless mesh, in the standard frame, is a whole standing body.
 
-    widths: FloatArray
-    """Covered length along X, without gaps."""
-    depths: FloatArray
-    centers: FloatArray
-    gap_widths: FloatArray
-
-
-def check_anatomy(mesh: Mesh) -> None:
-    """Raise MeshRejectedError unless the mesh, in the standard frame, is a whole standing body."""
+    source_mesh still has every fragment, such as the second of two cropped legs.
+    """
     check_edge_length(mesh)
     check_surface_size(mesh)
     proportions = compute_proportions(mesh)
     pose_fault, missing_part = find_pose_fault(proportions), find_missing_part(proportions)
     if pose_fault is None and missing_part is None:
+        check_crown(proportions, mesh.height, profile_height_m)
         return
-    if not has_body_part(proportions):
-        raise MeshRejectedError(RejectionReason.NOT_A_BODY, "mesh has neither a head nor two legs")
-    if pose_fault is not None:
+    extremities, source_extremities = find_extremities(mesh), find_extremities(source_mesh)
+    has_detached_leg = Extremity.FEET in source_extremities & ~extremities
+    if pose_fault is not None and extremities and not has_detached_leg:
         raise MeshRejectedError(RejectionReason.UNSUPPORTED_POSE, pose_fault)
-    raise MeshRejectedError(
-        RejectionReason.INCOMPLETE_BODY, f"mesh has no {missing_part} at the expected level"
-    )
+    if extremities or source_extremities or has_two_legs(proportions):
+        raise MeshRejectedError(
+            RejectionReason.INCOMPLETE_BODY,
+            f"mesh has no {missing_part or 'head'} at the expected level",
+        )
+    raise MeshRejectedError(RejectionReason.NOT_A_BODY, "mesh has neither a head nor two legs")
 
 
-def check_edge_length(mesh: Mesh) -> None:
-    """Refuse triangles that join distant points at random, in any unit and orientation."""
-    extent = compute_extent(mesh)
-    if compute_half_edge_lengths(mesh).sum() > MAXIMUM_EDGE_LENGTH_TO_EXTENT_RATIO * extent:
-        raise MeshRejectedError(RejectionReason.NOT_A_BODY, "triangles do not form a surface")
-
-
-def check_surface_size(mesh: Mesh) -> None:
-    if (
-        compute_extent(mesh) >= MAXIMUM_EXTENT_H * mesh.height
-        or mesh.face_areas.sum() > MAXIMUM_AREA_H2 * mesh.height**2
+def check_crown(proportions: Proportions, height_m: float, profile_height_m: float | None) -> None:
+    """Refuse a cropped head if that leaves the person's height unknown or the neck cut off."""
+    lowest_size, *_, top_size = proportions.sizes[CROWN_ROWS]
+    if top_size > MAXIMUM_CROWN_SIZE_RATIO * lowest_size and (
+        profile_height_m is None or height_m < LOWEST_HEAD_CROP_RATIO * profile_height_m
     ):
         raise MeshRejectedError(
-            RejectionReason.NOT_A_BODY, "mesh has far more surface than a body of its height"
+            RejectionReason.INCOMPLETE_BODY, f"head is cropped at {height_m:.2f} m"
         )
-
-
-def compute_extent(mesh: Mesh) -> float:
-    return float(max(np.ptp(coordinates) for coordinates in mesh.vertices.T))
-
-
-def compute_proportions(mesh: Mesh) -> Proportions:
-    unit_mesh = Mesh(mesh.vertices / mesh.height, mesh.faces)
-    sections = compute_sections(unit_mesh, VERTICAL_AXIS, (np.arange(ROW_COUNT) + 0.5) / ROW_COUNT)
-    depth_map = compute_depth_map(sections, COLUMNS_H)
-    centers = [
-        (section.points.min(axis=0) + section.points.max(axis=0)) / 2
-        for section in sections
-        if len(section.edges) > 0
-    ]
-    return Proportions(
-        widths=depth_map.is_covered.sum(axis=1) * COLUMN_STEP_H,
-        depths=depth_map.thickness.max(axis=1),
-        centers=np.array(centers),
-        gap_widths=find_gaps(depth_map.is_covered).sum(axis=1) * COLUMN_STEP_H,
-    )
 
 
 def find_pose_fault(proportions: Proportions) -> str | None:
@@ -131,8 +91,7 @@ def find_pose_fault(proportions: Proportions) -> str | None:
 
 
 def find_missing_part(proportions: Proportions) -> str | None:
-    widths, depths = proportions.widths, proportions.depths
-    sizes = widths * depths
+    widths, depths, sizes = proportions.widths, proportions.depths, proportions.sizes
     calf_depth = np.median(depths[CALF_ROWS])
     is_present = {
         "feet": has_feet(proportions),
@@ -149,21 +108,12 @@ def find_missing_part(proportions: Proportions) -> str | None:
 
 def has_feet(proportions: Proportions) -> bool:
     depths = proportions.depths
-    return bool(depths[FOOT_ROWS].max() > MINIMUM_FOOT_TO_ANKLE_RATIO * depths[ANKLE_ROWS].min())
-
-
-def has_body_part(proportions: Proportions) -> bool:
-    """Look for a head or two legs at both ends, since part of a body may be upside down."""
-    return any(
-        starts_with_head(proportions.widths[::step])
-        or bool(proportions.gap_widths[::step][LOWER_LEG_ROWS].all())
-        for step in (1, -1)
+    return bool(
+        proportions.z_extents[FOOT_ROWS].max() > MINIMUM_FOOT_LENGTH_H
+        and depths[FOOT_ROWS].max() > MINIMUM_FOOT_TO_ANKLE_RATIO * depths[ANKLE_ROWS].min()
     )
 
 
-def starts_with_head(widths: FloatArray) -> bool:
-    """Return whether the first half of widths has a head, a narrower neck and wider shoulders."""
-    widths = widths[: ROW_COUNT // 2]
-    head_widths = np.maximum.accumulate(widths)
-    is_neck = head_widths > MINIMUM_HEAD_TO_NECK_RATIO * widths
-    return bool((is_neck & (widths.max() > MINIMUM_SHOULDER_TO_HEAD_RATIO * head_widths)).any())
+def has_two_legs(proportions: Proportions) -> bool:
+    """Look at both ends, since part of a body may be upside down."""
+    return any(proportions.gap_widths[::step][LOWER_LEG_ROWS].all() for step in (1, -1))

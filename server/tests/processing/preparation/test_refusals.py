@@ -6,7 +6,7 @@ from benchmarks.variations import create_box, create_ellipsoid, scale_mesh
 from statura.processing.errors import MeshRejectedError
 from statura.processing.geometry.clipping import clip_mesh
 from statura.processing.measuring.measure import measure_body
-from statura.processing.mesh import Mesh
+from statura.processing.mesh import Mesh, concatenate_meshes
 from tests.processing.generated_bodies import HEIGHT_CM, create_body_mesh
 
 
@@ -41,8 +41,10 @@ def create_random_triangles():
         Mesh(np.eye(3), np.array([[0, 1, 2]])),
         Mesh(np.zeros((3, 3)), np.array([[0, 1, 2]])),
         create_random_triangles(),
+        concatenate_meshes([create_ellipsoid(0.4, 0), create_ellipsoid(0.4, [1, 0, 0])]),
+        concatenate_meshes([create_ellipsoid(0.5, 0), create_ellipsoid(0.2, [0, 0.68, 0])]),
     ],
-    ids=["box", "ellipsoid", "triangle", "point", "random triangles"],
+    ids=["box", "ellipsoid", "triangle", "point", "random triangles", "two spheres", "snowman"],
 )
 def test_other_shape_is_not_a_body(mesh):
     assert get_rejection_reason(mesh) == "not_a_body"
@@ -58,6 +60,11 @@ def test_other_shape_is_not_a_body(mesh):
         pytest.param([0, 1, 0], 0.12, id="no feet"),
         pytest.param([0, -1, 0], -1.45, id="no head"),
         pytest.param([1, 0, 0], -0.24, id="no right arm"),
+        pytest.param([0, 1, 0], 1.3, id="head and shoulders"),
+        pytest.param([0, -1, 0], -0.5, id="separate legs"),
+        pytest.param([0, -1, 0], -0.34, id="lower legs"),
+        pytest.param([0, 1, 0], 0.06, id="ankles without feet"),
+        pytest.param([0, -1, 0], -1.54, id="chin without head"),
     ],
 )
 def test_cropped_body_is_incomplete(normal, offset_m):
@@ -66,6 +73,19 @@ def test_cropped_body_is_incomplete(normal, offset_m):
     cropped_mesh = clip_mesh(mesh, mesh.vertices @ normal - offset_m)
 
     assert get_rejection_reason(cropped_mesh) == "incomplete_body"
+
+
+def create_body_without_crown():
+    mesh = create_body_mesh()
+    return clip_mesh(mesh, 1.63 - mesh.vertices[:, 1])
+
+
+def test_cropped_crown_is_incomplete_without_a_profile_height():
+    assert get_rejection_reason(create_body_without_crown(), None) == "incomplete_body"
+
+
+def test_cropped_crown_is_measured_with_a_profile_height():
+    assert len(measure_body(create_body_without_crown(), HEIGHT_CM).contours) == 12
 
 
 def test_half_body_in_centimeters_is_not_taken_for_a_body_in_inches():
