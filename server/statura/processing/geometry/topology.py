@@ -25,12 +25,17 @@ def weld_vertices(mesh: Mesh) -> Mesh:
     cell_limit = np.iinfo(np.int32).max
     cells = np.rint((mesh.vertices - lower_quartiles) / tolerance).clip(-cell_limit, cell_limit)
     vertex_indices, vertex_ranks = find_unique_rows(cells.astype(np.int64))
+    return remove_degenerate_faces(
+        Mesh(mesh.vertices.take(vertex_indices, axis=0), vertex_ranks[mesh.faces])
+    )
 
-    faces = vertex_ranks[mesh.faces]
-    face_indices, _ = find_unique_rows(np.sort(faces, axis=1))
-    welded_mesh = Mesh(mesh.vertices.take(vertex_indices, axis=0), faces.take(face_indices, axis=0))
-    first, second, third = welded_mesh.faces.T
-    return welded_mesh.select_faces((first != second) & (second != third) & (third != first))
+
+def remove_degenerate_faces(mesh: Mesh) -> Mesh:
+    """Drop collapsed faces, repeated faces and unused vertices, and sort the faces by vertex."""
+    first, second, third = mesh.faces.T
+    mesh = mesh.select_faces((first != second) & (second != third) & (third != first))
+    face_indices, _ = find_unique_rows(np.sort(mesh.faces, axis=1))
+    return Mesh(mesh.vertices, mesh.faces.take(face_indices, axis=0))
 
 
 def find_unique_rows(rows: IntArray) -> tuple[IntArray, IntArray]:

@@ -5,6 +5,7 @@ import numpy as np
 from statura.processing.geometry.topology import weld_vertices
 from statura.processing.mesh import Mesh
 from statura.processing.preparation.anatomy import check_anatomy
+from statura.processing.preparation.clustering import reduce_dense_mesh
 from statura.processing.preparation.fragments import split_fragments
 from statura.processing.preparation.orientation import (
     compute_upright_rotation,
@@ -28,7 +29,7 @@ def prepare_body(source_mesh: Mesh, profile_height_m: float | None) -> Mesh:
     mesh, scenery = split_fragments(weld_vertices(source_mesh))
     rotation = compute_upright_rotation(mesh)
     mesh = align_with_separate_platform(mesh.rotate(rotation), scenery.rotate(rotation))
-    mesh = remove_platform(mesh)
+    mesh = reduce_dense_mesh(remove_platform(mesh))
     mesh = rotate_to_face_forward(mesh)
     mesh = Mesh(mesh.vertices * infer_meters_per_unit(mesh.height, profile_height_m), mesh.faces)
     check_surface_size(mesh)
