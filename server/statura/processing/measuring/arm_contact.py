@@ -8,7 +8,7 @@ import numpy as np
 from statura.processing.errors import MeshRejectedError, RejectionReason
 from statura.processing.geometry.sections import compute_sections
 from statura.processing.measuring.contours import BICEP_DISTANCE_H
-from statura.processing.measuring.segments import Segment, SegmentName
+from statura.processing.measuring.segments import SHOULDER_LEVEL_H, Segment, SegmentName
 
 ARM_SEGMENT_NAMES = (
     (SegmentName.LEFT_UPPER_ARM, SegmentName.LEFT_FOREARM),
@@ -24,13 +24,20 @@ MISSING_ARM_HIDDEN_RATIO = 0.45
 
 
 def check_arm_contact(segments: dict[SegmentName, Segment], height_m: float) -> None:
-    """Refuse an arm that is missing, or that is merged with the trunk down to the forearm."""
+    """Refuse an arm that is missing, or that is merged with the trunk down to the forearm.
+
+    height_m can be less than the height that positions the segments.
+    """
     for upper_arm_name, forearm_name in ARM_SEGMENT_NAMES:
-        bicep_ratio = compute_hidden_ratio(segments[upper_arm_name], BICEP_DISTANCE_H * height_m)
+        upper_arm, forearm = segments[upper_arm_name], segments[forearm_name]
+        shoulder_distance = upper_arm.axis.get_distance_at_level(SHOULDER_LEVEL_H * height_m)
+        bicep_ratio = compute_hidden_ratio(
+            upper_arm, shoulder_distance + BICEP_DISTANCE_H * height_m
+        )
         if bicep_ratio > MISSING_ARM_HIDDEN_RATIO:
             raise MeshRejectedError(RejectionReason.INCOMPLETE_BODY, f"{upper_arm_name} is flat")
         forearm_ratio = compute_hidden_ratio(
-            segments[forearm_name], UPPER_FOREARM_DISTANCE_H * height_m
+            forearm, shoulder_distance + UPPER_FOREARM_DISTANCE_H * height_m
         )
         if (
             bicep_ratio > MAXIMUM_HIDDEN_BICEP_RATIO

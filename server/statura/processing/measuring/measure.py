@@ -39,7 +39,8 @@ def measure_body(mesh: Mesh, height_cm: float | None) -> MeasuredBody:
     height_m = profile_height_m or estimate_height(body)
     segments = split_segments(body, height_m)
     contours = find_site_contours(body, segments, height_m)
-    check_arm_contact(segments, height_m)
+    # Too tall a profile would move the check up to the armpit, which is always merged.
+    check_arm_contact(segments, min(height_m, body.height))
     iliac_crest = find_iliac_crest_contour(segments, height_m)
     return MeasuredBody(
         mesh=body,

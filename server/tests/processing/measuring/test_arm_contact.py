@@ -33,3 +33,9 @@ def test_merged_upper_arm_is_measured_in_the_a_pose():
     mesh = create_mesh_with_merged_arms(bmi=45, arm_angle_degrees=28)
 
     assert measure_arm_cm(mesh) == pytest.approx((42.5, 31.7), abs=1)
+
+
+def test_too_tall_a_profile_does_not_make_a_clear_forearm_an_unsupported_pose():
+    mesh = create_mesh_with_merged_arms(sex="male", bmi=45, arm_angle_degrees=18)
+
+    assert len(measure_body(mesh, height_cm=185).contours) == 12
