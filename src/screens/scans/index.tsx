@@ -1,4 +1,3 @@
-import { useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -6,11 +5,10 @@ import { QueryBoundary } from '@/components/feedback/query-boundary';
 import { Skeleton, SkeletonBlock } from '@/components/feedback/skeleton';
 import { LargeTitle } from '@/components/layout/large-title';
 import { Screen, ScreenBody } from '@/components/layout/screen';
-import { useAndroidBackButton } from '@/hooks/use-android-back-button';
 import { useScans } from '@/queries/scans';
-import { useSampleMode } from '@/session/hooks';
 
 import { EmptyScans } from './components/empty-scans';
+import { SampleBackHandler } from './components/sample-back-handler';
 import { ScanList } from './components/scan-list';
 
 function ScansSkeleton(): ReactNode {
@@ -29,11 +27,9 @@ export function ScansScreen(): ReactNode {
     const { t } = useTranslation();
     const scansQuery = useScans();
     const { data: scans, refetch } = scansQuery;
-    const { sample, exitSample } = useSampleMode();
-    // In a sample the tabs are the only route, so the default action would close the app.
-    useAndroidBackButton(useIsFocused() && sample !== null, exitSample);
     return (
         <Screen isTab>
+            <SampleBackHandler />
             {scans && scans.length > 0 ? (
                 <ScanList scans={scans} refetchScans={refetch} />
             ) : (
