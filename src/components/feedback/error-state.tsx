@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -16,7 +17,8 @@ interface ErrorStateProps {
 
 export function ErrorState({ error, onRetry }: ErrorStateProps): ReactNode {
     const { t } = useTranslation();
-    useAnnouncement(t('loadError'));
+    // Every mounted tab shows the error of the query that they share.
+    useAnnouncement(useIsFocused() ? t('loadError') : undefined);
     return (
         <EmptyState
             illustration={<IconTile icon={CloudAlert} size="large" />}

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { buildDailyScans } from '@test/daily-scans';
 import { pressButton, pressTab } from '@test/interactions';
 import { renderApp } from '@test/render-app';
 
@@ -49,4 +50,24 @@ test('going offline is announced once, however many screens are mounted', async 
     await app.setOffline(true);
 
     expect(app.services.screenReader.announcements).toEqual(['You’re offline.']);
+});
+
+describe('shortly after launch', () => {
+    async function launchAndWait() {
+        const app = await renderApp({ scans: buildDailyScans(2, '2026-06-12') });
+        await app.advanceTime(1000);
+        return app;
+    }
+
+    test('the other tabs are mounted', async () => {
+        await launchAndWait();
+
+        expect(screen.getByText('Torso', { includeHiddenElements: true })).toBeOnTheScreen();
+    });
+
+    test('Compare has no 3D viewer yet', async () => {
+        const app = await launchAndWait();
+
+        expect(app.services.viewerPages).toHaveLength(0);
+    });
 });

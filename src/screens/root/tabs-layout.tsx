@@ -1,13 +1,24 @@
 import { router } from 'expo-router';
 import { Tabs } from 'expo-router/js-tabs';
-import { type ReactNode, useEffect } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 
 import { TabBar } from '@/components/layout/tab-bar';
 import { useSampleMode, useSetupPrompt } from '@/session/hooks';
 
+import { TabContent } from './components/tab-content';
+
+/** Lets the first tab show its images before the other tabs mount. */
+const PRELOAD_DELAY_MS = 300;
+
 export function TabsLayout(): ReactNode {
     const { sample } = useSampleMode();
     const { isSetupPending, clearSetupPrompt } = useSetupPrompt();
+    const [isPreloading, setIsPreloading] = useState(false);
+
+    useEffect(() => {
+        const timeoutId = setTimeout(() => setIsPreloading(true), PRELOAD_DELAY_MS);
+        return () => clearTimeout(timeoutId);
+    }, []);
 
     useEffect(() => {
         if (isSetupPending) {
@@ -21,7 +32,8 @@ export function TabsLayout(): ReactNode {
         <Tabs
             key={sample?.id}
             tabBar={(props) => <TabBar {...props} />}
-            screenOptions={{ headerShown: false }}
+            screenLayout={({ children }) => <TabContent>{children}</TabContent>}
+            screenOptions={{ headerShown: false, lazy: !isPreloading }}
         />
     );
 }

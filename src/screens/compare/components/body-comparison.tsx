@@ -10,6 +10,7 @@ import { FourViews } from '@/viewer/four-views';
 import { Stage } from '@/viewer/stage';
 
 import type { ScanPair } from '../selection';
+import { AfterFirstFocus } from './after-first-focus';
 
 const MODES = ['sideBySide', 'overlay', 'changeMap'] as const;
 
@@ -35,7 +36,9 @@ export const BodyComparison = memo(function BodyComparison({
                     <FourViews scan={pair.B} referenceScan={pair.A} />
                 ) : (
                     <View style={styles.viewer}>
-                        <ComparisonViewer scanA={pair.A} scanB={pair.B} mode={mode} />
+                        <AfterFirstFocus>
+                            <ComparisonViewer scanA={pair.A} scanB={pair.B} mode={mode} />
+                        </AfterFirstFocus>
                     </View>
                 )}
             </Stage>
