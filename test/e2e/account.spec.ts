@@ -2,7 +2,7 @@ import { readFile } from 'node:fs/promises';
 
 import type { Page } from '@playwright/test';
 
-import { expect, logIn, openTab, pressButton, test } from './support/fixtures';
+import { expect, getVisibleText, logIn, openTab, pressButton, test } from './support/fixtures';
 import { openAccount } from './support/settings';
 
 async function exportCsvFile(page: Page) {
@@ -117,7 +117,7 @@ test('a height correction recomputes a past scan', async ({ page, account }) => 
     expect(bodyFatPct).not.toBe(scan.bodyFatPct);
     await pressButton(page, 'Back');
     await openTab(page, 'Scans');
-    await expect(page.getByText(Number(bodyFatPct).toFixed(1)).first()).toBeVisible();
+    await expect(getVisibleText(page, Number(bodyFatPct).toFixed(1)).first()).toBeVisible();
 });
 
 test('a deleted account leaves nothing on the phone and cannot log in', async ({

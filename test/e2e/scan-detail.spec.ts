@@ -1,4 +1,4 @@
-import { expect, logIn, pressButton, setOffline, test } from './support/fixtures';
+import { expect, getVisibleText, logIn, pressButton, setOffline, test } from './support/fixtures';
 import { expectScanDetail } from './support/scan-detail';
 
 test('acceptance check 5: deltas follow the baseline, which moves when it is deleted', async ({
@@ -53,7 +53,7 @@ test('acceptance check 11: offline, a cached scan opens and New scan is disabled
     await setOffline(page, true);
     await page.goto('/');
 
-    await expect(page.getByText('You’re offline.')).toBeVisible();
+    await expect(getVisibleText(page, 'You’re offline.')).toBeVisible();
     await expect(page.getByRole('button', { name: 'New scan' })).toBeDisabled();
     await pressButton(page, /5 Jan/);
     await expectScanDetail(page);

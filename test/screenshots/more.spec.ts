@@ -1,6 +1,7 @@
 import {
     DEV_ACCOUNT,
     expect,
+    getVisibleText,
     logIn,
     openTab,
     pressButton,
@@ -53,7 +54,7 @@ test('more tab offline with an unsent edit', async ({ page, account }) => {
     await page.goto(`/scan/${scan.id}`);
     await page.getByRole('textbox', { name: 'Note' }).fill('After the holidays');
     await page.goto('/more');
-    await expect(page.getByText('You’re offline').last()).toBeVisible();
+    await expect(getVisibleText(page, 'You’re offline')).toBeVisible();
     await captureState(page, 'more-offline');
 
     await pressButton(page, 'Log out');

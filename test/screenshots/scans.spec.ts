@@ -1,6 +1,14 @@
 import dayjs from 'dayjs';
 
-import { DEV_ACCOUNT, expect, logIn, pressButton, setOffline, test } from '../e2e/support/fixtures';
+import {
+    DEV_ACCOUNT,
+    expect,
+    getVisibleText,
+    logIn,
+    pressButton,
+    setOffline,
+    test,
+} from '../e2e/support/fixtures';
 import { API_URL } from '../e2e/support/stack';
 import { buildUnfinishedScan } from '../factories';
 
@@ -12,12 +20,12 @@ const TODAY = dayjs().format('YYYY-MM-DD');
 
 test('scans list', async ({ page }) => {
     await logIn(page, DEV_ACCOUNT);
-    await expect(page.getByText('Since baseline')).toBeVisible();
+    await expect(getVisibleText(page, 'Since baseline')).toBeVisible();
     await captureState(page, 'scans');
 
     await setOffline(page, true);
     await page.reload();
-    await expect(page.getByText('You’re offline.')).toBeVisible();
+    await expect(getVisibleText(page, 'You’re offline.')).toBeVisible();
     await captureState(page, 'scans-offline');
 });
 
@@ -64,7 +72,7 @@ test('scans with long tags, in imperial units, while recomputing', async ({ page
     }
     await replaceScans(page, () => scans);
     await logIn(page, account);
-    await expect(page.getByText('recalculating your past scans')).toBeVisible();
+    await expect(getVisibleText(page, 'recalculating your past scans')).toBeVisible();
     await captureState(page, 'scans-long-imperial-recomputing');
 });
 
@@ -77,7 +85,7 @@ test('scans empty', async ({ page, account }) => {
 
     await setOffline(page, true);
     await page.reload();
-    await expect(page.getByText('You’re offline.')).toBeVisible();
+    await expect(getVisibleText(page, 'You’re offline.')).toBeVisible();
     await captureState(page, 'scans-empty-offline');
 });
 
@@ -95,6 +103,6 @@ test('scans loading and error', async ({ page }) => {
 test('scans of a sample', async ({ page }) => {
     await page.goto('/samples');
     await pressButton(page, /Maya/);
-    await expect(page.getByText('Since baseline')).toBeVisible();
+    await expect(getVisibleText(page, 'Since baseline')).toBeVisible();
     await captureState(page, 'scans-sample');
 });

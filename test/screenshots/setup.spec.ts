@@ -1,12 +1,19 @@
 import type { Page } from '@playwright/test';
 
-import { expect, logIn, pressButton, setOffline, test } from '../e2e/support/fixtures';
+import {
+    expect,
+    getVisibleText,
+    logIn,
+    pressButton,
+    setOffline,
+    test,
+} from '../e2e/support/fixtures';
 import { API_URL, SIMULATOR_URL } from '../e2e/support/stack';
 
 import { captureState } from './capture-state';
 
 async function captureText(page: Page, text: string | RegExp, name: string) {
-    await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
+    await expect(getVisibleText(page, text).first()).toBeVisible();
     await captureState(page, name);
 }
 

@@ -35,6 +35,11 @@ export async function pressButton(page: Page, name: string | RegExp) {
     await page.getByRole('button', { name, exact: true }).click();
 }
 
+/** The hidden tabs are mounted too, and repeat the banner and some values. */
+export function getVisibleText(page: Page, text: string | RegExp) {
+    return page.getByText(text).filter({ visible: true });
+}
+
 export async function openTab(page: Page, name: string) {
     await page.getByRole('tab', { name }).click();
 }
