@@ -33,6 +33,7 @@ const styles = StyleSheet.create((theme, runtime) => ({
         flexDirection: 'row',
         alignItems: 'center',
         flexWrap: 'wrap',
+        alignContent: 'center',
         columnGap: theme.space(3.5),
         minHeight: Math.round(0.062 * runtime.screen.height),
         paddingHorizontal: theme.space(2),
