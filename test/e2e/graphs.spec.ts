@@ -1,3 +1,4 @@
+import { getDrawnChart } from './support/chart';
 import { DEV_ACCOUNT, expect, logIn, openTab, pressButton, test } from './support/fixtures';
 import { dragOnElement } from './support/touch';
 
@@ -10,7 +11,7 @@ test('dragging on the graph selects a scan, whose value opens it', async ({ page
     await logIn(page, account);
     await openTab(page, 'Graphs');
 
-    await dragOnElement(page.getByRole('slider'), [[CENTER, { x: 120, y: 0 }]]);
+    await dragOnElement(getDrawnChart(page), [[CENTER, { x: 120, y: 0 }]]);
     await pressButton(page, 'Open scan: 68.2 kg on 5 May 2026');
 
     await expect(page).toHaveURL(`/scan/${latestScan.id}`);
@@ -21,7 +22,7 @@ test('a vertical drag on the graph scrolls the page and selects nothing', async 
     await logIn(page, DEV_ACCOUNT);
     await openTab(page, 'Graphs');
 
-    await dragOnElement(page.getByRole('slider'), [[CENTER, { x: 5, y: -280 }]]);
+    await dragOnElement(getDrawnChart(page), [[CENTER, { x: 5, y: -280 }]]);
 
     await expect(page.getByText('Highest')).toBeInViewport();
     await expect(page.getByRole('button', { name: /^Open scan/ })).toBeHidden();

@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { buildDailyScans } from '../daily-scans';
+import { getDrawnChart } from '../e2e/support/chart';
 import { expect, openTab, pressButton, setOffline, test } from '../e2e/support/fixtures';
 
 import { captureState } from './capture-state';
@@ -14,7 +15,7 @@ async function selectOption(page: Page, name: string) {
 test('graphs with a history', async ({ page }) => {
     await openAccountTab(page, 'Graphs');
     await selectOption(page, 'Waist');
-    await page.getByRole('slider').tap();
+    await getDrawnChart(page).tap();
     await expect(page.getByRole('button', { name: 'Open scan' })).toBeVisible();
     await captureState(page, 'graphs');
 
@@ -36,7 +37,7 @@ test('graphs with 1,000 scans', async ({ page }) => {
         return scans;
     });
     await openAccountTab(page, 'Graphs');
-    await page.getByRole('slider').tap({ position: { x: 30, y: 100 } });
+    await getDrawnChart(page).tap({ position: { x: 30, y: 100 } });
     await captureState(page, 'graphs-1000-scans');
 
     await selectOption(page, '1M');
@@ -57,7 +58,7 @@ test.describe('in the United States', () => {
         await page.goto('/samples');
         await pressButton(page, /Jonas/);
         await openTab(page, 'Graphs');
-        await page.getByRole('slider').tap({ position: { x: 300, y: 100 } });
+        await getDrawnChart(page).tap({ position: { x: 300, y: 100 } });
         await captureState(page, 'graphs-sample-imperial');
     });
 });
