@@ -1,17 +1,17 @@
 import { type RefObject, useCallback, useRef } from 'react';
-import type { HostInstance } from 'react-native';
+import type { Text } from 'react-native';
 
 import { useServices } from '@/services/context';
 
-interface ScreenReaderFocus<Element> {
-    targetRef: RefObject<Element | null>;
+interface ScreenReaderFocus {
+    targetRef: RefObject<Text | null>;
     moveFocus(): void;
 }
 
-/** moveFocus sends the screen reader to the element that has targetRef. */
-export function useScreenReaderFocus<Element extends HostInstance>(): ScreenReaderFocus<Element> {
+/** moveFocus sends the screen reader to the text that has targetRef. */
+export function useScreenReaderFocus(): ScreenReaderFocus {
     const { screenReader } = useServices();
-    const targetRef = useRef<Element>(null);
+    const targetRef = useRef<Text>(null);
     const moveFocus = useCallback(() => {
         if (targetRef.current) {
             screenReader.moveFocus(targetRef.current);

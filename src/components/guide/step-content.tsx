@@ -1,6 +1,6 @@
 import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type Text as NativeText, View } from 'react-native';
+import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { Text } from '@/components/primitives/text';
@@ -34,7 +34,7 @@ export function StepContent({ steps, step, layout }: StepContentProps): ReactNod
     const tips = Object.values<string>(
         t(`steps.${step}.tips`, { returnObjects: true, wallDistance }),
     );
-    const { targetRef: titleRef, moveFocus } = useScreenReaderFocus<NativeText>();
+    const { targetRef: titleRef, moveFocus } = useScreenReaderFocus();
     useEffect(moveFocus, [moveFocus, step]);
 
     return (

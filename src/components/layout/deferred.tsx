@@ -1,7 +1,12 @@
 import { type PropsWithChildren, type ReactNode, useDeferredValue } from 'react';
 
+interface DeferredProps extends PropsWithChildren {
+    /** Mounts children at once, because they are on screen. */
+    isImmediate?: boolean;
+}
+
 /** Mounts children in a background render, so that off-screen content does not delay a screen. */
-export function Deferred({ children }: PropsWithChildren): ReactNode {
-    const isMounted = useDeferredValue(true, false);
-    return isMounted && children;
+export function Deferred({ isImmediate = false, children }: DeferredProps): ReactNode {
+    const isMounted = useDeferredValue(true, isImmediate);
+    return (isImmediate || isMounted) && children;
 }

@@ -14,7 +14,7 @@ import {
     useRef,
 } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, type Text as NativeText, View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { StyleSheet, useUnistyles } from 'react-native-unistyles';
 
 import { IconButton } from '@/components/buttons/icon-button';
@@ -107,7 +107,7 @@ export function Sheet({
     const { theme, rt: runtime } = useUnistyles();
     const modalRef = useRef<BottomSheetModal>(null);
     const isPresentedRef = useRef(false);
-    const { targetRef: titleRef, moveFocus } = useScreenReaderFocus<NativeText>();
+    const { targetRef: titleRef, moveFocus } = useScreenReaderFocus();
 
     useEffect(() => {
         if (isOpen) {
