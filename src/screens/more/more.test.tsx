@@ -81,11 +81,12 @@ describe('log out', () => {
     });
 
     test('can be cancelled', async () => {
-        await renderApp({ url });
+        const app = await renderApp({ url });
 
         await pressButton('Log out');
         await pressButton('Stay logged in');
 
+        expect(app.getPathname()).toBe('/more');
         expect(screen.getByRole('heading', { name: 'More' })).toBeOnTheScreen();
     });
 

@@ -53,20 +53,20 @@ test('going offline is announced once, however many screens are mounted', async 
 });
 
 describe('shortly after launch', () => {
-    async function launchAndWait() {
+    async function renderPreloadedApp() {
         const app = await renderApp({ scans: buildDailyScans(2, '2026-06-12') });
         await app.advanceTime(1000);
         return app;
     }
 
     test('the other tabs are mounted', async () => {
-        await launchAndWait();
+        await renderPreloadedApp();
 
         expect(screen.getByText('Torso', { includeHiddenElements: true })).toBeOnTheScreen();
     });
 
     test('Compare has no 3D viewer yet', async () => {
-        const app = await launchAndWait();
+        const app = await renderPreloadedApp();
 
         expect(app.services.viewerPages).toHaveLength(0);
     });

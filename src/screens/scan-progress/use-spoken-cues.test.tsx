@@ -2,6 +2,8 @@ import { pressButton } from '@test/interactions';
 import { renderScanProgress } from '@test/render-scan';
 
 const COUNTDOWN_CUE = 'Put your phone down, step on the platform, and hold your arms out.';
+const FAILURE_CUE = 'The scan didn’t work. Please check your phone.';
+const DISCONNECTION_CUE = expect.stringContaining('lost its connection');
 
 test('speaks each cue of a capture once', async () => {
     const app = await renderScanProgress({ capturePhase: null });
@@ -26,9 +28,7 @@ test('speaks a failure', async () => {
 
     await app.updateScan({ state: 'failed', failureReason: 'capture_failed' });
 
-    expect(app.services.speech.spokenTexts.at(-1)).toBe(
-        'The scan didn’t work. Please check your phone.',
-    );
+    expect(app.services.speech.spokenTexts).toEqual([COUNTDOWN_CUE, FAILURE_CUE]);
 });
 
 test('speaks the cues again on a retry', async () => {
@@ -37,7 +37,7 @@ test('speaks the cues again on a retry', async () => {
 
     await pressButton('Try again');
 
-    expect(app.services.speech.spokenTexts.at(-1)).toBe(COUNTDOWN_CUE);
+    expect(app.services.speech.spokenTexts).toEqual([COUNTDOWN_CUE, FAILURE_CUE, COUNTDOWN_CUE]);
 });
 
 test('speaks a lost connection', async () => {
@@ -45,7 +45,7 @@ test('speaks a lost connection', async () => {
 
     await app.setOffline(true);
 
-    expect(app.services.speech.spokenTexts.at(-1)).toContain('lost its connection');
+    expect(app.services.speech.spokenTexts).toEqual([COUNTDOWN_CUE, DISCONNECTION_CUE]);
 });
 
 test('repeats nothing on reconnection', async () => {
@@ -54,7 +54,7 @@ test('repeats nothing on reconnection', async () => {
 
     await app.setOffline(false);
 
-    expect(app.services.speech.spokenTexts).toHaveLength(2);
+    expect(app.services.speech.spokenTexts).toEqual([COUNTDOWN_CUE, DISCONNECTION_CUE]);
 });
 
 test.each(['processing', 'failed'] as const)('is silent for a scan opened as %s', async (state) => {

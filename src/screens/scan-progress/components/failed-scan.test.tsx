@@ -25,23 +25,23 @@ test.each([
     },
 );
 
-test.each([
+describe.each([
     ['corrupt_file', /file is damaged/],
     ['empty_file', /no 3D model/],
     ['point_cloud', /point cloud/],
     ['non_finite_coordinates', /aren’t numbers/],
     ['file_too_large', /limit is 100 MB/],
     ['too_many_triangles', /more triangles/],
-] as const)('an import with %s describes the file', async (failureReason, expectedMessage) => {
-    await renderScanProgress({ state: 'failed', failureReason, scannerId: null });
+] as const)('an import with %s', (failureReason, expectedMessage) => {
+    beforeEach(() => renderScanProgress({ state: 'failed', failureReason, scannerId: null }));
 
-    expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
-});
+    test('describes the file', () => {
+        expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
+    });
 
-test('an import of an unusable file has no retry', async () => {
-    await renderScanProgress({ state: 'failed', failureReason: 'corrupt_file', scannerId: null });
-
-    expect(screen.queryByRole('button', { name: 'Try again' })).toBeNull();
+    test('has no retry', () => {
+        expect(screen.queryByRole('button', { name: 'Try again' })).toBeNull();
+    });
 });
 
 test('a retry captures again', async () => {
