@@ -78,6 +78,15 @@ for (const [name, overrides] of Object.entries(SCAN_STATES)) {
     });
 }
 
+test('progress cancellation pending', async ({ page }) => {
+    await openProgress(page, { capturePhase: 'rotating' });
+    await pressButton(page, 'Cancel scan');
+    await holdRequests(page, `${API_URL}/scans/*`);
+    await pressButton(page, 'Stop and discard');
+    await expect(page.getByRole('button', { name: 'Keep going' })).toBeDisabled();
+    await captureState(page, 'progress-cancel-pending');
+});
+
 test('progress cancel and lost connection', async ({ page }) => {
     await openProgress(page, { capturePhase: 'rotating' });
     await pressButton(page, 'Cancel scan');

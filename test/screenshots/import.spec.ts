@@ -45,6 +45,15 @@ test.describe('import upload', () => {
         await captureState(page, 'import-minimized');
     });
 
+    test('cancellation offline', async ({ page }) => {
+        await holdRequests(page, `${API_URL}/scans/import`);
+        await pressButton(page, 'Import scan');
+        await pressButton(page, 'Cancel import');
+        await page.context().setOffline(true);
+        await expect(page.getByText(/^The upload stops/)).toBeVisible();
+        await captureState(page, 'import-cancel-offline');
+    });
+
     test('offline', async ({ page }) => {
         await page.route(`${API_URL}/scans/import`, async (route) => {
             await setOffline(page, true);
